@@ -1,0 +1,27 @@
+// Each function parses and formats an ISO date in the same local zone, so the process's zone has no effect.
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { formatISO } from "date-fns/formatISO";
+import { isWeekend } from "date-fns/isWeekend";
+import { parseISO } from "date-fns/parseISO";
+
+export function shiftDate(date: string, dayCount: number): string {
+  return formatISO(addDays(parseISO(date), dayCount), { representation: "date" });
+}
+
+export function countDaysBetween(earlierDate: string, laterDate: string): number {
+  return differenceInCalendarDays(parseISO(laterDate), parseISO(earlierDate));
+}
+
+export function isWeekday(date: string): boolean {
+  return !isWeekend(parseISO(date));
+}
+
+export function getYear(date: string): number {
+  return Number(date.slice(0, 4));
+}
+
+/** `time` is HH:mm. Taiwan has no daylight saving time. */
+export function toTaipeiInstant(date: string, time: string): Date {
+  return new Date(`${date}T${time}:00+08:00`);
+}

@@ -1,0 +1,99 @@
+import BigNumber from "bignumber.js";
+import type { SecurityHistory } from "../history/securityHistory";
+import { getValue, type Series, sumWindow } from "../history/series";
+import type { Group, Period } from "../schemas/enums";
+import type { FlowSums, GroupTuple, PeriodSums } from "../schemas/snapshot";
+import { roundToCents } from "../utils/numbers";
+
+export const GROUP_INDEX = { FOREIGN: 0, TRUST: 1, DEALER: 2, ALL: 3 } as const;
+const PERIOD_INDEX = { 1: 0, 3: 1, 5: 2, 10: 3 } as const;
+
+export const BUYING = "+";
+export const SELLING = "-";
+const INACTIVE = "0";
+
+export const MAX_STREAK_DAYS = 60;
+
+export function mapGroups<Value>(getGroupValue: (group: Group) => Value): Record<Group, Value> {
+  return {
+    FOREIGN: getGroupValue("FOREIGN"),
+    TRUST: getGroupValue("TRUST"),
+    DEALER: getGroupValue("DEALER"),
+    ALL: getGroupValue("ALL"),
+  };
+}
+
+export function buildGroupTuple<Value>(getGroupValue: (group: Group) => Value): GroupTuple<Value> {
+  return [getGroupValue("FOREIGN"), getGroupValue("TRUST"), getGroupValue("DEALER"), getGroupValue("ALL")];
+}
+
+/** The close. A day on which only odd lots traded has none and uses its average price. */
+export function getValuationPrice({ series }: SecurityHistory, dayIndex: number): BigNumber {
+  const close = getValue(series.close, dayIndex);
+  if (!Number.isNaN(close)) return new BigNumber(close);
+  const volume = getValue(series.volume, dayIndex);
+  if (volume === 0) return new BigNumber(0);
+  return new BigNumber(getValue(series.tradedValue, dayIndex)).dividedBy(volume).decimalPlaces(2);
+}
+
+export function computeNetAmount(netShares: number, price: BigNumber): number {
+  return netShares === 0 || price.isZero() ? 0 : price.times(netShares).toNumber();
+}
+
+/** A period longer than the history sums the stored days. Queries do not show such a period. */
+function sumPeriods(series: Series, dayIndex: number): PeriodSums {
+  const sumPeriod = (period: Period): number =>
+    roundToCents(sumWindow(series, dayIndex, Math.min(period, dayIndex + 1)));
+  return [sumPeriod(1), sumPeriod(3), sumPeriod(5), sumPeriod(10)];
+}
+
+export function sumFlows(
+  { flows }: SecurityHistory,
+  seriesName: "netShares" | "netAmounts",
+  dayIndex: number,
+): FlowSums {
+  return [
+    sumPeriods(flows.FOREIGN[seriesName], dayIndex),
+    sumPeriods(flows.TRUST[seriesName], dayIndex),
+    sumPeriods(flows.DEALER[seriesName], dayIndex),
+  ];
+}
+
+export function getFlowSum(sums: FlowSums, group: Group, period: Period): number {
+  const periodIndex = PERIOD_INDEX[period];
+  if (group !== "ALL") return sums[GROUP_INDEX[group]][periodIndex];
+  return roundToCents(sums[0][periodIndex] + sums[1][periodIndex] + sums[2][periodIndex]);
+}
+
+export function getNetShares(security: SecurityHistory, group: Group, dayIndex: number): number {
+  const { flows } = security;
+  if (group !== "ALL") return getValue(flows[group].netShares, dayIndex);
+  return (
+    getValue(flows.FOREIGN.netShares, dayIndex) +
+    getValue(flows.TRUST.netShares, dayIndex) +
+    getValue(flows.DEALER.netShares, dayIndex)
+  );
+}
+
+function getDirection(netShares: number): string {
+  if (netShares === 0) return INACTIVE;
+  return netShares > 0 ? BUYING : SELLING;
+}
+
+export function buildDirections(security: SecurityHistory): Record<Group, string> {
+  return mapGroups((group) =>
+    security.isQuoted
+      .map((_, dayIndex) => getDirection(getNetShares(security, group, dayIndex)))
+      .reverse()
+      .join(""),
+  );
+}
+
+/** Positive for consecutive buying days and negative for selling days. `directions` is newest first. */
+export function countStreakDays(directions: string): number {
+  const direction = directions[0];
+  if (direction !== BUYING && direction !== SELLING) return 0;
+  let dayCount = 1;
+  while (dayCount < MAX_STREAK_DAYS && directions[dayCount] === direction) dayCount += 1;
+  return direction === BUYING ? dayCount : -dayCount;
+}

@@ -1,0 +1,43 @@
+/** Lists sort on ratios, so they keep enough decimals for rounding not to create ties. */
+const RATIO_DECIMALS = 6;
+
+export function roundTo(value: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  // Adding zero turns -0 into 0.
+  return Math.round(value * scale) / scale + 0;
+}
+
+/** Removes the binary floating-point error from a sum of NT$ amounts, each a whole number of cents. */
+export function roundToCents(amount: number): number {
+  return Math.round(amount * 100) / 100 + 0;
+}
+
+/** Converts an unknown value (NaN) or a division by zero (Infinity) to null. */
+export function toNullable(value: number): number | null {
+  return Number.isFinite(value) ? value : null;
+}
+
+export function computeRatio(numerator: number | null, denominator: number | null): number | null {
+  if (numerator === null || denominator === null) return null;
+  return toNullable(roundTo(numerator / denominator, RATIO_DECIMALS));
+}
+
+export function computePercent(part: number | null, whole: number | null): number | null {
+  return part === null ? null : computeRatio(part * 100, whole);
+}
+
+export function computeSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+/** NaN when `values` is empty. */
+export function computeMean(values: readonly number[]): number {
+  return computeSum(values) / values.length;
+}
+
+/** NaN when `values` is empty. */
+export function computeMedian(values: readonly number[]): number {
+  const sorted = new Float64Array(values).sort();
+  const middleIndex = (sorted.length - 1) / 2;
+  return ((sorted[Math.floor(middleIndex)] ?? NaN) + (sorted[Math.ceil(middleIndex)] ?? NaN)) / 2;
+}

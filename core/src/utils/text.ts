@@ -1,0 +1,23 @@
+const DECIMAL_PATTERN = /^[+-]?(\d{1,3}(,\d{3})+|\d*)(\.\d*)?$/;
+
+/** Folds letter case, full-width forms, surrounding spaces and the variant 臺. */
+export function normalizeText(text: string): string {
+  return text.normalize("NFKC").trim().toUpperCase().replaceAll("臺", "台");
+}
+
+/**
+ * Reads a number as people type it: "３", "1,000", or "1。5" from a Chinese keyboard.
+ * Returns undefined for blank text and NaN for any other text. A value that is not text passes through.
+ */
+export function parseTypedNumber(value: string | number | undefined): number | undefined {
+  if (typeof value !== "string") return value;
+  const text = normalizeText(value).replace("。", ".");
+  if (text === "") return undefined;
+  return DECIMAL_PATTERN.test(text) ? Number(text.replaceAll(",", "")) : NaN;
+}
+
+/** Orders by code unit, so the result does not depend on the device's locale. */
+export function compareText(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
