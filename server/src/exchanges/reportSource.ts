@@ -1,0 +1,50 @@
+import type { DailyRecords, Market, ReferenceRecords, ReportKind } from "@lotwise/core";
+
+export interface RecordsByKind extends DailyRecords, ReferenceRecords {
+  tradingDays: { date: string }[];
+}
+
+/** Inclusive ISO dates. They are equal for a daily report. */
+export interface DateRange {
+  startDate: string;
+  endDate: string;
+}
+
+export interface Report<Kind extends ReportKind = ReportKind> {
+  /** Empty when the exchange has not published the report. That never proves a holiday. */
+  records: RecordsByKind[Kind];
+  /** True when the response says that block trades are not included yet. */
+  isPreliminary?: boolean;
+  /** The few rows whose arithmetic does not hold. They are kept, because a balance can drop to zero at a halt. */
+  inconsistentCodes?: string[];
+}
+
+export interface ReportDescription<Kind extends ReportKind = ReportKind> {
+  /** The exchange's own name for the report. `name` and `market` together identify it. */
+  name: string;
+  kind: Kind;
+  /** Null for a report that covers both markets. */
+  market: Market | null;
+  /** Reports of one exchange share a throttle, and a block page stops them all. */
+  exchange: "TWSE" | "TPEx" | "MOPS";
+  /** What one request covers. */
+  coverage: "DAY" | "MONTH" | "YEAR" | "ALL";
+}
+
+/** What the pipeline reads from. The exchanges and the development sample both implement it. */
+export interface ReportSource<Kind extends ReportKind = ReportKind> extends ReportDescription<Kind> {
+  fetchReport(range: DateRange, signal: AbortSignal): Promise<Report<Kind>>;
+}
+
+export interface ExchangeRequest {
+  url: string;
+  searchParams?: Record<string, string>;
+  /** Makes the request a POST. */
+  form?: Record<string, string>;
+}
+
+export interface ReportDefinition<Kind extends ReportKind = ReportKind> extends ReportDescription<Kind> {
+  buildRequest(range: DateRange): ExchangeRequest;
+  /** Returns valid records or throws `ReportFormatError`. */
+  parseResponse(text: string, range: DateRange): Report<Kind>;
+}

@@ -1,0 +1,13 @@
+import { parseCompanyList } from "../parsers/companyRows";
+import type { ReportDefinition } from "../reportSource";
+
+export const tpexCompanies: ReportDefinition<"companies"> = {
+  name: "mopsfin_t187ap03_O",
+  kind: "companies",
+  exchange: "TPEx",
+  market: "OTC",
+  coverage: "ALL",
+  buildRequest: () => ({ url: "https://www.tpex.org.tw/openapi/v1/mopsfin_t187ap03_O" }),
+  parseResponse: (text) =>
+    parseCompanyList(text, { code: "SecuritiesCompanyCode", industry: "SecuritiesIndustryCode" }),
+};

@@ -1,0 +1,64 @@
+import { formatCompactDate } from "../cells";
+import { parsePriceEventRows, type PriceEventLayout } from "../parsers/priceEventRows";
+import type { ReportDefinition } from "../reportSource";
+import { assertResponseDate, readRows } from "../table";
+import { buildTwseRequest, readEnvelope } from "./envelope";
+
+const RESUMPTION_PRICE_HEADER = ["停止買賣前收盤價格", "恢復買賣參考價", "漲停價格", "跌停價格", "開盤競價基準"];
+const STOCK_RESUMPTION_LAYOUT = {
+  type: "SHARE_CHANGE",
+  header: ["恢復買賣日期", "股票代號", "名稱", ...RESUMPTION_PRICE_HEADER],
+  previousCloseIndex: 3,
+  basePriceIndex: 7,
+} as const;
+
+function defineReport(name: string, layout: PriceEventLayout): ReportDefinition<"priceEvents"> {
+  return {
+    name,
+    kind: "priceEvents",
+    exchange: "TWSE",
+    market: "LISTED",
+    coverage: "YEAR",
+    buildRequest: ({ startDate, endDate }) =>
+      buildTwseRequest(layout.path, { startDate: formatCompactDate(startDate), endDate: formatCompactDate(endDate) }),
+    parseResponse(text, { startDate, endDate }) {
+      const envelope = readEnvelope(text);
+      if (!envelope) return { records: [] };
+      const echoedRange = envelope.params ?? envelope;
+      assertResponseDate(echoedRange.startDate ?? envelope.strDate, formatCompactDate(startDate));
+      assertResponseDate(echoedRange.endDate, formatCompactDate(endDate));
+      return parsePriceEventRows(readRows(envelope, layout.header), layout);
+    },
+  };
+}
+
+export const twseExDatePrices = defineReport("TWT49U", {
+  path: "exRight/TWT49U",
+  type: "EX_DATE",
+  header: [
+    "資料日期",
+    "股票代號",
+    "股票名稱",
+    "除權息前收盤價",
+    "除權息參考價",
+    "權值+息值",
+    "權/息",
+    "漲停價格",
+    "跌停價格",
+    "開盤競價基準",
+  ],
+  previousCloseIndex: 3,
+  basePriceIndex: 9,
+});
+
+export const twseReductions = defineReport("TWTAUU", { path: "reducation/TWTAUU", ...STOCK_RESUMPTION_LAYOUT });
+
+export const twseParChanges = defineReport("TWTB8U", { path: "change/TWTB8U", ...STOCK_RESUMPTION_LAYOUT });
+
+export const twseEtfSplits = defineReport("TWTCAU", {
+  path: "split/TWTCAU",
+  type: "SHARE_CHANGE",
+  header: ["恢復買賣日期", "ETF代號", "名稱", "分割(反分割)", ...RESUMPTION_PRICE_HEADER],
+  previousCloseIndex: 4,
+  basePriceIndex: 8,
+});
