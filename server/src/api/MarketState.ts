@@ -1,0 +1,71 @@
+import {
+  deserializeSnapshot,
+  type MarketHistory,
+  type SerializedSnapshot,
+  type Snapshot,
+  SNAPSHOT_SCHEMA_VERSION,
+  type TradingCalendar,
+} from "@lotwise/core";
+import PQueue from "p-queue";
+import { loadCalendar } from "../database/calendar";
+import { loadMarketHistory } from "../database/marketHistory";
+import { INITIAL_PIPELINE_STATE, loadPipelineState, type PipelineState } from "../database/pipelineState";
+import { loadPublication, loadPublicationHeader, type Publication } from "../database/publication";
+import type { Database } from "../database/schema";
+import type { PublishedHistory } from "../pipeline/dependencies";
+
+export interface LoadedPublication extends Publication {
+  snapshot: Snapshot;
+  history: MarketHistory;
+}
+
+/** Everything that the API serves. It is in memory, so no request touches the database. */
+export interface MarketView {
+  readonly publication: LoadedPublication | null;
+  readonly pipelineState: PipelineState;
+  readonly calendar: TradingCalendar;
+  /** Increases whenever any of the above may have changed. */
+  readonly revision: number;
+}
+
+export class MarketState implements MarketView {
+  publication: LoadedPublication | null = null;
+  pipelineState = INITIAL_PIPELINE_STATE;
+  calendar: TradingCalendar = { tradedDates: [], holidays: [] };
+  revision = 0;
+
+  private readonly database: Database;
+  /** Keeps a slow load of an older publication from finishing after a newer one. */
+  private readonly refreshQueue = new PQueue({ concurrency: 1 });
+
+  constructor(database: Database) {
+    this.database = database;
+  }
+
+  /** Reads the current state from the database. The process that published passes its history, which saves loading it. */
+  async refresh(published?: PublishedHistory): Promise<void> {
+    await this.refreshQueue.add(async () => {
+      // Read first and applied last, so that a finished run is never reported before its publication is served.
+      const pipelineState = await loadPipelineState(this.database);
+      const calendar = await loadCalendar(this.database);
+      this.publication = (await this.loadNewPublication(published)) ?? this.publication;
+      this.pipelineState = pipelineState;
+      this.calendar = calendar;
+      this.revision += 1;
+    });
+  }
+
+  private async loadNewPublication(published: PublishedHistory | undefined): Promise<LoadedPublication | null> {
+    const header = await loadPublicationHeader(this.database);
+    if (header?.schemaVersion !== SNAPSHOT_SCHEMA_VERSION) return null;
+    if (header.publicationId === this.publication?.publicationId) return null;
+
+    const publication = await loadPublication(this.database);
+    const history =
+      published?.publicationId === publication.publicationId
+        ? published.history
+        : await loadMarketHistory(this.database, publication.dates);
+    const snapshot = deserializeSnapshot(JSON.parse(publication.snapshotJson) as SerializedSnapshot);
+    return { ...publication, snapshot, history };
+  }
+}

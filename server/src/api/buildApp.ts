@@ -1,0 +1,66 @@
+import etag from "@fastify/etag";
+import helmet from "@fastify/helmet";
+import rateLimit from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
+import swaggerUi from "@fastify/swagger-ui";
+import { fastify, type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
+import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
+import type { Config } from "../config";
+import type { Clock } from "../pipeline/clock";
+import { handleError, HttpError } from "./errors";
+import type { MarketView } from "./MarketState";
+import { ResponseCache } from "./ResponseCache";
+import { addListRoutes } from "./routes/lists";
+import { addBacktestRoute, addScreenRoute } from "./routes/screener";
+import { addStatusRoutes } from "./routes/status";
+import { addStockRoutes } from "./routes/stocks";
+
+const MAX_BODY_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+export interface AppOptions {
+  config: Pick<Config, "RATE_LIMIT_PER_MINUTE" | "BACKTEST_RATE_LIMIT_PER_MINUTE" | "TRUSTED_PROXIES">;
+  market: MarketView;
+  clock: Clock;
+  logger: FastifyBaseLogger;
+}
+
+/** An empty value means "not given". */
+function parseQueryString(queryString: string): Record<string, string> {
+  return Object.fromEntries([...new URLSearchParams(queryString)].filter(([, value]) => value.trim() !== ""));
+}
+
+export async function buildApp({ config, market, clock, logger }: AppOptions): Promise<FastifyInstance> {
+  const app = fastify({
+    loggerInstance: logger,
+    // A request log would record addresses and, through `codes`, watchlists.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUSTED_PROXIES ?? false,
+    routerOptions: { querystringParser: parseQueryString },
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+
+  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: "1 minute" });
+  await app.register(etag);
+  await app.register(swagger, {
+    openapi: { info: { title: "Lotwise API", version: "1" } },
+    transform: jsonSchemaTransform,
+  });
+  await app.register(swaggerUi, { routePrefix: "/docs" });
+
+  const context = { app, market, clock, cache: new ResponseCache() };
+  addStatusRoutes(context);
+  addListRoutes(context);
+  addStockRoutes(context);
+  addScreenRoute(context);
+  addBacktestRoute(context, config.BACKTEST_RATE_LIMIT_PER_MINUTE);
+  app.setNotFoundHandler(() => {
+    throw new HttpError(404, "No route has this method and path; /docs lists the routes");
+  });
+  return app;
+}

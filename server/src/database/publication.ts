@@ -1,0 +1,34 @@
+import type { Edition } from "@lotwise/core";
+import type { Database } from "./schema";
+
+export interface PublicationHeader {
+  publicationId: string;
+  schemaVersion: number;
+  publishedAt: Date;
+  edition: Edition;
+  dates: string[];
+}
+
+export interface Publication extends PublicationHeader {
+  snapshotJson: string;
+}
+
+export async function loadPublicationHeader(database: Database): Promise<PublicationHeader | undefined> {
+  return database
+    .selectFrom("publication")
+    .select(["publicationId", "schemaVersion", "publishedAt", "edition", "dates"])
+    .executeTakeFirst();
+}
+
+export async function loadPublication(database: Database): Promise<Publication> {
+  return database.selectFrom("publication").selectAll().executeTakeFirstOrThrow();
+}
+
+/** One statement, so a reader sees either the previous publication or this one. */
+export async function savePublication(database: Database, publication: Publication): Promise<void> {
+  await database
+    .insertInto("publication")
+    .values(publication)
+    .onConflict((conflict) => conflict.column("isSingleton").doUpdateSet(publication))
+    .execute();
+}
