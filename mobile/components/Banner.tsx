@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { layout, RADIUS } from "@/constants/layout";
+import { useColors } from "@/contexts/theme-context";
+import { AppText, ColumnText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface BannerProps {
+  icon: IconName;
+  message: string;
+  action?: { label: string; onPress: () => void; isDisabled?: boolean };
+}
+
+export function Banner({ icon, message, action }: BannerProps): ReactElement {
+  const colors = useColors();
+  return (
+    <View style={[layout.row, styles.banner, { backgroundColor: colors.warningSurface }]}>
+      <Icon name={icon} size={18} color="warningText" />
+      <AppText aria-live="polite" variant="caption" color="warningText" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable disabled={action.isDisabled} onPress={action.onPress} style={styles.action}>
+          <ColumnText variant="label" color="warningText">
+            {action.label}
+          </ColumnText>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: 12, borderRadius: RADIUS.segmentedControl },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { alignItems: "flex-end" },
+});

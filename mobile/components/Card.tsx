@@ -1,0 +1,23 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { CARD_PADDING, RADIUS } from "@/constants/layout";
+import { useColors } from "@/contexts/theme-context";
+
+interface CardProps extends ViewProps {
+  /** The brand-colored card. Its text uses the `hero` color tokens. */
+  isHero?: boolean;
+}
+
+export function Card({ isHero, style, ...props }: CardProps): ReactElement {
+  const colors = useColors();
+  const colorStyle = isHero
+    ? { backgroundColor: colors.hero, borderColor: colors.hero }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+  return <View style={[styles.card, colorStyle, style]} {...props} />;
+}
+
+const BORDER_WIDTH = 1;
+
+const styles = StyleSheet.create({
+  card: { gap: 8, padding: CARD_PADDING - BORDER_WIDTH, borderWidth: BORDER_WIDTH, borderRadius: RADIUS.card },
+});

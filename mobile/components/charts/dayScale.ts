@@ -1,0 +1,18 @@
+const BAR_WIDTH_RATIO = 0.64;
+const MAX_BAR_WIDTH = 14;
+
+interface DayScale {
+  barWidth: number;
+  getCenter: (index: number) => number;
+  getIndex: (x: number) => number;
+}
+
+/** Divides `width` into one equal slot per day. */
+export function createDayScale(dayCount: number, width: number): DayScale {
+  const slotWidth = width / dayCount;
+  return {
+    barWidth: Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH),
+    getCenter: (index) => (index + 0.5) * slotWidth,
+    getIndex: (x) => Math.floor(x / slotWidth),
+  };
+}

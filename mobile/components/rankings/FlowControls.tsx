@@ -1,0 +1,16 @@
+import { type Group, GROUPS, type Period, PERIODS } from "@lotwise/core";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type ChoiceProps, SegmentedControl } from "@/components/SegmentedControl";
+
+type ControlProps<Value> = Pick<ChoiceProps<Value>, "selected" | "onSelect">;
+
+export function GroupControl(props: ControlProps<Group>): ReactElement {
+  const { t } = useTranslation();
+  return <SegmentedControl values={GROUPS} getLabel={(group) => t(`groups.${group}`)} {...props} />;
+}
+
+export function PeriodControl(props: ControlProps<Period>): ReactElement {
+  const { t } = useTranslation();
+  return <SegmentedControl variant="pills" values={PERIODS} getLabel={(period) => t(`periods.${period}`)} {...props} />;
+}

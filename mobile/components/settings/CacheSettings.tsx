@@ -1,0 +1,58 @@
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { type ReactElement, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { ConfirmPrompt } from "@/components/ConfirmPrompt";
+import { useServices } from "@/contexts/services-context";
+import { useSheet } from "@/contexts/sheet-context";
+import { useShowToast } from "@/contexts/toast-context";
+import { queryKeys } from "@/hooks/queryKeys";
+import { useReportedWrite } from "@/hooks/useReportedWrite";
+import { useSyncState } from "@/hooks/useSync";
+import { measureCacheBytes } from "@/services/cache";
+import { formatBytes, MISSING_VALUE } from "@/utils/formatNumber";
+import { SettingsGroup, SettingsRow } from "./SettingsRow";
+
+export function CacheSettings(): ReactElement {
+  const { t } = useTranslation();
+  const { marketSync } = useServices();
+  const { openSheet } = useSheet();
+  const showToast = useShowToast();
+  const awaitWrite = useReportedWrite();
+  const { lastSyncAt, isSyncing } = useSyncState();
+  const { data: byteCount } = useQuery({
+    queryKey: queryKeys.cacheSize(lastSyncAt, isSyncing),
+    queryFn: measureCacheBytes,
+    staleTime: 0,
+    placeholderData: keepPreviousData,
+  });
+
+  // The download after Clear cache waits until the user leaves, so that the emptied cache is visible here.
+  useEffect(() => {
+    return () => {
+      if (!marketSync.getState().publication) void marketSync.sync();
+    };
+  }, [marketSync]);
+
+  async function clearCache(): Promise<void> {
+    if (await awaitWrite(marketSync.clearCache())) showToast({ message: t("settings.cacheCleared") });
+  }
+
+  const title = t("settings.clearCache");
+  const prompt = (
+    <ConfirmPrompt
+      message={t("settings.clearCacheMessage")}
+      confirmLabel={t("common.clear")}
+      onConfirm={() => void clearCache()}
+    />
+  );
+  return (
+    <SettingsGroup title={t("settings.storage")}>
+      <SettingsRow
+        icon="server-outline"
+        title={t("settings.cacheSize")}
+        value={byteCount === undefined ? MISSING_VALUE : formatBytes(byteCount)}
+      />
+      <SettingsRow icon="trash-outline" title={title} onPress={() => openSheet(title, prompt)} />
+    </SettingsGroup>
+  );
+}

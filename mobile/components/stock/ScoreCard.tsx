@@ -1,0 +1,74 @@
+import { SCORE_WEIGHTS, type StockDetail } from "@lotwise/core";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText, ColumnText, NumberText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Meter } from "@/components/charts/Meter";
+import { ScoreTrend } from "@/components/charts/ScoreTrend";
+import { IconButton } from "@/components/IconButton";
+import { CARD_PADDING, layout } from "@/constants/layout";
+import { useSheet } from "@/contexts/sheet-context";
+import { useContentWidth } from "@/hooks/useLayout";
+import { formatDecimal } from "@/utils/formatNumber";
+
+const PARTS = ["flowPart", "lendingPart", "volumePart"] as const;
+
+function ScoreMethod(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.stack}>
+      <AppText>{t("score.method.summary")}</AppText>
+      {PARTS.map((part) => (
+        <View key={part}>
+          <AppText variant="row">{`${t(`score.parts.${part}`)} 0–${SCORE_WEIGHTS[part]}`}</AppText>
+          <AppText color="secondaryText">{t(`score.method.${part}`)}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function ScoreCard({ detail: { dataDate, scores } }: { detail: StockDetail }): ReactElement {
+  const { t } = useTranslation();
+  const { openSheet } = useSheet();
+  const width = useContentWidth() - 2 * CARD_PADDING;
+  const current = scores.find(({ date }) => date === dataDate);
+  return (
+    <Card>
+      <View style={layout.spreadRow}>
+        <View style={[layout.row, layout.shrink]}>
+          <ColumnText role="heading" variant="section" style={layout.shrink}>
+            {t("score.title")}
+          </ColumnText>
+          <IconButton
+            icon="information-circle-outline"
+            color="secondaryText"
+            label={t("score.explain")}
+            onPress={() => openSheet(t("score.explain"), <ScoreMethod />)}
+          />
+        </View>
+        <NumberText testID="score" variant="title">
+          {formatDecimal(current?.score ?? null)}
+        </NumberText>
+      </View>
+      {scores.length > 1 && <ScoreTrend scores={scores.map(({ score }) => score)} width={width} />}
+      {current ? (
+        <View style={layout.row}>
+          {PARTS.map((part) => (
+            <View key={part} accessible style={layout.fill}>
+              <ColumnText variant="caption">{t(`score.parts.${part}`)}</ColumnText>
+              <ColumnText variant="row">
+                {formatDecimal(current[part], 1)}
+                <ColumnText variant="caption">{` / ${SCORE_WEIGHTS[part]}`}</ColumnText>
+              </ColumnText>
+              <Meter fraction={current[part] / SCORE_WEIGHTS[part]} color="primary" />
+            </View>
+          ))}
+        </View>
+      ) : (
+        <AppText variant="caption">{t("score.missing")}</AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,30 @@
+import { type List, type ListApi, MAX_WATCHLIST_SIZE, type WatchRow } from "@lotwise/core";
+import { useTranslation } from "react-i18next";
+import { useServices } from "@/contexts/services-context";
+import { useShowToast } from "@/contexts/toast-context";
+import { buildStockCsv, type NamedStock } from "@/utils/csv";
+import { useListApi } from "./useMarketData";
+
+/** A screen can match more stocks than one call accepts. */
+async function loadSummary(api: ListApi, codes: readonly string[]): Promise<List<WatchRow>> {
+  const { dataDate, rows } = await api.getWatchSummary({ codes: codes.slice(0, MAX_WATCHLIST_SIZE) });
+  if (codes.length <= MAX_WATCHLIST_SIZE) return { dataDate, rows };
+  const remainder = await loadSummary(api, codes.slice(MAX_WATCHLIST_SIZE));
+  return { dataDate, rows: [...rows, ...remainder.rows] };
+}
+
+/** Returns a function that opens the share sheet with a CSV file of `stocks`, in their order. */
+export function useCsvExport(listName: "watchlist" | "screen"): (stocks: readonly NamedStock[]) => void {
+  const { t } = useTranslation();
+  const { device } = useServices();
+  const listApi = useListApi();
+  const showToast = useShowToast();
+
+  async function shareStocks(stocks: readonly NamedStock[]): Promise<void> {
+    const codes = stocks.map(({ code }) => code);
+    const summary = await loadSummary(listApi, codes);
+    await device.shareCsvFile(`lotwise-${listName}-${summary.dataDate}.csv`, buildStockCsv(t, stocks, summary));
+  }
+
+  return (stocks) => void shareStocks(stocks).catch(() => showToast({ message: t("csv.failed") }));
+}

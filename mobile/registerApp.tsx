@@ -1,0 +1,21 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { ExpoRoot } from "expo-router";
+import * as SplashScreen from "expo-splash-screen";
+import type { ReactElement, ReactNode } from "react";
+import { ServicesContext } from "@/contexts/services-context";
+import { type AppDependencies, createAppServices } from "@/services/appServices";
+
+const routes = require.context("./app");
+
+/** `overlay` is rendered above every screen. */
+export function registerApp(dependencies: AppDependencies, overlay?: ReactNode): void {
+  const services = createAppServices(dependencies);
+  void SplashScreen.preventAutoHideAsync();
+  registerRootComponent((): ReactElement => (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+      {overlay}
+    </ServicesContext>
+  ));
+}

@@ -1,0 +1,64 @@
+import type { MarketApi } from "@lotwise/core";
+import { QueryClient } from "@tanstack/react-query";
+import type { Device } from "./device";
+import { MarketSync } from "./MarketSync";
+import { createSavedScreenStore, type SavedScreen } from "./savedScreens";
+import { createSettingsStore, type Settings } from "./settings";
+import type { UserDataStore } from "./UserDataStore";
+import { createWatchlistStore, type WatchItem } from "./watchlist";
+
+const UNUSED_RESULT_LIFETIME_MS = 60_000;
+
+export interface AppDependencies {
+  api: MarketApi;
+  device: Device;
+}
+
+export interface AppServices extends AppDependencies {
+  queryClient: QueryClient;
+  marketSync: MarketSync;
+  settings: UserDataStore<Settings>;
+  watchlist: UserDataStore<WatchItem[]>;
+  savedScreens: UserDataStore<SavedScreen[]>;
+  /** Reads everything stored on the device. Never rejects. */
+  loadStoredData: () => Promise<void>;
+  /** Syncs, and repeats the queries that a sync alone does not renew. Never rejects. */
+  refreshMarketData: () => Promise<void>;
+}
+
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        // A result changes only with the publication, which is part of its key.
+        staleTime: Infinity,
+        gcTime: UNUSED_RESULT_LIFETIME_MS,
+        networkMode: "always",
+        retry: false,
+        // Comparing thousands of rows costs more than rendering the few that are visible.
+        structuralSharing: false,
+      },
+    },
+  });
+}
+
+export function createAppServices(dependencies: AppDependencies): AppServices {
+  const queryClient = createQueryClient();
+  const stores = {
+    marketSync: new MarketSync(dependencies.api),
+    settings: createSettingsStore(),
+    watchlist: createWatchlistStore(),
+    savedScreens: createSavedScreenStore(),
+  };
+  return {
+    ...dependencies,
+    ...stores,
+    queryClient,
+    async loadStoredData() {
+      await Promise.all(Object.values(stores).map((store) => store.load()));
+    },
+    async refreshMarketData() {
+      await Promise.all([stores.marketSync.sync(), queryClient.invalidateQueries()]);
+    },
+  };
+}

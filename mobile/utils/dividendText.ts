@@ -1,0 +1,21 @@
+import type { DividendEvent, YearlyYield } from "@lotwise/core";
+import type { TFunction } from "i18next";
+import { formatDividend, formatPercent, formatPrice } from "./formatNumber";
+
+/** One line for each thing that the event distributes. */
+export function describeDividend(t: TFunction, { cashDividend, stockDividend, rightsIssue }: DividendEvent): string[] {
+  const lines: string[] = [];
+  if (stockDividend > 0) lines.push(t("dividends.stock", { amount: formatDividend(stockDividend) }));
+  if (rightsIssue) {
+    lines.push(t("dividends.rightsIssue", { ratio: formatPercent(rightsIssue.ratioPct) }));
+    lines.push(t("dividends.rightsIssuePrice", { price: formatPrice(rightsIssue.price) }));
+  }
+  if (cashDividend === null) return [t("dividends.cashNotAnnounced"), ...lines];
+  if (cashDividend === 0 && lines.length > 0) return lines;
+  return [t("dividends.cash", { amount: formatDividend(cashDividend) }), ...lines];
+}
+
+export function describeYieldBasis(t: TFunction, { paymentCount, isAdjusted }: YearlyYield): string {
+  const payments = t("dividends.payments", { count: paymentCount });
+  return isAdjusted ? `${payments} · ${t("dividends.adjusted")}` : payments;
+}

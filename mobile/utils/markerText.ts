@@ -1,0 +1,35 @@
+import { type Flag, MAX_STREAK_DAYS, type Reason } from "@lotwise/core";
+import type { TFunction } from "i18next";
+import { formatDecimal, formatLots, formatSignedPercent } from "./formatNumber";
+
+/** U+FE0F selects the color form of ⚡. */
+export const FLAG_SYMBOLS: Record<Flag, string> = { UNUSUAL: "⚡\uFE0F", STRONG: "🔥" };
+
+export function appendFlagSymbols(name: string, flags: readonly Flag[]): string {
+  return [name, ...flags.map((flag) => FLAG_SYMBOLS[flag])].join(" ");
+}
+
+export function describeReason(t: TFunction, reason: Reason): string {
+  if (reason.kind === "HIGH_SCORE") return t("reasons.highScore", { score: reason.score });
+  if (reason.kind === "ALL_THREE_BUYING") {
+    return t("reasons.allThreeBuying", { change: formatSignedPercent(reason.changePct) });
+  }
+
+  const side = reason.netShares > 0 ? "BUY" : "SELL";
+  const values = {
+    group: t(`groups.${reason.group}`),
+    flow: t(`reasons.flow.${side}`, { lots: formatLots(Math.abs(reason.netShares)) }),
+  };
+  if (reason.kind === "REVERSAL") return t(`reasons.reversal.${side}`, values);
+  if (reason.multiple === null) return t("reasons.firstActivity", values);
+  return t("reasons.spike", { ...values, multiple: formatDecimal(reason.multiple, 0, 1) });
+}
+
+/** `streakDays` is signed. The longest streak that is counted reads "60+". */
+export function describeStreak(t: TFunction, streakDays: number): string {
+  if (streakDays === 0) return t("streak.none");
+  const dayCount = Math.abs(streakDays);
+  return t(streakDays > 0 ? "streak.BUY" : "streak.SELL", {
+    days: dayCount === MAX_STREAK_DAYS ? `${dayCount}+` : dayCount,
+  });
+}

@@ -1,0 +1,10 @@
+import type { z } from "zod";
+
+/** Null when `text` is absent, is not JSON or does not match `schema`. */
+export function parseJson<Value>(text: string | null | undefined, schema: z.ZodType<Value>): Value | null {
+  try {
+    return schema.parse(JSON.parse(text ?? ""));
+  } catch {
+    return null;
+  }
+}
