@@ -1,0 +1,25 @@
+// The development entry. EXPO_PUBLIC_DEV_MODE and EXPO_PUBLIC_DEV_API_PORT come from server/startDevelopment.ts.
+import { registerApp } from "@/registerApp";
+import { nativeDevice } from "@/services/device";
+import { createHttpApi } from "@/services/httpApi";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { browserDevice } from "./browserDevice";
+import { createFakeApi } from "./fakeApi";
+import { FailureModeSwitch, SampleDataLabel } from "./overlays";
+
+const device = Platform.OS === "web" ? browserDevice : nativeDevice;
+
+/** The API runs on the machine that serves the bundle, so a phone on the same network reaches it too. */
+function getApiUrl(): string {
+  const hostname = Constants.expoConfig?.hostUri?.split(":")[0] ?? window.location.hostname;
+  return `http://${hostname}:${String(process.env.EXPO_PUBLIC_DEV_API_PORT ?? 3000)}`;
+}
+
+if (process.env.EXPO_PUBLIC_DEV_MODE === "fake") {
+  const api = createFakeApi();
+  registerApp({ api, device }, <FailureModeSwitch api={api} />);
+} else {
+  const isLive = process.env.EXPO_PUBLIC_DEV_MODE === "live";
+  registerApp({ api: createHttpApi(getApiUrl()), device }, !isLive && <SampleDataLabel />);
+}

@@ -1,0 +1,46 @@
+import { COLORS } from "@/constants/colors";
+import { useServices } from "@/contexts/services-context";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, Text } from "react-native";
+import { initialWindowMetrics } from "react-native-safe-area-context";
+import { FAILURE_MODES, type FakeApi } from "./fakeApi";
+
+export function SampleDataLabel(): ReactElement {
+  return <Text style={styles.label}>Sample data</Text>;
+}
+
+/** Each press selects the next failure mode and syncs. */
+export function FailureModeSwitch({ api }: { api: FakeApi }): ReactElement {
+  const { refreshMarketData } = useServices();
+  const [modeIndex, setModeIndex] = useState(0);
+
+  function selectNextMode(): void {
+    const nextIndex = (modeIndex + 1) % FAILURE_MODES.length;
+    setModeIndex(nextIndex);
+    api.setFailureMode(FAILURE_MODES[nextIndex] ?? "none");
+    void refreshMarketData();
+  }
+
+  return (
+    <Text
+      role="button"
+      onPress={selectNextMode}
+      style={[styles.label, styles.switch]}
+    >{`Sample data\nFailure: ${FAILURE_MODES[modeIndex] ?? ""}`}</Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    position: "absolute",
+    top: initialWindowMetrics?.insets.top ?? 0,
+    alignSelf: "center",
+    paddingHorizontal: 8,
+    borderRadius: 6,
+    fontSize: 10,
+    textAlign: "center",
+    color: COLORS.light.warningText,
+    backgroundColor: COLORS.light.warningSurface,
+  },
+  switch: { paddingVertical: 6 },
+});
