@@ -5,10 +5,13 @@ import { createHttpApi } from "@/services/httpApi";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { browserDevice } from "./browserDevice";
+import { preventScrollAfterLongPress } from "./browserTouch";
 import { createFakeApi } from "./fakeApi";
 import { FailureModeSwitch, SampleDataLabel } from "./overlays";
 
-const device = Platform.OS === "web" ? browserDevice : nativeDevice;
+const isBrowser = Platform.OS === "web";
+const device = isBrowser ? browserDevice : nativeDevice;
+if (isBrowser) preventScrollAfterLongPress();
 
 /** The API runs on the machine that serves the bundle, so a phone on the same network reaches it too. */
 function getApiUrl(): string {

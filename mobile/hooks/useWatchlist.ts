@@ -16,9 +16,9 @@ export function useIsWatched(code: string): boolean {
 
 interface WatchlistActions {
   addStock: (stock: { code: string; name: string }) => Promise<void>;
-  /** Offers Undo. This and `moveStock` resolve to whether the change was stored. */
-  removeStock: (code: string) => Promise<boolean>;
-  moveStock: (code: string, toIndex: number) => Promise<boolean>;
+  /** Offers Undo. */
+  removeStock: (code: string) => Promise<void>;
+  moveStock: (code: string, toIndex: number) => Promise<void>;
 }
 
 export function useWatchlistActions(): WatchlistActions {
@@ -41,8 +41,9 @@ export function useWatchlistActions(): WatchlistActions {
       const item = watchlist.getState().value[index];
       const isStored = await awaitWrite(watchlist.update((items) => removeWatchItem(items, code)));
       if (isStored && item) showUndoToast(item.name, () => insertItem(item, index));
-      return isStored;
     },
-    moveStock: (code, toIndex) => awaitWrite(watchlist.update((items) => moveWatchItem(items, code, toIndex))),
+    moveStock: async (code, toIndex) => {
+      await awaitWrite(watchlist.update((items) => moveWatchItem(items, code, toIndex)));
+    },
   };
 }

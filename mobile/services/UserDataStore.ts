@@ -12,7 +12,7 @@ interface UserDataState<Value> {
   isUnreadable: boolean;
 }
 
-/** One value that the user created. The state changes only after its write succeeds, so the screen shows what is stored. */
+/** One value that the user created. A change shows at once, and is rolled back when its write fails. */
 export class UserDataStore<Value> extends Store<UserDataState<Value>> {
   private readonly key: string;
   private readonly schema: z.ZodType<Value>;
@@ -42,9 +42,7 @@ export class UserDataStore<Value> extends Store<UserDataState<Value>> {
       // The earlier failure may have been a transient read error.
       if (this.getState().isUnreadable) await this.load();
       if (this.getState().isUnreadable) throw new UnreadableDataError(`The value of "${this.key}" cannot be read`);
-      const value = getNextValue(this.getState().value);
-      await AsyncStorage.setItem(this.key, JSON.stringify(this.schema.parse(value)));
-      this.setState({ value });
+      await this.writeValue(getNextValue(this.getState().value));
     });
     this.lastUpdate = Promise.allSettled([update]);
     return update;
@@ -56,5 +54,17 @@ export class UserDataStore<Value> extends Store<UserDataState<Value>> {
     if (text !== null) await AsyncStorage.setItem(`${this.key}/unreadable/${Date.now()}`, text);
     await AsyncStorage.removeItem(this.key);
     await this.load();
+  }
+
+  private async writeValue(value: Value): Promise<void> {
+    const previousValue = this.getState().value;
+    const text = JSON.stringify(this.schema.parse(value));
+    this.setState({ value });
+    try {
+      await AsyncStorage.setItem(this.key, text);
+    } catch (error) {
+      this.setState({ value: previousValue });
+      throw error;
+    }
   }
 }

@@ -1,6 +1,6 @@
 import type { DividendEvent, YearlyYield } from "@lotwise/core";
 import type { TFunction } from "i18next";
-import { formatDividend, formatPercent, formatPrice } from "./formatNumber";
+import { formatDecimal, formatDividend, formatPercent, formatPrice } from "./formatNumber";
 
 /** One line for each thing that the event distributes. */
 export function describeDividend(t: TFunction, { cashDividend, stockDividend, rightsIssue }: DividendEvent): string[] {
@@ -13,6 +13,10 @@ export function describeDividend(t: TFunction, { cashDividend, stockDividend, ri
   if (cashDividend === null) return [t("dividends.cashNotAnnounced"), ...lines];
   if (cashDividend === 0 && lines.length > 0) return lines;
   return [t("dividends.cash", { amount: formatDividend(cashDividend) }), ...lines];
+}
+
+export function formatYearlyCash(t: TFunction, { cashDividend }: YearlyYield): string {
+  return t("dividends.perShare", { amount: formatDecimal(cashDividend, 0, 3) });
 }
 
 export function describeYieldBasis(t: TFunction, { paymentCount, isAdjusted }: YearlyYield): string {

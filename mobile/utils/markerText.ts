@@ -2,11 +2,14 @@ import { type Flag, MAX_STREAK_DAYS, type Reason } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import { formatDecimal, formatLots, formatSignedPercent } from "./formatNumber";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 /** U+FE0F selects the color form of ⚡. */
 export const FLAG_SYMBOLS: Record<Flag, string> = { UNUSUAL: "⚡\uFE0F", STRONG: "🔥" };
 
 export function appendFlagSymbols(name: string, flags: readonly Flag[]): string {
-  return [name, ...flags.map((flag) => FLAG_SYMBOLS[flag])].join(" ");
+  const symbols = flags.map((flag) => FLAG_SYMBOLS[flag]).join(NO_BREAK_SPACE);
+  return `${name} ${symbols}`.trim();
 }
 
 export function describeReason(t: TFunction, reason: Reason): string {

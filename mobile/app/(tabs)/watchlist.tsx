@@ -9,7 +9,7 @@ import { LoadError, StateMessage } from "@/components/StateMessage";
 import { TabScreen } from "@/components/TabScreen";
 import { UnreadableDataBanner } from "@/components/UnreadableDataBanner";
 import { DailySummaryCard } from "@/components/watchlist/DailySummaryCard";
-import { SortableWatchlist } from "@/components/watchlist/SortableWatchlist";
+import { ReorderableWatchlist } from "@/components/watchlist/ReorderableWatchlist";
 import { layout } from "@/constants/layout";
 import { useServices } from "@/contexts/services-context";
 import { useCsvExport } from "@/hooks/useCsvExport";
@@ -53,7 +53,7 @@ export default function WatchlistScreen(): ReactElement {
   );
   return (
     <TabScreen title={t("tabs.watchlist")}>
-      <SortableWatchlist
+      <ReorderableWatchlist
         items={items}
         rows={data?.rows ?? []}
         isLoaded={data !== undefined && !isPlaceholderData}

@@ -1,17 +1,16 @@
 import type { YieldQuery, YieldRow } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { DataList } from "@/components/DataList";
+import { ChipRow } from "@/components/ChipRow";
 import { MarketFilterChips } from "@/components/MarketFilterChips";
 import { ColumnTitle, NumberColumn, PRICE_COLUMN_WIDTH, PriceColumn } from "@/components/NumberColumn";
 import { StockListHeader, StockListRow } from "@/components/StockListRow";
-import { layout } from "@/constants/layout";
 import { useFilter } from "@/hooks/useFilter";
 import { useDividendYields } from "@/hooks/useMarketData";
-import { describeYieldBasis } from "@/utils/dividendText";
-import { formatDividend, formatPercent } from "@/utils/formatNumber";
+import { describeYieldBasis, formatYearlyCash } from "@/utils/dividendText";
+import { formatPercent } from "@/utils/formatNumber";
 
 const YIELD_COLUMN_WIDTH = 92;
 
@@ -24,7 +23,7 @@ function YieldListRow({ row, rank }: { row: YieldRow; rank: number }): ReactElem
         width={YIELD_COLUMN_WIDTH}
         value={formatPercent(row.yieldPct)}
         color="primary"
-        detail={t("dividends.perShare", { amount: formatDividend(row.cashDividend) })}
+        detail={formatYearlyCash(t, row)}
       />
     </StockListRow>
   );
@@ -36,9 +35,9 @@ export function YieldRanking(): ReactElement {
   const { data, error } = useDividendYields(filter);
   const header = (
     <>
-      <View style={layout.wrappingRow}>
+      <ChipRow>
         <MarketFilterChips filter={filter} onChange={updateFilter} />
-      </View>
+      </ChipRow>
       <AppText variant="caption">{t("dividends.yieldNote")}</AppText>
       <StockListHeader>
         <ColumnTitle width={PRICE_COLUMN_WIDTH} title={t("columns.close")} />

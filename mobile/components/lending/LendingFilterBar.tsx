@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ColumnText } from "@/components/AppText";
 import { Chip } from "@/components/Chip";
+import { ChipRow } from "@/components/ChipRow";
 import { MarketFilterChips } from "@/components/MarketFilterChips";
 import { OptionList } from "@/components/OptionList";
-import { layout } from "@/constants/layout";
 import { LENDING_SECTIONS } from "@/constants/lending";
 import { useSheet } from "@/contexts/sheet-context";
 import { useShownPublication } from "@/hooks/useSync";
@@ -37,7 +37,7 @@ export function LendingFilterBar({ filter, onChange }: LendingFilterBarProps): R
 
   return (
     <View>
-      <View style={layout.wrappingRow}>
+      <ChipRow>
         <Chip
           isActive
           label={t(`lending.keys.${filter.sort}.name`)}
@@ -50,7 +50,7 @@ export function LendingFilterBar({ filter, onChange }: LendingFilterBarProps): R
           onPress={() => onChange({ dir: isDescending ? "ASC" : "DESC" })}
         />
         <MarketFilterChips filter={filter} onChange={onChange} />
-      </View>
+      </ChipRow>
       <ColumnText variant="caption">{t(`lending.keys.${filter.sort}.description`)}</ColumnText>
       {lendingDate !== null && lendingDate !== dataDate && (
         <ColumnText variant="caption" color="warningText">

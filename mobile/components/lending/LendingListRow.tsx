@@ -8,7 +8,7 @@ import { useColumnScale, useContentWidth } from "@/hooks/useLayout";
 import { formatLendingValue } from "@/utils/lendingText";
 
 const COLUMN_WIDTH = 74;
-const NARROW_COLUMN_WIDTH = 52;
+const NARROW_COLUMN_WIDTH = 56;
 const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
 
 /** The sorted key, then the leading keys of its report, as many as fit. */

@@ -2,6 +2,7 @@ import { RANKING_SORTS, type RankingsQuery, SIDES } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { ChipRow } from "@/components/ChipRow";
 import { MarketFilterChips } from "@/components/MarketFilterChips";
 import { OptionChip } from "@/components/OptionChip";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -30,7 +31,7 @@ export function RankingFilterBar({ filter, onChange }: RankingFilterBarProps): R
           style={styles.sides}
         />
       </View>
-      <View style={layout.wrappingRow}>
+      <ChipRow>
         <OptionChip
           title={t("rankings.sortTitle")}
           values={RANKING_SORTS}
@@ -41,7 +42,7 @@ export function RankingFilterBar({ filter, onChange }: RankingFilterBarProps): R
         />
         <MarketFilterChips filter={filter} onChange={onChange} />
         <PriceRangeChip range={filter} onChange={onChange} />
-      </View>
+      </ChipRow>
     </View>
   );
 }

@@ -1,21 +1,14 @@
 import type { Screen } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 import { Chip } from "@/components/Chip";
-import { SCREEN_MARGIN } from "@/constants/layout";
+import { ChipRow } from "@/components/ChipRow";
 import { SCREEN_PRESETS } from "@/constants/screener";
 
 export function PresetChips({ onSelect }: { onSelect: (screen: Screen & { name: string }) => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow>
       {SCREEN_PRESETS.map((preset) => {
         const name = t(`screener.presets.${preset.name}`);
         return (
@@ -26,11 +19,6 @@ export function PresetChips({ onSelect }: { onSelect: (screen: Screen & { name: 
           />
         );
       })}
-    </ScrollView>
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scroller: { marginHorizontal: -SCREEN_MARGIN, marginBottom: -5 },
-  content: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
-});

@@ -9,9 +9,9 @@ import { ExpandableList } from "@/components/ExpandableList";
 import { Section } from "@/components/Section";
 import { StatisticGrid } from "@/components/StatisticGrid";
 import { layout } from "@/constants/layout";
-import { describeYieldBasis } from "@/utils/dividendText";
+import { describeYieldBasis, formatYearlyCash } from "@/utils/dividendText";
 import { formatDate, formatMonthDay } from "@/utils/formatDate";
-import { formatDividend, formatPercent } from "@/utils/formatNumber";
+import { formatPercent } from "@/utils/formatNumber";
 
 const COLLAPSED_EVENT_COUNT = 4;
 
@@ -51,7 +51,7 @@ export function DividendHistory({ detail: { stock, dividends } }: { detail: Stoc
             { label: t("stock.yearlyYield"), value: formatPercent(yearlyYield.yieldPct) },
             {
               label: describeYieldBasis(t, yearlyYield),
-              value: t("dividends.perShare", { amount: formatDividend(yearlyYield.cashDividend) }),
+              value: formatYearlyCash(t, yearlyYield),
             },
           ]}
         />

@@ -6,7 +6,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Section } from "@/components/Section";
 import { StatisticGrid } from "@/components/StatisticGrid";
-import { formatDecimal, formatPercent, formatPrice, formatSigned, formatSignedPercent } from "@/utils/formatNumber";
+import { formatDecimal, formatPercent, formatSigned, formatSignedPercent } from "@/utils/formatNumber";
 import { describeStreak } from "@/utils/markerText";
 import { getSignColor } from "@/utils/signColor";
 import { TableRow } from "./TableRow";
@@ -52,7 +52,7 @@ export function PositionStatistics({ detail: { stock, statistics } }: { detail: 
           const closeVersusCostPct = estimate?.closeVersusCostPct ?? null;
           const cells = [
             { text: describeStreak(t, streakDays), color: getSignColor(streakDays) },
-            { text: formatPrice(estimate?.cost ?? null) },
+            { text: formatDecimal(estimate?.cost ?? null, 2) },
             { text: formatSignedPercent(closeVersusCostPct), color: getSignColor(closeVersusCostPct) },
           ];
           return <TableRow key={group} label={t(`groups.${group}`)} cells={cells} />;

@@ -1,7 +1,7 @@
 import { SCORE_WEIGHTS, type StockDetail } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { AppText, ColumnText, NumberText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Meter } from "@/components/charts/Meter";
@@ -35,9 +35,9 @@ export function ScoreCard({ detail: { dataDate, scores } }: { detail: StockDetai
   const width = useContentWidth() - 2 * CARD_PADDING;
   const current = scores.find(({ date }) => date === dataDate);
   return (
-    <Card>
+    <Card style={styles.card}>
       <View style={layout.spreadRow}>
-        <View style={[layout.row, layout.shrink]}>
+        <View style={styles.title}>
           <ColumnText role="heading" variant="section" style={layout.shrink}>
             {t("score.title")}
           </ColumnText>
@@ -56,7 +56,7 @@ export function ScoreCard({ detail: { dataDate, scores } }: { detail: StockDetai
       {current ? (
         <View style={layout.row}>
           {PARTS.map((part) => (
-            <View key={part} accessible style={layout.fill}>
+            <View key={part} accessible style={styles.part}>
               <ColumnText variant="caption">{t(`score.parts.${part}`)}</ColumnText>
               <ColumnText variant="row">
                 {formatDecimal(current[part], 1)}
@@ -72,3 +72,9 @@ export function ScoreCard({ detail: { dataDate, scores } }: { detail: StockDetai
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 4 },
+  title: { flexDirection: "row", alignItems: "center", flexShrink: 1 },
+  part: { flex: 1, gap: 2 },
+});

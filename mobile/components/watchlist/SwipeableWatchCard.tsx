@@ -1,31 +1,34 @@
-import { type ReactElement, useRef } from "react";
+import { impactAsync } from "expo-haptics";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
-import Sortable from "react-native-sortables";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useReorderableDrag } from "react-native-reorderable-list";
 import { Icon } from "@/components/Icon";
 import { openStockDetail } from "@/components/StockListRow";
+import { Touchable } from "@/components/Touchable";
 import { RADIUS } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
 import { useWatchlistActions } from "@/hooks/useWatchlist";
 import { WatchCard, type WatchCardProps } from "./WatchCard";
 
+export const DRAG_DELAY_MS = 350;
 const DELETE_THRESHOLD = 110;
 
 /** Screen readers get the swipe and the drag as accessibility actions. */
 export function SwipeableWatchCard({ index, ...cardProps }: WatchCardProps & { index: number }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const swipeableRef = useRef<SwipeableMethods>(null);
+  const dragCard = useReorderableDrag();
   const { removeStock, moveStock } = useWatchlistActions();
   const { code } = cardProps.item;
 
-  async function deleteStock(): Promise<void> {
-    if (!(await removeStock(code))) swipeableRef.current?.close();
+  function startDrag(): void {
+    void impactAsync();
+    dragCard();
   }
 
   const actions = [
-    { name: "activate", run: () => openStockDetail(code) },
     { name: "delete", label: t("common.delete"), run: () => void removeStock(code) },
     { name: "moveUp", label: t("watchlist.moveUp"), run: () => void moveStock(code, index - 1) },
     { name: "moveDown", label: t("watchlist.moveDown"), run: () => void moveStock(code, index + 1) },
@@ -38,27 +41,28 @@ export function SwipeableWatchCard({ index, ...cardProps }: WatchCardProps & { i
 
   return (
     <Swipeable
-      ref={swipeableRef}
       rightThreshold={DELETE_THRESHOLD}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
-      onSwipeableWillOpen={() => void deleteStock()}
+      onSwipeableWillOpen={() => void removeStock(code)}
+      containerStyle={styles.container}
     >
-      <Sortable.Touchable
+      <Touchable
         testID={`stock-row-${code}`}
-        accessible
-        role="button"
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
         onAccessibilityAction={({ nativeEvent }) => actions.find(({ name }) => name === nativeEvent.actionName)?.run()}
-        onTap={() => openStockDetail(code)}
+        onPress={() => openStockDetail(code)}
+        onLongPress={startDrag}
+        delayLongPress={DRAG_DELAY_MS}
       >
         <WatchCard {...cardProps} />
-      </Sortable.Touchable>
+      </Touchable>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { marginBottom: 10 },
   deleteAction: {
     flex: 1,
     alignItems: "flex-end",

@@ -1,0 +1,22 @@
+import { DRAG_DELAY_MS } from "@/components/watchlist/SwipeableWatchCard";
+
+/**
+ * On a phone, a long press claims the touch, and the list under it stops scrolling.
+ * A browser starts scrolling anyway and cancels the drag, unless the touch's first move is prevented.
+ */
+export function preventScrollAfterLongPress(): void {
+  let touchStartTime = 0;
+  let isLongPress: boolean | undefined;
+  document.addEventListener("touchstart", (event) => {
+    touchStartTime = event.timeStamp;
+    isLongPress = undefined;
+  });
+  document.addEventListener(
+    "touchmove",
+    (event) => {
+      isLongPress ??= event.timeStamp - touchStartTime >= DRAG_DELAY_MS;
+      if (isLongPress && event.cancelable) event.preventDefault();
+    },
+    { passive: false },
+  );
+}
