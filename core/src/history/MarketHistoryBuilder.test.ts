@@ -1,0 +1,43 @@
+import { expect, test } from "vitest";
+import { buildTestDetail, buildTestSnapshot } from "../testing";
+
+test("a renamed stock appears once, under its newest name", () => {
+  const { stocks } = buildTestSnapshot(
+    [
+      { name: "舊名", isQuoted: [true, false] },
+      { name: "新名", isQuoted: [false, true] },
+    ],
+    { dayCount: 2 },
+  );
+
+  expect(stocks).toMatchObject([{ name: "新名", formerNames: ["舊名"] }]);
+});
+
+test("a stock that moved between markets keeps one history", () => {
+  const { stocks } = buildTestSnapshot(
+    [
+      { market: "OTC", isQuoted: [true, false], foreign: [1000, 0] },
+      { market: "LISTED", isQuoted: [false, true], foreign: [2000] },
+    ],
+    { dayCount: 2 },
+  );
+
+  expect(stocks).toMatchObject([{ market: "LISTED", streakDays: [2, 0, 0, 2] }]);
+});
+
+test.each(["push", "unshift"] as const)("the quoting market's row wins over another added by %s", (insert) => {
+  const otherRow = { code: "2330", market: "LISTED", soldShares: 0, returnedShares: 0, outstandingShares: 7 } as const;
+
+  const { lending } = buildTestDetail(
+    { market: "OTC", netSold: [0] },
+    { editDay: ({ shortSales }) => shortSales[insert](otherRow) },
+  );
+
+  expect(lending.at(-1)?.outstandingShares).toBe(50_000);
+});
+
+test("a halted stock keeps its latest close and has no change", () => {
+  const { stock } = buildTestDetail({ close: [88, 0], isQuoted: [true, false] });
+
+  expect(stock).toMatchObject({ isQuoted: false, close: 88, changePct: null });
+});

@@ -1,0 +1,22 @@
+import { expect, test } from "vitest";
+import { parseTypedNumber } from "./text";
+
+test.each([
+  ["３", 3],
+  ["1,000", 1000],
+  ["１，２００．５", 1200.5],
+  ["1。5", 1.5],
+  [" 50 ", 50],
+  ["50.", 50],
+  [".5", 0.5],
+])("parseTypedNumber reads %j as %d", (text, expected) => {
+  expect(parseTypedNumber(text)).toBe(expected);
+});
+
+test.each(["1,5", "1e3", "0x10", "abc", ".", "1.2.3"])("parseTypedNumber rejects %j", (text) => {
+  expect(parseTypedNumber(text)).toBeNaN();
+});
+
+test("parseTypedNumber treats blank text as not given", () => {
+  expect(parseTypedNumber("　")).toBeUndefined();
+});
