@@ -8,7 +8,14 @@ import { groupBy } from "../utils/collections";
 import { compareText } from "../utils/text";
 import type { MarketHistory } from "./marketHistory";
 import { writeBorrowing, writeFlow, writeHolding, writeMargin, writeQuote, writeShortSale } from "./recordWriters";
-import { createSecurityHistory, type SecurityHistory, type SecurityReference } from "./securityHistory";
+import {
+  createSecurityHistory,
+  createSeriesTables,
+  type SeriesTables,
+  type SecurityHistory,
+  type SecurityReference,
+} from "./securityHistory";
+import { setValue } from "./series";
 
 export interface HistoryWindow {
   /** The consecutive trading days to cover, oldest first. */
@@ -25,6 +32,7 @@ export interface HistoryWindow {
 export class MarketHistoryBuilder {
   private readonly window: HistoryWindow;
   private readonly getReference: (code: string) => SecurityReference;
+  private readonly tables: SeriesTables;
   private readonly securities = new Map<string, SecurityHistory>();
   private readonly marketTotals: MarketTotal[] = [];
   private dayIndex = -1;
@@ -32,6 +40,7 @@ export class MarketHistoryBuilder {
 
   constructor(window: HistoryWindow) {
     this.window = window;
+    this.tables = createSeriesTables(window.dates.length);
     this.getReference = indexReferenceRecords(window.reference);
   }
 
@@ -81,7 +90,7 @@ export class MarketHistoryBuilder {
   private getSecurity(record: SecurityRecord): SecurityHistory {
     let security = this.securities.get(record.code);
     if (!security) {
-      security = createSecurityHistory(record, this.getReference(record.code), this.window.dates);
+      security = createSecurityHistory(record, this.getReference(record.code), this.window.dates, this.tables);
       this.securities.set(record.code, security);
     }
     return security;
@@ -105,7 +114,7 @@ export class MarketHistoryBuilder {
   private markUnknown(seriesName: "shortChange" | "netSoldShares", markets: readonly Market[]): void {
     if (markets.length === 0) return;
     for (const security of this.securities.values()) {
-      if (markets.includes(security.market)) security.series[seriesName][this.dayIndex] = NaN;
+      if (markets.includes(security.market)) setValue(security.series[seriesName], this.dayIndex, NaN);
     }
   }
 }

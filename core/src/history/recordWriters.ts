@@ -1,7 +1,8 @@
 // Each function copies one exchange record into the series of one security.
+import type BigNumber from "bignumber.js";
 import { computeNetAmount, getValuationPrice } from "../metrics/flows";
 import { computeChangePct } from "../metrics/priceChange";
-import type { Institution } from "../schemas/enums";
+
 import type {
   BorrowingRecord,
   FlowRecord,
@@ -11,7 +12,8 @@ import type {
   ShortSaleRecord,
 } from "../schemas/records";
 import { findEffectiveIndex } from "./marketHistory";
-import type { SecurityHistory } from "./securityHistory";
+import type { FlowSeries, SecurityHistory } from "./securityHistory";
+import { getValue, setValue } from "./series";
 
 export function writeQuote(
   security: SecurityHistory,
@@ -23,55 +25,65 @@ export function writeQuote(
   security.market = quote.market;
   security.isQuoted[dayIndex] = true;
   if (security.names[0] !== quote.name) security.names = [...new Set([quote.name, ...security.names])];
-  series.open[dayIndex] = quote.open ?? NaN;
-  series.high[dayIndex] = quote.high ?? NaN;
-  series.low[dayIndex] = quote.low ?? NaN;
-  series.close[dayIndex] = quote.close ?? NaN;
-  series.volume[dayIndex] = quote.volume;
-  series.tradedValue[dayIndex] = quote.tradedValue;
-  series.issuedShares[dayIndex] = quote.issuedShares ?? NaN;
+  setValue(series.open, dayIndex, quote.open ?? NaN);
+  setValue(series.high, dayIndex, quote.high ?? NaN);
+  setValue(series.low, dayIndex, quote.low ?? NaN);
+  setValue(series.close, dayIndex, quote.close ?? NaN);
+  setValue(series.volume, dayIndex, quote.volume);
+  setValue(series.tradedValue, dayIndex, quote.tradedValue);
+  setValue(series.issuedShares, dayIndex, quote.issuedShares ?? NaN);
   const priceEvent =
     quote.change === null
       ? security.priceEvents.findLast((event) => findEffectiveIndex(dates, event.date) === dayIndex)
       : undefined;
-  series.changePct[dayIndex] = computeChangePct(quote, priceEvent);
+  setValue(series.changePct, dayIndex, computeChangePct(quote, priceEvent));
+}
+
+function writeTrades(
+  flows: FlowSeries,
+  dayIndex: number,
+  price: BigNumber,
+  buyShares: number,
+  sellShares: number,
+): void {
+  setValue(flows.buyShares, dayIndex, buyShares);
+  setValue(flows.netShares, dayIndex, buyShares - sellShares);
+  setValue(flows.netAmounts, dayIndex, computeNetAmount(buyShares - sellShares, price));
 }
 
 export function writeFlow(security: SecurityHistory, dayIndex: number, flow: FlowRecord): void {
   const price = getValuationPrice(security, dayIndex);
-  function writeInstitution(institution: Institution, buyShares: number, sellShares: number): void {
-    const flowSeries = security.flows[institution];
-    flowSeries.buyShares[dayIndex] = buyShares;
-    flowSeries.netShares[dayIndex] = buyShares - sellShares;
-    flowSeries.netAmounts[dayIndex] = computeNetAmount(buyShares - sellShares, price);
-  }
-  writeInstitution("FOREIGN", flow.foreignBuy, flow.foreignSell);
-  writeInstitution("TRUST", flow.trustBuy, flow.trustSell);
-  writeInstitution("DEALER", flow.dealerOwnBuy + flow.dealerHedgeBuy, flow.dealerOwnSell + flow.dealerHedgeSell);
-  security.series.hedgeNetShares[dayIndex] = flow.dealerHedgeBuy - flow.dealerHedgeSell;
+  const dealerBuy = flow.dealerOwnBuy + flow.dealerHedgeBuy;
+  const dealerSell = flow.dealerOwnSell + flow.dealerHedgeSell;
+  writeTrades(security.flows.FOREIGN, dayIndex, price, flow.foreignBuy, flow.foreignSell);
+  writeTrades(security.flows.TRUST, dayIndex, price, flow.trustBuy, flow.trustSell);
+  writeTrades(security.flows.DEALER, dayIndex, price, dealerBuy, dealerSell);
+  setValue(security.series.hedgeNetShares, dayIndex, flow.dealerHedgeBuy - flow.dealerHedgeSell);
 }
 
 export function writeMargin({ series }: SecurityHistory, dayIndex: number, margin: MarginRecord): void {
-  series.marginBalance[dayIndex] = margin.marginBalance;
-  series.marginChange[dayIndex] = margin.marginChange;
-  series.shortBalance[dayIndex] = margin.shortBalance;
-  series.shortChange[dayIndex] = margin.shortChange;
+  setValue(series.marginBalance, dayIndex, margin.marginBalance);
+  setValue(series.marginChange, dayIndex, margin.marginChange);
+  setValue(series.shortBalance, dayIndex, margin.shortBalance);
+  setValue(series.shortChange, dayIndex, margin.shortChange);
 }
 
 export function writeShortSale({ series }: SecurityHistory, dayIndex: number, shortSale: ShortSaleRecord): void {
-  series.shortSellShares[dayIndex] = shortSale.soldShares;
-  series.netSoldShares[dayIndex] = shortSale.soldShares - shortSale.returnedShares;
-  series.outstandingShares[dayIndex] = shortSale.outstandingShares;
+  setValue(series.shortSellShares, dayIndex, shortSale.soldShares);
+  setValue(series.netSoldShares, dayIndex, shortSale.soldShares - shortSale.returnedShares);
+  setValue(series.outstandingShares, dayIndex, shortSale.outstandingShares);
 }
 
 export function writeBorrowing({ series }: SecurityHistory, dayIndex: number, borrowing: BorrowingRecord): void {
-  series.borrowBalance[dayIndex] = borrowing.borrowBalance;
-  series.borrowNew[dayIndex] = borrowing.borrowNew;
-  series.borrowReturn[dayIndex] = borrowing.borrowReturn;
+  setValue(series.borrowBalance, dayIndex, borrowing.borrowBalance);
+  setValue(series.borrowNew, dayIndex, borrowing.borrowNew);
+  setValue(series.borrowReturn, dayIndex, borrowing.borrowReturn);
 }
 
 export function writeHolding({ series }: SecurityHistory, dayIndex: number, holding: HoldingRecord): void {
-  series.foreignHoldingPct[dayIndex] = holding.foreignHoldingPct;
+  setValue(series.foreignHoldingPct, dayIndex, holding.foreignHoldingPct);
   // The quoting market's own share count takes precedence.
-  if (Number.isNaN(series.issuedShares[dayIndex])) series.issuedShares[dayIndex] = holding.issuedShares ?? NaN;
+  if (Number.isNaN(getValue(series.issuedShares, dayIndex))) {
+    setValue(series.issuedShares, dayIndex, holding.issuedShares ?? NaN);
+  }
 }

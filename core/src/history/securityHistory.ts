@@ -1,7 +1,8 @@
 import { listShareAdjustments, type ShareAdjustment, buildShareFactors } from "../metrics/shareAdjustments";
-import type { Group, Institution, Market } from "../schemas/enums";
+import type { Institution, Market } from "../schemas/enums";
 import type { DividendRecord, PriceEventRecord, SecurityRecord } from "../schemas/records";
-import { createSeries, type Series } from "./series";
+import type { GroupTuple } from "../schemas/snapshot";
+import { type Series, SeriesTable } from "./series";
 
 /** A security without a row in a stored report counts as zero in these series. */
 const ZERO_FILLED_SERIES = [
@@ -58,25 +59,43 @@ export interface SecurityHistory extends SecurityReference {
   series: Record<SeriesName, Series>;
   flows: Record<Institution, FlowSeries>;
   /** See `StockSummary.directions`. Covers every day of the history. */
-  directions: Record<Group, string>;
+  directions: GroupTuple<string>;
   shareAdjustments: ShareAdjustment[];
-  /** How many shares one share held on the first day has become on each day. */
-  shareFactors: Series;
+  /** How many shares one share held on the first day has become on each day. Null when that is always one. */
+  shareFactors: number[] | null;
 }
 
-function createSeriesRecord<Name extends string>(
-  names: readonly Name[],
-  dayCount: number,
-  initialValue: number,
-): Record<Name, Series> {
-  const entries = names.map((name) => [name, createSeries(dayCount, initialValue)]);
-  return Object.fromEntries(entries) as Record<Name, Series>;
+export interface SeriesTables {
+  series: Map<SeriesName, SeriesTable>;
+  flows: Record<Institution, Map<keyof FlowSeries, SeriesTable>>;
+}
+
+export function createSeriesTables(dayCount: number): SeriesTables {
+  function createTables<Name>(names: readonly Name[], initialValue: number): Map<Name, SeriesTable> {
+    return new Map(names.map((name) => [name, new SeriesTable(dayCount, initialValue)]));
+  }
+  return {
+    series: new Map<SeriesName, SeriesTable>([
+      ...createTables(ZERO_FILLED_SERIES, 0),
+      ...createTables(NAN_FILLED_SERIES, NaN),
+    ]),
+    flows: {
+      FOREIGN: createTables(FLOW_SERIES, 0),
+      TRUST: createTables(FLOW_SERIES, 0),
+      DEALER: createTables(FLOW_SERIES, 0),
+    },
+  };
+}
+
+function addSeriesToEach<Name extends string>(tables: Map<Name, SeriesTable>): Record<Name, Series> {
+  return Object.fromEntries([...tables].map(([name, table]) => [name, table.addSeries()])) as Record<Name, Series>;
 }
 
 export function createSecurityHistory(
   { code, market }: SecurityRecord,
   { industry, dividends, priceEvents }: SecurityReference,
   dates: readonly string[],
+  tables: SeriesTables,
 ): SecurityHistory {
   const shareAdjustments = listShareAdjustments(dividends, priceEvents);
   return {
@@ -87,16 +106,13 @@ export function createSecurityHistory(
     dividends,
     priceEvents,
     isQuoted: dates.map(() => false),
-    series: {
-      ...createSeriesRecord(ZERO_FILLED_SERIES, dates.length, 0),
-      ...createSeriesRecord(NAN_FILLED_SERIES, dates.length, NaN),
-    },
+    series: addSeriesToEach(tables.series),
     flows: {
-      FOREIGN: createSeriesRecord(FLOW_SERIES, dates.length, 0),
-      TRUST: createSeriesRecord(FLOW_SERIES, dates.length, 0),
-      DEALER: createSeriesRecord(FLOW_SERIES, dates.length, 0),
+      FOREIGN: addSeriesToEach(tables.flows.FOREIGN),
+      TRUST: addSeriesToEach(tables.flows.TRUST),
+      DEALER: addSeriesToEach(tables.flows.DEALER),
     },
-    directions: { FOREIGN: "", TRUST: "", DEALER: "", ALL: "" },
+    directions: ["", "", "", ""],
     shareAdjustments,
     shareFactors: buildShareFactors(shareAdjustments, dates),
   };

@@ -1,7 +1,7 @@
 import BigNumber from "bignumber.js";
 import type { SecurityHistory } from "../history/securityHistory";
 import { getValue, type Series, sumWindow } from "../history/series";
-import type { Group, Period } from "../schemas/enums";
+import { type Group, INSTITUTIONS, type Period } from "../schemas/enums";
 import type { FlowSums, GroupTuple, PeriodSums } from "../schemas/snapshot";
 import { roundToCents } from "../utils/numbers";
 
@@ -41,10 +41,17 @@ export function computeNetAmount(netShares: number, price: BigNumber): number {
 }
 
 /** A period longer than the history sums the stored days. Queries do not show such a period. */
+function sumPeriod(series: Series, dayIndex: number, period: Period): number {
+  return roundToCents(sumWindow(series, dayIndex, Math.min(period, dayIndex + 1)));
+}
+
 function sumPeriods(series: Series, dayIndex: number): PeriodSums {
-  const sumPeriod = (period: Period): number =>
-    roundToCents(sumWindow(series, dayIndex, Math.min(period, dayIndex + 1)));
-  return [sumPeriod(1), sumPeriod(3), sumPeriod(5), sumPeriod(10)];
+  return [
+    sumPeriod(series, dayIndex, 1),
+    sumPeriod(series, dayIndex, 3),
+    sumPeriod(series, dayIndex, 5),
+    sumPeriod(series, dayIndex, 10),
+  ];
 }
 
 export function sumFlows(
@@ -57,6 +64,14 @@ export function sumFlows(
     sumPeriods(flows.TRUST[seriesName], dayIndex),
     sumPeriods(flows.DEALER[seriesName], dayIndex),
   ];
+}
+
+export function sumNetAmount({ flows }: SecurityHistory, dayIndex: number, group: Group, period: Period): number {
+  let sum = 0;
+  for (const institution of INSTITUTIONS) {
+    if (group === "ALL" || group === institution) sum += sumPeriod(flows[institution].netAmounts, dayIndex, period);
+  }
+  return roundToCents(sum);
 }
 
 export function getFlowSum(sums: FlowSums, group: Group, period: Period): number {
@@ -80,8 +95,8 @@ function getDirection(netShares: number): string {
   return netShares > 0 ? BUYING : SELLING;
 }
 
-export function buildDirections(security: SecurityHistory): Record<Group, string> {
-  return mapGroups((group) =>
+export function buildDirections(security: SecurityHistory): GroupTuple<string> {
+  return buildGroupTuple((group) =>
     security.isQuoted
       .map((_, dayIndex) => getDirection(getNetShares(security, group, dayIndex)))
       .reverse()

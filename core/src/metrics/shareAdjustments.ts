@@ -41,13 +41,14 @@ export function multiplyRatios(adjustments: readonly ShareAdjustment[], firstDat
   return product;
 }
 
-export function buildShareFactors(adjustments: readonly ShareAdjustment[], dates: readonly string[]): Series {
-  return new Float64Array(dates.map((date) => multiplyRatios(adjustments, dates[0] ?? date, date)));
+export function buildShareFactors(adjustments: readonly ShareAdjustment[], dates: readonly string[]): number[] | null {
+  const factors = dates.map((date) => multiplyRatios(adjustments, dates[0] ?? date, date));
+  return factors.every((factor) => factor === 1) ? null : factors;
 }
 
 /** The product of the ratios dated after `dayIndex`, up to `asOfIndex`. */
 export function getAdjustmentRatio({ shareFactors }: SecurityHistory, dayIndex: number, asOfIndex: number): number {
-  return getValue(shareFactors, asOfIndex) / getValue(shareFactors, dayIndex);
+  return shareFactors === null ? 1 : (shareFactors[asOfIndex] ?? NaN) / (shareFactors[dayIndex] ?? NaN);
 }
 
 /** The mean absolute value of the 20 days that end on `endIndex`, in the shares of `asOfIndex`. */

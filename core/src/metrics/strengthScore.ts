@@ -1,5 +1,5 @@
 import { getHistoryLength, type SecurityHistory } from "../history/securityHistory";
-import { getValue, sumWindow } from "../history/series";
+import { getValue, setValue, sumWindow } from "../history/series";
 import { INSTITUTIONS } from "../schemas/enums";
 import type { StrengthScore } from "../schemas/figures";
 import { computeSum, roundTo, roundToCents } from "../utils/numbers";
@@ -56,11 +56,11 @@ export function writeScores(securities: readonly SecurityHistory[], dayIndex: nu
     const flowPoints = SCORE_WEIGHTS.flowPart * getFlowRank(flowRatio);
     const lendingPoints = SCORE_WEIGHTS.lendingPart * (size - getShortRank(shortIncrease));
     const volumePoints = SCORE_WEIGHTS.volumePart * getVolumeRank(volumeRatio);
-    security.series.flowPart[dayIndex] = flowPoints / size;
-    security.series.lendingPart[dayIndex] = lendingPoints / size;
-    security.series.volumePart[dayIndex] = volumePoints / size;
+    setValue(security.series.flowPart, dayIndex, flowPoints / size);
+    setValue(security.series.lendingPart, dayIndex, lendingPoints / size);
+    setValue(security.series.volumePart, dayIndex, volumePoints / size);
     // Dividing once keeps a sum that is exactly a half from rounding down.
-    security.series.score[dayIndex] = Math.round((flowPoints + lendingPoints + volumePoints) / size);
+    setValue(security.series.score, dayIndex, Math.round((flowPoints + lendingPoints + volumePoints) / size));
   }
 }
 

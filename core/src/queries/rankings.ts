@@ -3,7 +3,7 @@ import type { RankingsQuery } from "../schemas/requests";
 import type { List, RankingRow } from "../schemas/responses";
 import type { Snapshot, StockSummary } from "../schemas/snapshot";
 import { computePercent } from "../utils/numbers";
-import { buildRow, matchesMarketFilter, sortByValue } from "./listHelpers";
+import { matchesMarketFilter } from "./listHelpers";
 
 /** Zero leaves a security out of both sides. */
 function createSortValueGetter({ sort, group, period }: RankingsQuery): (stock: StockSummary) => number {
@@ -31,25 +31,29 @@ function matchesFilters(stock: StockSummary, query: RankingsQuery): boolean {
   );
 }
 
+/** One literal, not `buildRow`: an interpreter copies spread properties several times more slowly. */
+function buildRankingRow(stock: StockSummary, rank: number, { group, period }: RankingsQuery): RankingRow {
+  const { code, name, market, securityType, close, changePct } = stock;
+  const netShares = getFlowSum(stock.netShares, group, period);
+  const netAmount = getFlowSum(stock.netAmounts, group, period);
+  const streakDays = stock.streakDays[GROUP_INDEX[group]];
+  const netCapitalPct = computePercent(netShares, stock.issuedShares);
+  return { code, name, market, securityType, close, changePct, rank, netShares, netAmount, streakDays, netCapitalPct };
+}
+
 export function queryRankings(snapshot: Snapshot, query: RankingsQuery): List<RankingRow> {
   const { dataDate } = snapshot;
-  const { group, period, side } = query;
-  if (period > snapshot.historyDayCount) return { dataDate, rows: [] };
+  if (query.period > snapshot.historyDayCount) return { dataDate, rows: [] };
 
   const getSortValue = createSortValueGetter(query);
-  const sign = side === "BUY" ? 1 : -1;
-  const stocks = snapshot.stocks.filter((stock) => sign * getSortValue(stock) > 0 && matchesFilters(stock, query));
-  const rows = sortByValue(stocks, getSortValue, side === "BUY" ? "DESC" : "ASC")
-    .slice(0, query.limit)
-    .map((stock, index) => {
-      const netShares = getFlowSum(stock.netShares, group, period);
-      return buildRow(stock, {
-        rank: index + 1,
-        netShares,
-        netAmount: getFlowSum(stock.netAmounts, group, period),
-        streakDays: stock.streakDays[GROUP_INDEX[group]],
-        netCapitalPct: computePercent(netShares, stock.issuedShares),
-      });
-    });
+  const sign = query.side === "BUY" ? 1 : -1;
+  const matches: { stock: StockSummary; magnitude: number }[] = [];
+  for (const stock of snapshot.stocks) {
+    const magnitude = sign * getSortValue(stock);
+    if (magnitude > 0 && matchesFilters(stock, query)) matches.push({ stock, magnitude });
+  }
+  // The sort is stable, so ties keep the snapshot's code order.
+  matches.sort((left, right) => right.magnitude - left.magnitude);
+  const rows = matches.slice(0, query.limit).map(({ stock }, index) => buildRankingRow(stock, index + 1, query));
   return { dataDate, rows };
 }

@@ -1,6 +1,6 @@
 import type { SearchQuery } from "../schemas/requests";
 import type { List, SearchRow } from "../schemas/responses";
-import type { Snapshot, StockSummary } from "../schemas/snapshot";
+import type { Snapshot } from "../schemas/snapshot";
 import { memoizeByReference } from "../utils/collections";
 import { normalizeText } from "../utils/text";
 import { buildRow, sortByValue } from "./listHelpers";
@@ -8,7 +8,7 @@ import { buildRow, sortByValue } from "./listHelpers";
 const MATCH_RANK = { exactCode: 1, codePrefix: 2, namePrefix: 3, nameSubstring: 4, everyTerm: 5 } as const;
 
 interface SearchEntry {
-  stock: StockSummary;
+  stock: SearchRow;
   name: string;
   /** The code, the name and the former names. */
   fullText: string;
@@ -17,7 +17,8 @@ interface SearchEntry {
 const getSearchEntries = memoizeByReference((snapshot: Snapshot): SearchEntry[] =>
   snapshot.stocks.map((stock) => {
     const name = normalizeText(stock.name);
-    return { stock, name, fullText: `${stock.code}${name} ${stock.formerNames.map(normalizeText).join(" ")}` };
+    const fullText = `${stock.code}${name} ${stock.formerNames.map(normalizeText).join(" ")}`;
+    return { stock: buildRow(stock, { isQuoted: stock.isQuoted }), name, fullText };
   }),
 );
 
@@ -41,6 +42,6 @@ export function querySearch(snapshot: Snapshot, { q, limit }: SearchQuery): List
   for (const term of terms) entries = entries.filter((entry) => matchesTerm(entry, term));
   const rows = sortByValue(entries, (entry) => getMatchRank(entry, text), "ASC")
     .slice(0, limit)
-    .map(({ stock }) => buildRow(stock, { isQuoted: stock.isQuoted }));
+    .map(({ stock }) => stock);
   return { dataDate: snapshot.dataDate, rows };
 }

@@ -1,11 +1,12 @@
 import { getLastDayIndex, type MarketHistory } from "../history/marketHistory";
 import type { SecurityHistory } from "../history/securityHistory";
+import { getValue } from "../history/series";
+import { sumNetAmount } from "../metrics/flows";
 import { type CashFlow, computeHoldingReturnPct, listCashFlows } from "../metrics/holdingReturn";
 import type { Backtest, BacktestHorizon } from "../schemas/responses";
 import type { Screen } from "../schemas/screen";
 import { computeMean, computeMedian, roundTo, toNullable } from "../utils/numbers";
-import { createScreenPredicate, getRequiredDayCount } from "./conditions";
-import { getScreenInputs } from "./screenInputs";
+import { combinePredicates, createConditionPredicate, type FigureReader, getRequiredDayCount } from "./conditions";
 
 const HOLDING_DAY_COUNTS = [5, 10, 20] as const;
 
@@ -27,9 +28,15 @@ interface HorizonSamples {
 
 /** The securities that matched on the evening of `dayIndex`. */
 export function listSignals(history: MarketHistory, screen: Screen, dayIndex: number): SecurityHistory[] {
-  const matchesScreen = createScreenPredicate(screen);
+  const lastIndex = getLastDayIndex(history);
+  const reader: FigureReader<SecurityHistory> = {
+    getNetAmount: (security, dayOffset, group, period) => sumNetAmount(security, lastIndex - dayOffset, group, period),
+    getScore: (security, dayOffset) => getValue(security.series.score, lastIndex - dayOffset),
+  };
+  const predicates = screen.conditions.map((condition) => createConditionPredicate(condition, reader));
+  const matchesScreen = combinePredicates(screen.logic, predicates);
   return [...history.securities.values()].filter(
-    (security) => security.isQuoted[dayIndex] && matchesScreen(getScreenInputs(security, dayIndex)),
+    (security) => security.isQuoted[dayIndex] && matchesScreen(security, lastIndex - dayIndex),
   );
 }
 

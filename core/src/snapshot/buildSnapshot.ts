@@ -4,23 +4,23 @@ import type { SecurityHistory } from "../history/securityHistory";
 import { getLastKnownValue, getValue } from "../history/series";
 import { buildDividendEvent } from "../metrics/dividendEvents";
 import { computeYearlyYield, DAYS_PER_YEAR } from "../metrics/dividendYield";
-import { buildGroupTuple, countStreakDays, sumFlows } from "../metrics/flows";
+import { buildGroupTuple, countStreakDays, GROUP_INDEX, sumFlows } from "../metrics/flows";
 import { computeLendingFigures } from "../metrics/lending";
 import { listReasons } from "../metrics/markers";
 import { getStrengthScore } from "../metrics/strengthScore";
+import { MAX_CONDITION_DAYS } from "../schemas/screen";
 import type { Snapshot, StockSummary } from "../schemas/snapshot";
-import { getScreenInputs } from "../screener/screenInputs";
 import { roundTo, toNullable } from "../utils/numbers";
 import { getSecurityType } from "../utils/securityType";
 import { compareText } from "../utils/text";
 
 const MARKET_TOTAL_DAY_COUNT = 20;
+/** The longest condition, plus one day to evaluate it as of the previous trading day. */
+const DIRECTION_DAY_COUNT = MAX_CONDITION_DAYS + 1;
 
 function summarizeStock(security: SecurityHistory, lastIndex: number): StockSummary {
-  const { code, series } = security;
+  const { code, series, directions } = security;
   const [name = code, ...formerNames] = security.names;
-  const { directions, netAmounts, score } = getScreenInputs(security, lastIndex);
-  const previousInputs = getScreenInputs(security, lastIndex - 1);
   const isQuoted = security.isQuoted[lastIndex] === true;
   return {
     code,
@@ -34,12 +34,12 @@ function summarizeStock(security: SecurityHistory, lastIndex: number): StockSumm
     isQuoted,
     issuedShares: toNullable(getLastKnownValue(series.issuedShares, lastIndex)),
     netShares: sumFlows(security, "netShares", lastIndex),
-    netAmounts,
-    previousNetAmounts: previousInputs.netAmounts,
-    directions,
-    streakDays: buildGroupTuple((group) => countStreakDays(security.directions[group])),
-    score,
-    previousScore: previousInputs.score,
+    netAmounts: sumFlows(security, "netAmounts", lastIndex),
+    previousNetAmounts: sumFlows(security, "netAmounts", lastIndex - 1),
+    directions: buildGroupTuple((group) => directions[GROUP_INDEX[group]].slice(0, DIRECTION_DAY_COUNT)),
+    streakDays: buildGroupTuple((group) => countStreakDays(directions[GROUP_INDEX[group]])),
+    score: toNullable(getValue(series.score, lastIndex)),
+    previousScore: toNullable(getValue(series.score, lastIndex - 1)),
     reasons: isQuoted ? listReasons(security, lastIndex) : [],
   };
 }
