@@ -12,7 +12,6 @@ import { listSampleSecurities } from "./sample/securities";
 export const SAMPLE_DATABASE_NAME = "lotwise_sample";
 export const SAMPLE_HISTORY_DAYS = "60";
 const SAMPLE_SECURITY_COUNT = 240;
-const SAMPLE_SEED = 1;
 
 export interface DevServerOptions extends Pick<ServerOptions, "sources" | "clock" | "pollIntervalMs"> {
   databaseName: string;
@@ -21,7 +20,7 @@ export interface DevServerOptions extends Pick<ServerOptions, "sources" | "clock
 }
 
 export function createDefaultSampleSources(clock: Clock): ReportSource[] {
-  return createSampleSources(listSampleSecurities(SAMPLE_SECURITY_COUNT, SAMPLE_SEED), clock);
+  return createSampleSources(listSampleSecurities(SAMPLE_SECURITY_COUNT), clock);
 }
 
 /** The production server on a database that is created if missing. It also allows cross-origin requests, for Chromium. */

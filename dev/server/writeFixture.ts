@@ -8,10 +8,9 @@ import { listSampleSecurities, SCENARIOS } from "./sample/securities";
 
 const SECURITY_COUNT = 30;
 const DAY_COUNT = 35;
-const SEED = 1;
 
 const dataDate = SCENARIOS.foreignSpike.date;
-const securities = listSampleSecurities(SECURITY_COUNT, SEED);
+const securities = listSampleSecurities(SECURITY_COUNT);
 const dates = listSampleDates(dataDate, DAY_COUNT);
 const days = dates.map((date) => {
   const records = generateDailyRecords(securities, date);

@@ -33,13 +33,12 @@ export interface Server {
   close: () => Promise<void>;
 }
 
-/** Migrates the database and loads the current publication. The caller starts listening. */
+/** Migrates the database. The caller starts listening, which first loads the current publication. */
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { config, sources, clock, logger, pollIntervalMs = DEFAULT_POLL_INTERVAL_MS } = options;
   const database = connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database);
   const market = new MarketState(database);
-  await market.refresh();
   const app = await buildApp({ config, market, clock, logger });
 
   const shutdown = new AbortController();
@@ -66,7 +65,12 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     });
   }
 
-  const polling = pollUntilShutdown();
+  let polling: Promise<void> | undefined;
+  app.addHook("onReady", async () => {
+    await refreshMarket();
+    polling = pollUntilShutdown();
+  });
+
   return {
     app,
     runPipelineOnce,

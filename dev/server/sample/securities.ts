@@ -65,7 +65,7 @@ function generateListing(index: number): Listing {
   return [code, `範例${code}`, index % 5 < 3 ? "LISTED" : "OTC", industry, 10 + 400 * getNoise(index, "price") ** 3];
 }
 
-export function listSampleSecurities(securityCount: number, marketSeed: number): SampleSecurity[] {
+export function listSampleSecurities(securityCount: number, marketSeed = 1): SampleSecurity[] {
   const listings = NAMED_LISTINGS.slice(0, securityCount);
   for (let index = 0; listings.length < securityCount; index += 1) {
     const listing = generateListing(index);

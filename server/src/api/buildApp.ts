@@ -17,6 +17,8 @@ import { addStockRoutes } from "./routes/stocks";
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+/** The two that apply to JSON. Helmet adds the rest for the HTML of /docs only, because it rebuilds them on each request. */
+const SECURITY_HEADERS = { "x-content-type-options": "nosniff", "strict-transport-security": "max-age=31536000" };
 
 export interface AppOptions {
   config: Pick<Config, "RATE_LIMIT_PER_MINUTE" | "BACKTEST_RATE_LIMIT_PER_MINUTE" | "TRUSTED_PROXIES">;
@@ -37,6 +39,8 @@ export async function buildApp({ config, market, clock, logger }: AppOptions): P
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    // The default would also limit the onReady hook, which loads the publication.
+    pluginTimeout: 0,
     trustProxy: config.TRUSTED_PROXIES ?? false,
     routerOptions: { querystringParser: parseQueryString },
   });
@@ -44,14 +48,20 @@ export async function buildApp({ config, market, clock, logger }: AppOptions): P
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
 
-  await app.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+  app.addHook("onRequest", (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
   await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: "1 minute" });
   await app.register(etag);
   await app.register(swagger, {
     openapi: { info: { title: "Lotwise API", version: "1" } },
     transform: jsonSchemaTransform,
   });
-  await app.register(swaggerUi, { routePrefix: "/docs" });
+  await app.register(async (docs) => {
+    await docs.register(helmet, { contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } } });
+    await docs.register(swaggerUi, { routePrefix: "/docs" });
+  });
 
   const context = { app, market, clock, cache: new ResponseCache() };
   addStatusRoutes(context);

@@ -1,7 +1,13 @@
+import { Readable } from "node:stream";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { type DailyRecords, groupBy, type MarketHistory, MarketHistoryBuilder } from "@lotwise/core";
 import { loadCalendar } from "./calendar";
-import { listReports, loadRecords, type StoredReport } from "./reports";
+import { loadRecords } from "./records";
+import { listReports, type StoredReport } from "./reports";
 import type { Database } from "./schema";
+
+/** PostgreSQL reads the next days while this process computes the current one. */
+const PREFETCHED_DAY_COUNT = 2;
 
 async function loadDailyRecords(database: Database, reports: readonly StoredReport[]): Promise<DailyRecords> {
   const [quotes, flows, margins, shortSales, borrowings, holdings, marketTotals] = await Promise.all([
@@ -30,6 +36,10 @@ export async function loadMarketHistory(database: Database, dates: readonly stri
     },
   });
   const reportsByPeriod = groupBy(reports, (report) => report.period);
-  for (const date of dates) builder.appendDay(await loadDailyRecords(database, reportsByPeriod.get(date) ?? []));
+  const loadDay = (date: string): Promise<DailyRecords> => loadDailyRecords(database, reportsByPeriod.get(date) ?? []);
+  for await (const records of Readable.from(dates).map(loadDay, { concurrency: PREFETCHED_DAY_COUNT })) {
+    builder.appendDay(records as DailyRecords);
+    await yieldToEventLoop();
+  }
   return builder.build();
 }

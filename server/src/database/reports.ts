@@ -1,6 +1,5 @@
 import { createHash } from "node:crypto";
 import { sql } from "kysely";
-import type { RecordsByKind } from "../exchanges/reportSource";
 import type { Database, StoredKind } from "./schema";
 
 export interface StoredReport {
@@ -48,22 +47,4 @@ export async function saveReport(
     );
     return stored;
   });
-}
-
-/** The records of those `reports` that are of `kind`, in the order of `reports` and then of the table's columns. */
-export async function loadRecords<Kind extends StoredKind>(
-  database: Database,
-  kind: Kind,
-  reports: readonly StoredReport[],
-): Promise<RecordsByKind[Kind]> {
-  const queries = reports
-    .filter((report) => report.kind === kind)
-    .map(({ id }) =>
-      // One JSON value decodes faster than a result row per record, and keeps bigint and numeric values as numbers.
-      sql<{ records: object[] | null }>`
-        select json_agg(record order by record) as records from ${sql.table(kind)} as record where "reportId" = ${id}
-      `.execute(database),
-    );
-  const results = await Promise.all(queries);
-  return results.flatMap(({ rows }) => rows[0]?.records ?? []) as RecordsByKind[Kind];
 }

@@ -23,6 +23,8 @@ export function parseText(cell: unknown): string {
 }
 
 export function parseInteger(cell: unknown): number {
+  // About half of all cells.
+  if (cell === "0") return 0;
   const digits = parseText(cell).replaceAll(",", "");
   if (!INTEGER_PATTERN.test(digits)) throw createCellError("an integer", cell);
   return Number(digits);

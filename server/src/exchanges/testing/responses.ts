@@ -1,0 +1,69 @@
+// The exchanges' column names and envelopes, for building responses from small tables.
+import { REPORT_DEFINITIONS } from "../exchangeSources";
+
+const FIELDS = {
+  MI_INDEX:
+    "證券代號|證券名稱|成交股數|成交筆數|成交金額|開盤價|最高價|最低價|收盤價|漲跌(+/-)|漲跌價差|最後揭示買價|最後揭示買量|最後揭示賣價|最後揭示賣量|本益比",
+  T86: "證券代號|證券名稱|外陸資買進股數(不含外資自營商)|外陸資賣出股數(不含外資自營商)|外陸資買賣超股數(不含外資自營商)|外資自營商買進股數|外資自營商賣出股數|外資自營商買賣超股數|投信買進股數|投信賣出股數|投信買賣超股數|自營商買賣超股數|自營商買進股數(自行買賣)|自營商賣出股數(自行買賣)|自營商買賣超股數(自行買賣)|自營商買進股數(避險)|自營商賣出股數(避險)|自營商買賣超股數(避險)|三大法人買賣超股數",
+  MI_MARGN:
+    "代號|名稱|買進|賣出|現金償還|前日餘額|今日餘額|次一營業日限額|買進|賣出|現券償還|前日餘額|今日餘額|次一營業日限額|資券互抵|註記",
+  TWT93U:
+    "代號|名稱|前日餘額|賣出|買進|現券|今日餘額|次一營業日限額|前日餘額|當日賣出|當日還券|當日調整|當日餘額|次一營業日可限額|備註",
+  TWT72U:
+    "證券代號|證券名稱|前日借券餘額(1)股|本日異動股借券(2)|本日異動股還券(3)|本日借券餘額股(4)=(1)+(2)-(3)|本日收盤價(5)單位：元|借券餘額市值單位：元(6)=(4)*(5)|市場別",
+  MI_QFIIS:
+    "證券代號|證券名稱|國際證券編碼|發行股數|外資及陸資尚可投資股數|全體外資及陸資持有股數|外資及陸資尚可投資比率|全體外資及陸資持股比率",
+  BFI82U: "單位名稱|買進金額|賣出金額|買賣差額",
+  FMTQIK: "日期|成交股數",
+  holidaySchedule: "日期|名稱|說明",
+  TWT49U: "資料日期|股票代號|股票名稱|除權息前收盤價|除權息參考價|權值+息值|權/息|漲停價格|跌停價格|開盤競價基準",
+  TWTAUU: "恢復買賣日期|股票代號|名稱|停止買賣前收盤價格|恢復買賣參考價|漲停價格|跌停價格|開盤競價基準",
+  TWTCAU: "恢復買賣日期|ETF代號|名稱|分割(反分割)|停止買賣前收盤價格|恢復買賣參考價|漲停價格|跌停價格|開盤競價基準",
+  etfDiv:
+    "證券代號|證券簡稱|除息交易日|收益分配基準日|收益分配發放日|收益分配金額 (每1受益權益單位)|收益分配標準|公告年度",
+  dailyQuotes:
+    "代號|名稱|收盤|漲跌|開盤|最高|最低|均價|成交股數|成交金額(元)|成交筆數|最後買價|最後買量(張數)|最後賣價|最後賣量(張數)|發行股數|次日 參考價|次日 漲停價|次日 跌停價",
+  dailyTrade: `代號|名稱|${"買進股數|賣出股數|買賣超股數|".repeat(7)}三大法人買賣超股數合計`,
+  margin_balance:
+    "代號|名稱|前資餘額(張)|資買|資賣|現償|資餘額|資屬證金|資使用率(%)|資限額|前券餘額(張)|券賣|券買|券償|券餘額|券屬證金|券使用率(%)|券限額|資券相抵(張)|備註",
+  margin_sbl:
+    "股票代號|股票名稱|前日餘額|賣出|買進|現券|當日餘額|限額|前日餘額|當日賣出|當日還券|當日調整數額|當日餘額|次一營業日可借券賣出限額|備註",
+  qfii: "排行|代號|名稱|發行股數(A)|僑外資及陸資尚可投資股數B=A*F-C|僑外資及陸資持有股數(C)|僑外資及陸資尚可投資比率(D=B/A)|僑外資及陸資持股比率(E=C/A)",
+  insti_summary: "單位名稱|買進金額(元)|賣出金額(元)|買賣超(元)",
+  exDailyQ: "除權息日期|代號|名稱|除權息前收盤價|除權息參考價|權值|息值|權值+息值|權/息|漲停價|跌停價|開始交易基準價",
+  pvChgRslt: "恢復買賣日期|證券代號|證券名稱|最後交易日之收盤價格|恢復買賣開始參考價|漲停價格|跌停價格|開始交易基準價",
+};
+
+export const REPORT_DATE = "2026-12-09";
+export const REPORT_RANGE = { startDate: REPORT_DATE, endDate: REPORT_DATE };
+
+export function getDefinition(name: string) {
+  return REPORT_DEFINITIONS.find((definition) => definition.name === name)!;
+}
+
+/** The response of report `name` for 2026-12-09. Each row is its cells joined by "|". */
+export function buildResponse(name: keyof typeof FIELDS, rows: string[], tableFields = {}) {
+  const { exchange, coverage } = getDefinition(name);
+  const date = "20261209";
+  const table = {
+    title: "115年12月09日",
+    fields: FIELDS[name].split("|"),
+    data: rows.map((row) => row.split("|")),
+    ...tableFields,
+  };
+  if (exchange === "TPEx") {
+    return JSON.stringify({
+      stat: "ok",
+      date: coverage === "DAY" ? date : `${date}~${date}`,
+      tables: [{ totalCount: rows.length, ...table }, {}],
+    });
+  }
+  if (name === "etfDiv") return JSON.stringify({ status: "ok", ...table });
+  if (name === "MI_INDEX") return JSON.stringify({ stat: "OK", date, tables: [...Array(8).fill({}), table, {}] });
+  if (name === "MI_MARGN") return JSON.stringify({ stat: "OK", date, tables: [{ fields: ["項目"], data: [] }, table] });
+  return JSON.stringify({ stat: "OK", date, strDate: date, endDate: date, total: rows.length, ...table });
+}
+
+export function parseResponse(name: string, text: string) {
+  return getDefinition(name).parseResponse(text, REPORT_RANGE);
+}
