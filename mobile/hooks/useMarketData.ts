@@ -98,7 +98,8 @@ export function useStockDetail(code: string): UseQueryResult<StockDetailResult> 
     queryKey: queryKeys.stockDetail(publication?.publicationId, code),
     queryFn: () => loadStockDetail(api, marketSync, code),
     staleTime: ({ state }) => (state.data?.dailyHistory === "CURRENT" ? Infinity : 0),
-    placeholderData: (): StockDetailResult | undefined => {
+    placeholderData: (previous): StockDetailResult | undefined => {
+      if (previous?.detail.stock.code === code) return previous;
       const detail = publication && queryPartialStockDetail(publication.snapshot, code);
       return detail ? { detail, dailyHistory: "MISSING" } : undefined;
     },

@@ -1,0 +1,20 @@
+module.exports = {
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => {
+    const preset = require(`jest-expo/${platform}/jest-preset`);
+    return {
+      preset: `jest-expo/${platform}`,
+      resolver: "react-native-worklets/jest/resolver",
+      setupFilesAfterEnv: ["./tests/support/setup.tsx"],
+      moduleNameMapper: {
+        "^@/(.*)$": "<rootDir>/$1",
+        "^react-native-gesture-handler/ReanimatedSwipeable$":
+          "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+      },
+      transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+      transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace("(?!(", "(?!(d3-|internmap|"),
+      ),
+    };
+  }),
+};
