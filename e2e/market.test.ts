@@ -1,0 +1,52 @@
+import { expect } from "vitest";
+import { dragWithTouch, listRowCodes, test } from "./support/appTest";
+
+async function listFirstCodes(page) {
+  return (await listRowCodes(page)).slice(0, 3);
+}
+
+test("Rankings shows what the pipeline stored", async ({ page }) => {
+  await page.goto("/");
+
+  await expect.poll(() => listFirstCodes(page)).toEqual(["009805", "2002", "2317"]);
+});
+
+test("after one sync, screens never seen before work without the API", async ({ page, server }) => {
+  const lendingCodes = (await server.getJson("/v1/lending?sort=net3d&limit=3")).rows.map(({ code }) => code);
+  const { stock } = await server.getJson(`/v1/stocks/${lendingCodes[0]}`);
+  const isBannerVisible = () => page.getByText("Offline — data as of 2026/12/09").last().isVisible();
+  await page.goto("/");
+  await page.waitForFunction(() => localStorage.getItem("cache/sync-meta"));
+  await server.app.close();
+
+  await page.reload();
+  await expect.poll(() => listFirstCodes(page)).toEqual(["009805", "2002", "2317"]);
+  await expect.poll(isBannerVisible).toBe(true);
+
+  await page.getByRole("tab", { name: "Lending" }).tap();
+  await page.getByRole("button", { name: /^Sort by/ }).tap();
+  await page.getByRole("radio", { name: "3-day net selling" }).tap();
+  await expect.poll(() => listFirstCodes(page)).toEqual(lendingCodes);
+  await expect.poll(isBannerVisible).toBe(true);
+
+  await page.getByRole("button", { name: stock.name }).tap();
+  expect(await page.getByTestId("score").textContent()).toBe(String(stock.score));
+  await expect.poll(isBannerVisible).toBe(true);
+});
+
+test("a horizontal drag on the chart moves the crosshair", async ({ page }) => {
+  await page.goto("/stock/2330");
+
+  await dragWithTouch(page.getByRole("slider"), { deltaX: -190 });
+
+  await expect.poll(() => page.getByTestId("chart-readout").textContent()).toContain("2026/11/10");
+});
+
+test("a vertical drag on the chart scrolls the screen", async ({ page }) => {
+  await page.goto("/stock/2330");
+  const chart = page.getByRole("slider");
+
+  await dragWithTouch(chart, { deltaY: -200 });
+
+  await expect.poll(async () => (await chart.boundingBox()).y).toBeLessThan(0);
+});
