@@ -3,6 +3,8 @@ import { defineConfig, globalIgnores } from "eslint/config";
 import tseslint from "typescript-eslint";
 
 const TEST_FILES = ["**/*.test.{ts,tsx}", "**/testing/**", "mobile/tests/**", "e2e/**"];
+// The benchmarks have dependencies of their own, which `npm ci` does not install.
+const UNTYPED_FILES = [...TEST_FILES, "benchmarks/**", "*.js"];
 
 const DEV_IMPORTS = {
   group: ["@lotwise/dev", "**/dev/**", "**/testing"],
@@ -30,17 +32,19 @@ export default defineConfig(
   },
   {
     files: ["**/*.{ts,tsx}"],
-    ignores: TEST_FILES,
+    ignores: UNTYPED_FILES,
     extends: [tseslint.configs.strictTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/no-confusing-void-expression": ["error", { ignoreArrowShorthand: true }],
+      // react-native-svg deprecates x and y as transforms, not as the coordinates of a shape.
+      "@typescript-eslint/no-deprecated": ["error", { allow: ["x", "y"] }],
       "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true, argsIgnorePattern: "^_" }],
       "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }],
     },
   },
-  { files: [...TEST_FILES, "*.js"], extends: [tseslint.configs.recommended] },
+  { files: UNTYPED_FILES, extends: [tseslint.configs.recommended] },
   restrictImports("core", [DEV_IMPORTS, SERVER_IMPORTS, MOBILE_IMPORTS, PLATFORM_IMPORTS]),
   restrictImports("server", [DEV_IMPORTS, MOBILE_IMPORTS]),
   restrictImports("mobile", [DEV_IMPORTS, SERVER_IMPORTS]),
