@@ -13,7 +13,7 @@ export * from "./queries/screen";
 export * from "./queries/search";
 export * from "./queries/snapshotApi";
 export * from "./queries/stockDetail";
-export { listSummaryItems, queryWatchSummary, type SummaryItem } from "./queries/watchSummary";
+export { listSummaryItems, queryWatchSummary } from "./queries/watchSummary";
 export * from "./schemas/enums";
 export * from "./schemas/figures";
 export * from "./schemas/marketApi";

@@ -23,7 +23,10 @@ export function createDefaultSampleSources(clock: Clock): ReportSource[] {
   return createSampleSources(listSampleSecurities(SAMPLE_SECURITY_COUNT), clock);
 }
 
-/** The production server on a database that is created if missing. It also allows cross-origin requests, for Chromium. */
+/**
+ * The production server on a database that is created if missing. It also allows cross-origin
+ * requests, for Chromium.
+ */
 export async function createDevServer(options: DevServerOptions): Promise<Server & { config: Config }> {
   const { databaseName, environment, ...serverOptions } = options;
   const config = parseConfig({ ...environment, DATABASE_URL: getDatabaseUrl(databaseName) });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { IndustryRanking } from "@/components/market/IndustryRanking";
 import { MarketTotalCard } from "@/components/market/MarketTotalCard";
-import { GroupControl, PeriodControl } from "@/components/rankings/FlowControls";
+import { GroupControl, PeriodControl } from "@/components/FlowControls";
 import { ScrollContent } from "@/components/ScrollContent";
 import { Section } from "@/components/Section";
 import { Skeleton } from "@/components/Skeleton";

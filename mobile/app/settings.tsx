@@ -6,7 +6,7 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { CacheSettings } from "@/components/settings/CacheSettings";
 import { DataStatus } from "@/components/settings/DataStatus";
 import { DisplaySettings } from "@/components/settings/DisplaySettings";
-import { SettingsGroup, SettingsRow } from "@/components/settings/SettingsRow";
+import { MenuGroup, MenuRow } from "@/components/MenuRow";
 import { StackScreen } from "@/components/StackScreen";
 
 export default function SettingsScreen(): ReactElement {
@@ -17,10 +17,10 @@ export default function SettingsScreen(): ReactElement {
         <DataStatus />
         <DisplaySettings />
         <CacheSettings />
-        <SettingsGroup title={t("settings.about")}>
-          <SettingsRow icon="lock-closed-outline" title={t("settings.privacy")} subtitle={t("settings.privacyNote")} />
-          <SettingsRow icon="information-outline" title={t("settings.version")} value={Constants.expoConfig?.version} />
-        </SettingsGroup>
+        <MenuGroup title={t("settings.about")}>
+          <MenuRow icon="lock-closed-outline" title={t("settings.privacy")} subtitle={t("settings.privacyNote")} />
+          <MenuRow icon="information-outline" title={t("settings.version")} value={Constants.expoConfig?.version} />
+        </MenuGroup>
         <AppText variant="caption">{t("common.source")}</AppText>
         <AppText variant="caption">{t("common.disclaimer")}</AppText>
       </ScrollContent>

@@ -12,11 +12,21 @@ interface ChipProps {
   /** What the chip chooses, for one that opens a sheet. It adds a chevron and is read before `label`. */
   sheetTitle?: string;
   icon?: IconName;
+  /** Shows only the icon. Screen readers still read `label`. */
+  isLabelHidden?: boolean;
   isActive?: boolean;
   isDisabled?: boolean;
 }
 
-export function Chip({ label, onPress, sheetTitle, icon, isActive, isDisabled }: ChipProps): ReactElement {
+export function Chip({
+  label,
+  onPress,
+  sheetTitle,
+  icon,
+  isLabelHidden,
+  isActive,
+  isDisabled,
+}: ChipProps): ReactElement {
   const colors = useColors();
   const contentColor = isActive ? "primary" : "text";
   const stateStyle = isActive
@@ -31,9 +41,11 @@ export function Chip({ label, onPress, sheetTitle, icon, isActive, isDisabled }:
     >
       <View style={[styles.chip, stateStyle]}>
         {icon && <Icon name={icon} size={15} color={contentColor} />}
-        <ColumnText variant="label" color={contentColor}>
-          {label}
-        </ColumnText>
+        {!isLabelHidden && (
+          <ColumnText variant="label" color={contentColor}>
+            {label}
+          </ColumnText>
+        )}
         {sheetTitle !== undefined && <Icon name="chevron-down" size={12} color={contentColor} />}
       </View>
     </Touchable>
@@ -44,6 +56,7 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: "row",
     alignItems: "center",
+    justifyContent: "center",
     gap: 3,
     minHeight: 34,
     paddingHorizontal: 8,

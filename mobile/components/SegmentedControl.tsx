@@ -36,7 +36,7 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
           onPress={() => onSelect(value)}
           style={hasTrack ? styles.trackTarget : styles.pillTarget}
         >
-          <View style={[styles.segment, value === selected && selectedStyle]}>
+          <View style={[styles.segment, !hasTrack && styles.pill, value === selected && selectedStyle]}>
             <ColumnText
               variant="label"
               color={value === selected ? selectedColor : "secondaryText"}
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   group: { flexDirection: "row", borderRadius: RADIUS.segmentedControl },
   trackTarget: { flexGrow: 1, flexShrink: 1, padding: 4 },
   pillTarget: { flexShrink: 1, paddingVertical: 5 },
-  segment: { flexGrow: 1, justifyContent: "center", paddingHorizontal: 9, borderRadius: RADIUS.chip },
+  segment: { flexGrow: 1, justifyContent: "center", borderRadius: RADIUS.chip },
+  pill: { paddingHorizontal: 9 },
   label: { textAlign: "center" },
 });

@@ -75,7 +75,10 @@ export class MarketSync extends Store<SyncState> {
     this.setState({ ...syncMeta, publication: serialized && toLocalPublication(serialized) });
   }
 
-  /** Never rejects: a failure sets `status` to ERROR and keeps the current snapshot. Concurrent calls share one sync. */
+  /**
+   * Never rejects: a failure sets `status` to ERROR and keeps the current snapshot. Concurrent calls
+   * share one sync.
+   */
   sync(): Promise<void> {
     this.runningSync ??= this.runSync().finally(() => (this.runningSync = null));
     return this.runningSync;

@@ -36,7 +36,10 @@ export class UserDataStore<Value> extends Store<UserDataState<Value>> {
     }
   }
 
-  /** Updates run one after another, each on the result of the one before. Rejects when `getNextValue` or the write fails. */
+  /**
+   * Updates run one after another, each on the result of the one before. Rejects when `getNextValue` or
+   * the write fails.
+   */
   update(getNextValue: (value: Value) => Value): Promise<void> {
     const update = this.lastUpdate.then(async () => {
       // The earlier failure may have been a transient read error.

@@ -18,7 +18,10 @@ const entrySchema = z.object({ publicationId: z.string().optional(), detail: sto
 
 export interface StockDetailResult {
   detail: StockDetail;
-  /** OUTDATED quotes and flows are from an earlier visit. MISSING means that only the snapshot's figures are present. */
+  /**
+   * OUTDATED quotes and flows are from an earlier visit. MISSING means that only the snapshot's figures
+   * are present.
+   */
   dailyHistory: "CURRENT" | "OUTDATED" | "MISSING";
 }
 

@@ -24,7 +24,10 @@ const configSchema = z.object({
 });
 export type Config = z.infer<typeof configSchema>;
 
-/** An empty variable counts as unset. The error names each invalid variable but not its value, which can hold a password. */
+/**
+ * An empty variable counts as unset. The error names each invalid variable but not its value, which
+ * can hold a password.
+ */
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const variables = Object.entries(environment).map(([name, value]) => [name, value?.trim()] as const);
   const result = configSchema.safeParse(Object.fromEntries(variables.filter(([, value]) => value !== "")));

@@ -14,7 +14,7 @@ export function isTradingDate({ tradedDates, holidays }: TradingCalendar, date: 
 }
 
 /** Null when the calendar starts after that day. */
-export function getPreviousTradingDate(calendar: TradingCalendar, date: string): string | null {
+function getPreviousTradingDate(calendar: TradingCalendar, date: string): string | null {
   const firstTradedDate = calendar.tradedDates[0];
   if (firstTradedDate === undefined || date <= firstTradedDate) return null;
   let previousDate = shiftDate(date, -1);

@@ -50,7 +50,10 @@ export function buildDividendEvent(
   };
 }
 
-/** Whether the close regained its pre-ex-date level (填息). Null for an event outside the history, or without a dividend. */
+/**
+ * Whether the close regained its pre-ex-date level (填息). Null for an event outside the history, or
+ * without a dividend.
+ */
 export function computeDividendRecovery(
   history: MarketHistory,
   security: SecurityHistory,

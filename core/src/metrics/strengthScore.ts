@@ -41,7 +41,10 @@ function createMidrankLookup(values: readonly number[]): (value: number) => numb
   return (value) => midranks.get(value) ?? NaN;
 }
 
-/** Scores the day's population. A missing lending report leaves the whole day unscored, because percentiles need every member. */
+/**
+ * Scores the day's population. A missing lending report leaves the whole day unscored, because
+ * percentiles need every member.
+ */
 export function writeScores(securities: readonly SecurityHistory[], dayIndex: number, lendingIndex: number): void {
   const population = securities
     .map((security) => computeScoreInputs(security, dayIndex, lendingIndex))

@@ -24,7 +24,6 @@ export const periodSchema = z.literal(PERIODS);
 export type Period = z.infer<typeof periodSchema>;
 
 export const SIDES = ["BUY", "SELL"] as const;
-export type Side = (typeof SIDES)[number];
 
 export const RANKING_SORTS = ["SHARES", "AMOUNT", "CAPITAL_PCT", "STREAK"] as const;
 export type RankingSort = (typeof RANKING_SORTS)[number];

@@ -12,7 +12,7 @@ export const DAILY_REPORT_KINDS = [
   "marketTotals",
 ] as const;
 export const REFERENCE_REPORT_KINDS = ["priceEvents", "dividends", "companies", "holidays"] as const;
-export const REPORT_KINDS = [...DAILY_REPORT_KINDS, ...REFERENCE_REPORT_KINDS, "tradingDays"] as const;
+const REPORT_KINDS = [...DAILY_REPORT_KINDS, ...REFERENCE_REPORT_KINDS, "tradingDays"] as const;
 export type ReportKind = (typeof REPORT_KINDS)[number];
 
 const reportStatusSchema = z.object({

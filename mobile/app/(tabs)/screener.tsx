@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Screen } from "@lotwise/core";
 import { type ReactElement, useRef, useState } from "react";
-import { FormProvider, useForm } from "react-hook-form";
+import { FormProvider, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { Banner } from "@/components/Banner";
@@ -22,6 +22,7 @@ export default function ScreenerScreen(): ReactElement {
   const showToast = useShowToast();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const form = useForm({ resolver: zodResolver(screenFormSchema), defaultValues: DEFAULT_VALUES, mode: "onChange" });
+  const { isDirty } = useFormState({ control: form.control });
   const [editedId, setEditedId] = useState<string>();
   const editedScreen = useSavedScreens().screens.find(({ id }) => id === editedId);
 
@@ -31,10 +32,11 @@ export default function ScreenerScreen(): ReactElement {
     scrollRef.current?.scrollTo({ y: 0 });
   }
 
-  /** Replaces what the user has built, so it offers Undo. */
+  /** Offers Undo when it replaces conditions that the user has edited. */
   function loadScreen(screen: Screen & { name: string; id?: string }): void {
     const previousValues = form.getValues();
     showValues(toFormValues(screen), screen.id);
+    if (!isDirty) return;
     showToast({
       message: t("screener.loaded", { name: screen.name }),
       action: { label: t("common.undo"), onPress: () => showValues(previousValues, editedId) },

@@ -10,7 +10,7 @@ import { FlowTable } from "@/components/stock/FlowTable";
 import { LendingDetail } from "@/components/stock/LendingDetail";
 import { PositionStatistics } from "@/components/stock/PositionStatistics";
 import { PriceSection } from "@/components/stock/PriceSection";
-import { ReasonList } from "@/components/stock/ReasonList";
+import { ReasonList } from "@/components/ReasonList";
 import { ScoreCard } from "@/components/stock/ScoreCard";
 import { StockDetailLoader } from "@/components/stock/StockDetailLoader";
 import { StockHeader } from "@/components/stock/StockHeader";

@@ -45,6 +45,7 @@ export function LendingFilterBar({ filter, onChange }: LendingFilterBarProps): R
           onPress={() => openSheet(sortTitle, sortOptions)}
         />
         <Chip
+          isLabelHidden
           icon={isDescending ? "arrow-down" : "arrow-up"}
           label={t(`lending.directions.${filter.dir}`)}
           onPress={() => onChange({ dir: isDescending ? "ASC" : "DESC" })}

@@ -7,7 +7,7 @@ import { MarketFilterChips } from "@/components/MarketFilterChips";
 import { OptionChip } from "@/components/OptionChip";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { layout } from "@/constants/layout";
-import { GroupControl, PeriodControl } from "./FlowControls";
+import { GroupControl, PeriodControl } from "@/components/FlowControls";
 import { PriceRangeChip } from "./PriceRangeChip";
 
 interface RankingFilterBarProps {

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText, NumberText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { Section } from "@/components/Section";
-import { SettingsRow } from "@/components/settings/SettingsRow";
+import { MenuRow } from "@/components/MenuRow";
 import { Touchable } from "@/components/Touchable";
 import { UnreadableDataBanner } from "@/components/UnreadableDataBanner";
 import { layout } from "@/constants/layout";
@@ -37,9 +37,9 @@ function SavedScreenMenu({ screen, onEdit }: SavedScreenProps): ReactElement {
 
   return (
     <>
-      <SettingsRow icon="options-outline" title={t("screener.edit")} onPress={() => runAction(onEdit)} />
-      <SettingsRow icon="create-outline" title={t("screener.rename")} onPress={() => setIsRenaming(true)} />
-      <SettingsRow icon="trash-outline" title={t("common.delete")} onPress={() => runAction(deleteScreen)} />
+      <MenuRow icon="options-outline" title={t("screener.edit")} onPress={() => runAction(onEdit)} />
+      <MenuRow icon="create-outline" title={t("screener.rename")} onPress={() => setIsRenaming(true)} />
+      <MenuRow icon="trash-outline" title={t("common.delete")} onPress={() => runAction(deleteScreen)} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useReportedWrite } from "@/hooks/useReportedWrite";
 import { useSyncState } from "@/hooks/useSync";
 import { measureCacheBytes } from "@/services/cache";
 import { formatBytes, MISSING_VALUE } from "@/utils/formatNumber";
-import { SettingsGroup, SettingsRow } from "./SettingsRow";
+import { MenuGroup, MenuRow } from "@/components/MenuRow";
 
 export function CacheSettings(): ReactElement {
   const { t } = useTranslation();
@@ -46,13 +46,13 @@ export function CacheSettings(): ReactElement {
     />
   );
   return (
-    <SettingsGroup title={t("settings.storage")}>
-      <SettingsRow
+    <MenuGroup title={t("settings.storage")}>
+      <MenuRow
         icon="server-outline"
         title={t("settings.cacheSize")}
         value={byteCount === undefined ? MISSING_VALUE : formatBytes(byteCount)}
       />
-      <SettingsRow icon="trash-outline" title={title} onPress={() => openSheet(title, prompt)} />
-    </SettingsGroup>
+      <MenuRow icon="trash-outline" title={title} onPress={() => openSheet(title, prompt)} />
+    </MenuGroup>
   );
 }

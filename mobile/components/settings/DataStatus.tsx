@@ -6,7 +6,7 @@ import { useServices } from "@/contexts/services-context";
 import { useShownPublication, useSyncState } from "@/hooks/useSync";
 import type { SyncState } from "@/services/MarketSync";
 import { formatDate, formatTimestamp } from "@/utils/formatDate";
-import { SettingsGroup, SettingsRow } from "./SettingsRow";
+import { MenuGroup, MenuRow } from "@/components/MenuRow";
 
 function describeSync(t: TFunction, { isSyncing, status, meta, unstoredSnapshot }: SyncState): string {
   if (isSyncing) return t("settings.syncing");
@@ -34,15 +34,15 @@ export function DataStatus(): ReactElement {
   const { dataDate, lendingDate, edition } = useShownPublication();
   const pipeline = syncState.meta?.pipeline;
   return (
-    <SettingsGroup title={t("settings.dataStatus")}>
-      <SettingsRow
+    <MenuGroup title={t("settings.dataStatus")}>
+      <MenuRow
         icon="calendar-outline"
         title={t("settings.dataDate")}
         subtitle={edition ? t(`editions.${edition}`) : undefined}
         value={formatDate(dataDate)}
       />
-      <SettingsRow icon="swap-horizontal-outline" title={t("settings.lendingDate")} value={formatDate(lendingDate)} />
-      <SettingsRow
+      <MenuRow icon="swap-horizontal-outline" title={t("settings.lendingDate")} value={formatDate(lendingDate)} />
+      <MenuRow
         icon="sync-outline"
         title={t("settings.lastSync")}
         subtitle={describeSync(t, syncState)}
@@ -51,18 +51,14 @@ export function DataStatus(): ReactElement {
       />
       {pipeline && (
         <>
-          <SettingsRow
-            icon="pulse-outline"
-            title={t("settings.exchangeData")}
-            subtitle={describePipeline(t, pipeline)}
-          />
-          <SettingsRow
+          <MenuRow icon="pulse-outline" title={t("settings.exchangeData")} subtitle={describePipeline(t, pipeline)} />
+          <MenuRow
             icon="time-outline"
             title={t("settings.nextCheck")}
             value={formatTimestamp(pipeline.nextRunAt, i18n.language)}
           />
         </>
       )}
-    </SettingsGroup>
+    </MenuGroup>
   );
 }

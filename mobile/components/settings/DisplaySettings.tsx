@@ -8,7 +8,7 @@ import { useSheet } from "@/contexts/sheet-context";
 import { useReportedWrite } from "@/hooks/useReportedWrite";
 import { useSettings } from "@/hooks/useSettings";
 import { type Settings, settingsSchema } from "@/services/settings";
-import { SettingsGroup, SettingsRow } from "./SettingsRow";
+import { MenuGroup, MenuRow } from "@/components/MenuRow";
 
 type SettingValue = Settings[keyof Settings];
 
@@ -28,18 +28,18 @@ function SettingPicker({ name, icon }: { name: keyof Settings; icon: IconName })
       onSelect={(value) => void awaitWrite(store.update((settings) => ({ ...settings, [name]: value })))}
     />
   );
-  return <SettingsRow icon={icon} title={title} value={getLabel(selected)} onPress={() => openSheet(title, options)} />;
+  return <MenuRow icon={icon} title={title} value={getLabel(selected)} onPress={() => openSheet(title, options)} />;
 }
 
 export function DisplaySettings(): ReactElement {
   const { t } = useTranslation();
   const { settings } = useServices();
   return (
-    <SettingsGroup title={t("settings.display")}>
+    <MenuGroup title={t("settings.display")}>
       <UnreadableDataBanner store={settings} />
       <SettingPicker name="amountUnit" icon="cash-outline" />
       <SettingPicker name="language" icon="language-outline" />
       <SettingPicker name="theme" icon="moon-outline" />
-    </SettingsGroup>
+    </MenuGroup>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText, ColumnText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { ExpandableList } from "@/components/ExpandableList";
-import { ReasonLine } from "@/components/stock/ReasonList";
+import { ReasonLine } from "@/components/ReasonList";
 import { openStockDetail } from "@/components/StockListRow";
 import { Touchable } from "@/components/Touchable";
 import { layout } from "@/constants/layout";
@@ -44,5 +44,5 @@ export function DailySummaryCard({ rows }: { rows: readonly WatchRow[] }): React
 
 const styles = StyleSheet.create({
   // The lines' touch targets already space them.
-  withLines: { gap: 2, paddingBottom: 6 },
+  withLines: { gap: 4, paddingBottom: 8 },
 });

@@ -13,7 +13,7 @@ import type { WatchItem } from "@/services/watchlist";
 import { DRAG_DELAY_MS, SwipeableWatchCard } from "./SwipeableWatchCard";
 
 /** Just after a card's long press, so that the pan does not take scrolls, swipes or pull-to-refresh. */
-const PAN_ACTIVATION_DELAY_MS = DRAG_DELAY_MS + 20;
+const PAN_ACTIVATION_DELAY_MS = DRAG_DELAY_MS + 60;
 const INITIAL_CARD_COUNT = 5;
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 5;

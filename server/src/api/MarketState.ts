@@ -42,7 +42,10 @@ export class MarketState implements MarketView {
     this.database = database;
   }
 
-  /** Reads the current state from the database. The process that published passes its history, which saves loading it. */
+  /**
+   * Reads the current state from the database. The process that published passes its history, which
+   * saves loading it.
+   */
   async refresh(published?: PublishedHistory): Promise<void> {
     await this.refreshQueue.add(async () => {
       // Read first and applied last, so that a finished run is never reported before its publication is served.

@@ -17,7 +17,10 @@ import { addStockRoutes } from "./routes/stocks";
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
-/** The two that apply to JSON. Helmet adds the rest for the HTML of /docs only, because it rebuilds them on each request. */
+/**
+ * The two that apply to JSON. Helmet adds the rest for the HTML of /docs only, because it rebuilds
+ * them on each request.
+ */
 const SECURITY_HEADERS = { "x-content-type-options": "nosniff", "strict-transport-security": "max-age=31536000" };
 
 export interface AppOptions {

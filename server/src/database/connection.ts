@@ -36,7 +36,10 @@ export async function migrateDatabase(database: Database): Promise<void> {
   if (error) throw new Error("Cannot migrate the database at DATABASE_URL", { cause: error });
 }
 
-/** Runs `task` unless another process holds the lock, and returns whether it ran. PostgreSQL releases the lock of a dead process. */
+/**
+ * Runs `task` unless another process holds the lock, and returns whether it ran. PostgreSQL releases
+ * the lock of a dead process.
+ */
 export async function runWithPipelineLock(database: Database, task: () => Promise<void>): Promise<boolean> {
   return database.connection().execute(async (connection) => {
     const { rows } = await sql<{ isAcquired: boolean }>`

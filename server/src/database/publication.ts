@@ -1,17 +1,7 @@
-import type { Edition } from "@lotwise/core";
-import type { Database } from "./schema";
+import type { Database, PublicationTable } from "./schema";
 
-export interface PublicationHeader {
-  publicationId: string;
-  schemaVersion: number;
-  publishedAt: Date;
-  edition: Edition;
-  dates: string[];
-}
-
-export interface Publication extends PublicationHeader {
-  snapshotJson: string;
-}
+export type Publication = Omit<PublicationTable, "isSingleton">;
+type PublicationHeader = Omit<Publication, "snapshotJson">;
 
 export async function loadPublicationHeader(database: Database): Promise<PublicationHeader | undefined> {
   return database

@@ -59,7 +59,8 @@ export async function loadRecords<Kind extends StoredKind>(
   const fields = RECORD_FIELDS[kind];
   const columnList = sql.join(fields.map((field) => sql.ref(field)));
   const reportIds = reports.filter((report) => report.kind === kind).map(({ id }) => id);
-  // One JSON array per column is a third of the size of an object per row, and keeps bigint and numeric values as numbers.
+  // One JSON array per column is a third of the size of an object per row, and keeps bigint and numeric
+  // values as numbers.
   const { rows } = await sql<{ columns: (unknown[] | null)[] }>`
     select json_build_array(${sql.join(fields.map((field) => sql`array_agg(${sql.ref(field)})`))}) as columns
     from (select ${columnList} from ${sql.table(kind)} where "reportId" = any(${reportIds}) order by ${columnList}) as sorted

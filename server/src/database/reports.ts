@@ -1,17 +1,8 @@
 import { createHash } from "node:crypto";
-import { sql } from "kysely";
-import type { Database, StoredKind } from "./schema";
+import { type Selectable, sql } from "kysely";
+import type { Database, ReportsTable } from "./schema";
 
-export interface StoredReport {
-  id: number;
-  source: string;
-  kind: StoredKind;
-  period: string;
-  fetchedAt: Date;
-  isPreliminary: boolean;
-  recordCount: number;
-  contentHash: string;
-}
+export type StoredReport = Selectable<ReportsTable>;
 
 export async function listReports(database: Database): Promise<StoredReport[]> {
   return database.selectFrom("reports").selectAll().orderBy("period").orderBy("source").execute();

@@ -5,7 +5,7 @@ import type { ColumnType, Generated, Kysely } from "kysely";
 /** Each of these kinds has a table of the same name, whose rows belong to one row of `reports`. */
 export type StoredKind = Exclude<ReportKind, "tradingDays">;
 
-interface ReportsTable {
+export interface ReportsTable {
   id: Generated<number>;
   /** The report's name and market, such as "T86/LISTED". */
   source: string;
@@ -19,7 +19,7 @@ interface ReportsTable {
 }
 
 /** At most one row: the current publication. */
-interface PublicationTable {
+export interface PublicationTable {
   isSingleton: Generated<boolean>;
   publicationId: string;
   schemaVersion: number;

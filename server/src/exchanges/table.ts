@@ -70,7 +70,10 @@ export function readRows(table: Table, header: Header): Row[] {
   return data;
 }
 
-/** Calls `visitRow` for each stock or ETF row, and adds the code to its errors. Totals rows and warrants are skipped. */
+/**
+ * Calls `visitRow` for each stock or ETF row, and adds the code to its errors. Totals rows and
+ * warrants are skipped.
+ */
 export function forEachSecurityRow(
   rows: readonly Row[],
   codeIndex: number,

@@ -35,7 +35,7 @@ const FIELDS = {
 };
 
 export const REPORT_DATE = "2026-12-09";
-export const REPORT_RANGE = { startDate: REPORT_DATE, endDate: REPORT_DATE };
+const REPORT_RANGE = { startDate: REPORT_DATE, endDate: REPORT_DATE };
 
 export function getDefinition(name: string) {
   return REPORT_DEFINITIONS.find((definition) => definition.name === name)!;

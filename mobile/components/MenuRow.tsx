@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText, NumberText } from "@/components/AppText";
-import { Card } from "@/components/Card";
-import { Icon, type IconName } from "@/components/Icon";
-import { Section } from "@/components/Section";
-import { Touchable } from "@/components/Touchable";
+import { AppText, NumberText } from "./AppText";
+import { Card } from "./Card";
+import { Icon, type IconName } from "./Icon";
+import { Section } from "./Section";
+import { Touchable } from "./Touchable";
 import { layout, RADIUS } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
 
-export function SettingsGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
+export function MenuGroup({ title, children }: PropsWithChildren<{ title: string }>): ReactElement {
   return (
     <Section title={title}>
       <Card style={styles.group}>{children}</Card>
@@ -16,7 +16,7 @@ export function SettingsGroup({ title, children }: PropsWithChildren<{ title: st
   );
 }
 
-interface SettingsRowProps {
+interface MenuRowProps {
   icon: IconName;
   title: string;
   subtitle?: string;
@@ -24,7 +24,7 @@ interface SettingsRowProps {
   onPress?: () => void;
 }
 
-export function SettingsRow({ icon, title, subtitle, value, onPress }: SettingsRowProps): ReactElement {
+export function MenuRow({ icon, title, subtitle, value, onPress }: MenuRowProps): ReactElement {
   const colors = useColors();
   const content = (
     <>

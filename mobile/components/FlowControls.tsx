@@ -1,7 +1,7 @@
 import { type Group, GROUPS, type Period, PERIODS } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type ChoiceProps, SegmentedControl } from "@/components/SegmentedControl";
+import { type ChoiceProps, SegmentedControl } from "./SegmentedControl";
 
 type ControlProps<Value> = Pick<ChoiceProps<Value>, "selected" | "onSelect">;
 

@@ -2,8 +2,8 @@ import { getFlag, type Reason } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/AppText";
-import { Card } from "@/components/Card";
+import { AppText } from "./AppText";
+import { Card } from "./Card";
 import { layout } from "@/constants/layout";
 import { describeReason, FLAG_SYMBOLS } from "@/utils/markerText";
 
