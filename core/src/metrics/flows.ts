@@ -74,10 +74,18 @@ export function sumNetAmount({ flows }: SecurityHistory, dayIndex: number, group
   return roundToCents(sum);
 }
 
-export function getFlowSum(sums: FlowSums, group: Group, period: Period): number {
+/** Resolves the indexes once, for a loop over the whole market. */
+export function createFlowSumGetter(group: Group, period: Period): (sums: FlowSums) => number {
   const periodIndex = PERIOD_INDEX[period];
-  if (group !== "ALL") return sums[GROUP_INDEX[group]][periodIndex];
-  return roundToCents(sums[0][periodIndex] + sums[1][periodIndex] + sums[2][periodIndex]);
+  if (group === "ALL") {
+    return (sums) => roundToCents(sums[0][periodIndex] + sums[1][periodIndex] + sums[2][periodIndex]);
+  }
+  const groupIndex = GROUP_INDEX[group];
+  return (sums) => sums[groupIndex][periodIndex];
+}
+
+export function getFlowSum(sums: FlowSums, group: Group, period: Period): number {
+  return createFlowSumGetter(group, period)(sums);
 }
 
 export function getNetShares(security: SecurityHistory, group: Group, dayIndex: number): number {

@@ -1,4 +1,4 @@
-import { getFlowSum, GROUP_INDEX } from "../metrics/flows";
+import { createFlowSumGetter, GROUP_INDEX } from "../metrics/flows";
 import type { RankingsQuery } from "../schemas/requests";
 import type { List, RankingRow } from "../schemas/responses";
 import type { Snapshot, StockSummary } from "../schemas/snapshot";
@@ -7,13 +7,14 @@ import { matchesMarketFilter } from "./listHelpers";
 
 /** Zero leaves a security out of both sides. */
 function createSortValueGetter({ sort, group, period }: RankingsQuery): (stock: StockSummary) => number {
+  const getSum = createFlowSumGetter(group, period);
   switch (sort) {
     case "SHARES":
-      return (stock) => getFlowSum(stock.netShares, group, period);
+      return (stock) => getSum(stock.netShares);
     case "AMOUNT":
-      return (stock) => getFlowSum(stock.netAmounts, group, period);
+      return (stock) => getSum(stock.netAmounts);
     case "CAPITAL_PCT":
-      return (stock) => (stock.issuedShares ? getFlowSum(stock.netShares, group, period) / stock.issuedShares : 0);
+      return (stock) => (stock.issuedShares ? getSum(stock.netShares) / stock.issuedShares : 0);
     case "STREAK":
       return (stock) => stock.streakDays[GROUP_INDEX[group]];
   }
@@ -31,16 +32,6 @@ function matchesFilters(stock: StockSummary, query: RankingsQuery): boolean {
   );
 }
 
-/** One literal, not `buildRow`: an interpreter copies spread properties several times more slowly. */
-function buildRankingRow(stock: StockSummary, rank: number, { group, period }: RankingsQuery): RankingRow {
-  const { code, name, market, securityType, close, changePct } = stock;
-  const netShares = getFlowSum(stock.netShares, group, period);
-  const netAmount = getFlowSum(stock.netAmounts, group, period);
-  const streakDays = stock.streakDays[GROUP_INDEX[group]];
-  const netCapitalPct = computePercent(netShares, stock.issuedShares);
-  return { code, name, market, securityType, close, changePct, rank, netShares, netAmount, streakDays, netCapitalPct };
-}
-
 export function queryRankings(snapshot: Snapshot, query: RankingsQuery): List<RankingRow> {
   const { dataDate } = snapshot;
   if (query.period > snapshot.historyDayCount) return { dataDate, rows: [] };
@@ -54,6 +45,22 @@ export function queryRankings(snapshot: Snapshot, query: RankingsQuery): List<Ra
   }
   // The sort is stable, so ties keep the snapshot's code order.
   matches.sort((left, right) => right.magnitude - left.magnitude);
-  const rows = matches.slice(0, query.limit).map(({ stock }, index) => buildRankingRow(stock, index + 1, query));
+
+  const getSum = createFlowSumGetter(query.group, query.period);
+  const groupIndex = GROUP_INDEX[query.group];
+  // One literal, not `buildRow`: an interpreter copies spread properties several times more slowly.
+  const rows = matches.slice(0, query.limit).map(({ stock }, index) => ({
+    code: stock.code,
+    name: stock.name,
+    market: stock.market,
+    securityType: stock.securityType,
+    close: stock.close,
+    changePct: stock.changePct,
+    rank: index + 1,
+    netShares: getSum(stock.netShares),
+    netAmount: getSum(stock.netAmounts),
+    streakDays: stock.streakDays[groupIndex],
+    netCapitalPct: computePercent(getSum(stock.netShares), stock.issuedShares),
+  }));
   return { dataDate, rows };
 }

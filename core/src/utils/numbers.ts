@@ -1,5 +1,5 @@
-/** Lists sort on ratios, so they keep enough decimals for rounding not to create ties. */
-const RATIO_DECIMALS = 6;
+/** Lists sort on ratios, so they keep six decimals, enough for rounding not to create ties. */
+const RATIO_SCALE = 1e6;
 
 export function roundTo(value: number, decimalCount: number): number {
   const scale = 10 ** decimalCount;
@@ -17,9 +17,10 @@ export function toNullable(value: number): number | null {
   return Number.isFinite(value) ? value : null;
 }
 
+/** Null when `denominator` is zero or unknown. */
 export function computeRatio(numerator: number | null, denominator: number | null): number | null {
-  if (numerator === null || denominator === null) return null;
-  return toNullable(roundTo(numerator / denominator, RATIO_DECIMALS));
+  if (numerator === null || !denominator) return null;
+  return Math.round((numerator / denominator) * RATIO_SCALE) / RATIO_SCALE + 0;
 }
 
 export function computePercent(part: number | null, whole: number | null): number | null {

@@ -9,7 +9,7 @@ import { formatLendingValue } from "@/utils/lendingText";
 
 const COLUMN_WIDTH = 74;
 const NARROW_COLUMN_WIDTH = 56;
-const MIN_WIDTH_FOR_THREE_COLUMNS = 340;
+const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
 
 /** The sorted key, then the leading keys of its report, as many as fit. */
 function useColumns(sortKey: LendingKey): { key: LendingKey; width: number }[] {
