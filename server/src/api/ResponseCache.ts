@@ -1,9 +1,11 @@
 import { createHash } from "node:crypto";
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { promisify } from "node:util";
 import { gzip } from "node:zlib";
 import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
+import PQueue from "p-queue";
 
 const MAX_ENTRY_COUNT = 5000;
 const MAX_TOTAL_BYTES = 96 * 1024 * 1024;
@@ -18,6 +20,7 @@ interface CachedResponse {
 
 /** Data changes a few times a day, so each distinct response is serialized, hashed and compressed once. */
 export class ResponseCache {
+  private readonly buildQueue = new PQueue({ concurrency: 1 });
   private readonly responses = new LRUCache<string, CachedResponse>({
     max: MAX_ENTRY_COUNT,
     maxSize: MAX_TOTAL_BYTES,
@@ -25,8 +28,8 @@ export class ResponseCache {
   });
 
   /** Sets the headers on `reply` and returns the body to send. `key` must determine the result of `buildJson`. */
-  prepareReply(reply: FastifyReply, key: string, buildJson: () => string): Buffer | Promise<Buffer> {
-    const response = this.responses.get(key) ?? this.addResponse(key, buildJson());
+  async prepareReply(reply: FastifyReply, key: string, buildJson: () => string): Promise<Buffer> {
+    const response = this.responses.get(key) ?? (await this.buildResponse(key, buildJson));
     reply.headers({
       "content-type": "application/json; charset=utf-8",
       "cache-control": "public, no-cache",
@@ -36,6 +39,14 @@ export class ResponseCache {
     if (negotiate(reply.request.headers["accept-encoding"] ?? "", ["gzip"]) !== "gzip") return response.body;
     reply.header("content-encoding", "gzip");
     return response.gzippedBody;
+  }
+
+  /** One per event loop iteration, so that a burst of uncached requests does not delay cached ones or new connections. */
+  private buildResponse(key: string, buildJson: () => string): Promise<CachedResponse> {
+    return this.buildQueue.add(async () => {
+      await yieldToEventLoop();
+      return this.responses.get(key) ?? this.addResponse(key, buildJson());
+    });
   }
 
   private addResponse(key: string, json: string): CachedResponse {

@@ -24,7 +24,7 @@ export function prepareCachedReply(
   reply: FastifyReply,
   parameters: unknown,
   buildBody: (publication: LoadedPublication) => object,
-): Buffer | Promise<Buffer> {
+): Promise<Buffer> {
   const publication = requirePublication(market);
   const key = JSON.stringify([publication.publicationId, reply.request.routeOptions.url, parameters]);
   return cache.prepareReply(reply, key, () => JSON.stringify(buildBody(publication)));
