@@ -5,13 +5,16 @@ import { createHttpApi } from "@/services/httpApi";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { browserDevice } from "./browserDevice";
-import { preventScrollAfterLongPress } from "./browserTouch";
+import { keepLayoutOfCoveredScreens, preventScrollAfterLongPress } from "./browserWorkarounds";
 import { createFakeApi } from "./fakeApi";
 import { FailureModeSwitch, SampleDataLabel } from "./overlays";
 
 const isBrowser = Platform.OS === "web";
 const device = isBrowser ? browserDevice : nativeDevice;
-if (isBrowser) preventScrollAfterLongPress();
+if (isBrowser) {
+  preventScrollAfterLongPress();
+  keepLayoutOfCoveredScreens();
+}
 
 /** The API runs on the machine that serves the bundle, so a phone on the same network reaches it too. */
 function getApiUrl(): string {

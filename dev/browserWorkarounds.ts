@@ -20,3 +20,15 @@ export function preventScrollAfterLongPress(): void {
     { passive: false },
   );
 }
+
+/**
+ * On a phone, a covered screen keeps its layout. In a browser the router gives it `display: none`,
+ * where FlashList measures every row as zero high and renders thousands of them.
+ */
+export function keepLayoutOfCoveredScreens(): void {
+  const style = document.createElement("style");
+  style.textContent = `
+    #root div[style*="display: none"] { display: flex !important; opacity: 0; }
+    #root div[style*="display: none"], #root div[style*="display: none"] * { visibility: hidden !important; }`;
+  document.head.append(style);
+}
