@@ -21,6 +21,6 @@ export function getLastDayIndex(history: MarketHistory): number {
 
 /** The index of the first trading day on or after `date`, or -1 when `date` is outside `dates`. */
 export function findEffectiveIndex(dates: readonly string[], date: string): number {
-  const dayIndex = dates.findIndex((tradingDate) => tradingDate >= date);
-  return dayIndex === 0 && dates[0] !== date ? -1 : dayIndex;
+  const isInside = date >= (dates[0] ?? "") && date <= (dates.at(-1) ?? "");
+  return isInside ? dates.findIndex((tradingDate) => tradingDate >= date) : -1;
 }
