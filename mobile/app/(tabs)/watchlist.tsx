@@ -28,7 +28,10 @@ export default function WatchlistScreen(): ReactElement {
   const { data, error, isPlaceholderData } = useWatchSummary(items.map(({ code }) => code));
 
   function renderSummary(): ReactElement {
-    if (items.length === 0) return <StateMessage icon="star-outline" title={t("watchlist.empty")} />;
+    if (items.length === 0) {
+      const action = { label: t("watchlist.findStocks"), onPress: openAddSearch };
+      return <StateMessage icon="star-outline" title={t("watchlist.empty")} action={action} />;
+    }
     if (data) return <DailySummaryCard rows={data.rows} />;
     return error ? <LoadError error={error} /> : <Skeleton rowCount={1} rowHeight={96} />;
   }
