@@ -74,6 +74,19 @@ test("a visited stock keeps its chart offline", async () => {
   expect(screen.getAllByTestId("candle")).toHaveLength(30);
 });
 
+test("a chart stays on screen while a new publication's detail loads", async () => {
+  const api = await launchApp("/stock/2330");
+  const [meta, snapshot] = [await api.getMeta(), await api.getSnapshot()];
+  api.getMeta = async () => ({ ...meta, publicationId: "next" });
+  api.getSnapshot = async () => ({ ...snapshot, publicationId: "next" });
+  api.setFailureMode("delay");
+
+  act(() => AppState.addEventListener.mock.lastCall[1]("active"));
+  await flushUpdates();
+
+  expect(screen.getAllByTestId("candle")).toHaveLength(30);
+});
+
 test("an unvisited stock shows the snapshot's figures offline", async () => {
   await launchApp();
 

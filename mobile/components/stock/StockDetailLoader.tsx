@@ -31,7 +31,8 @@ function UnknownStock({ code }: { code: string }): ReactElement {
 
 function ValidCodeLoader({ code, children }: StockDetailLoaderProps & { code: string }): ReactElement {
   const { data, error, isPlaceholderData } = useStockDetail(code);
-  if (data) return children(data.detail, isPlaceholderData ? "LOADING" : data.dailyHistory);
+  const isHistoryLoading = isPlaceholderData && data.dailyHistory === "MISSING";
+  if (data) return children(data.detail, isHistoryLoading ? "LOADING" : data.dailyHistory);
   if (error instanceof MarketApiError && error.kind === "NOT_FOUND") return <UnknownStock code={code} />;
   return (
     <StackScreen title={code}>
