@@ -27,7 +27,7 @@ export * from "./schemas/stockDetail";
 export { MIN_RELIABLE_SIGNAL_COUNT, runBacktest } from "./screener/backtest";
 export * from "./snapshot/buildSnapshot";
 export * from "./snapshot/serialization";
-export { decodeTable, encodeTable, type Table } from "./snapshot/tables";
+export { decodeTable, encodeTable } from "./snapshot/tables";
 export * from "./utils/collections";
 export { computeMedian, computeSum, roundTo } from "./utils/numbers";
 export * from "./utils/securityType";

@@ -1,8 +1,8 @@
 import { getHistoryLength, type SecurityHistory } from "../history/securityHistory";
 import { getValue, setValue, sumWindow } from "../history/series";
-import { INSTITUTIONS } from "../schemas/enums";
 import type { StrengthScore } from "../schemas/figures";
-import { computeSum, roundTo, roundToCents } from "../utils/numbers";
+import { roundTo } from "../utils/numbers";
+import { sumNetAmount } from "./flows";
 import { AVERAGE_DAY_COUNT, computeAverageShares } from "./shareAdjustments";
 
 export const SCORE_WEIGHTS = { flowPart: 50, lendingPart: 25, volumePart: 25 } as const;
@@ -17,16 +17,15 @@ interface ScoreInputs {
 
 /** Null for a security outside the scored population. */
 function computeScoreInputs(security: SecurityHistory, dayIndex: number, lendingIndex: number): ScoreInputs | null {
-  const { series, flows } = security;
+  const { series } = security;
   if (!security.isQuoted[dayIndex] || getHistoryLength(security, dayIndex) < AVERAGE_DAY_COUNT) return null;
   const averageTradedValue = sumWindow(series.tradedValue, dayIndex, AVERAGE_DAY_COUNT) / AVERAGE_DAY_COUNT;
   const averageVolume = computeAverageShares(security, series.volume, dayIndex);
   if (averageTradedValue === 0 || averageVolume === 0) return null;
 
-  const netAmounts = INSTITUTIONS.map((group) => sumWindow(flows[group].netAmounts, dayIndex, TREND_DAY_COUNT));
   return {
     security,
-    flowRatio: roundToCents(computeSum(netAmounts)) / averageTradedValue,
+    flowRatio: sumNetAmount(security, dayIndex, "ALL", TREND_DAY_COUNT) / averageTradedValue,
     shortIncrease:
       sumWindow(series.netSoldShares, lendingIndex, TREND_DAY_COUNT) +
       sumWindow(series.shortChange, lendingIndex, TREND_DAY_COUNT),

@@ -1,4 +1,4 @@
-import { getFlowSum } from "../metrics/flows";
+import { createFlowSumGetter } from "../metrics/flows";
 import type { Group, Market } from "../schemas/enums";
 import type { MarketTotal } from "../schemas/figures";
 import type { MarketQuery } from "../schemas/requests";
@@ -9,10 +9,11 @@ import { sortByValue } from "./listHelpers";
 
 function rankIndustries(snapshot: Snapshot, { group, period }: MarketQuery): MarketOverview["industries"] {
   if (period > snapshot.historyDayCount) return [];
+  const getFlowSum = createFlowSumGetter(group, period);
   const amounts = new Map<string, number>();
   for (const { industry, isQuoted, netAmounts } of snapshot.stocks) {
     if (industry === null || !isQuoted) continue;
-    amounts.set(industry, (amounts.get(industry) ?? 0) + getFlowSum(netAmounts, group, period));
+    amounts.set(industry, (amounts.get(industry) ?? 0) + getFlowSum(netAmounts));
   }
   const industries = [...amounts].map(([industry, amount]) => ({ industry, netAmount: roundToCents(amount) }));
   return sortByValue(industries, ({ netAmount }) => netAmount, "DESC");

@@ -2,7 +2,7 @@ import { z } from "zod";
 import { memoizeByReference } from "../utils/collections";
 
 export const tableSchema = z.object({ fields: z.array(z.string()), rows: z.array(z.array(z.unknown())) });
-export type Table = z.infer<typeof tableSchema>;
+type Table = z.infer<typeof tableSchema>;
 
 export function encodeTable(objects: readonly object[]): Table {
   const fields = Object.keys(objects[0] ?? {});
