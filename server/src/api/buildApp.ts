@@ -17,6 +17,7 @@ import { addStockRoutes } from "./routes/stocks";
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+const DRAIN_TIMEOUT_MS = 5000;
 /**
  * The two that apply to JSON. Helmet adds the rest for the HTML of /docs only, because it rebuilds
  * them on each request.
@@ -53,6 +54,12 @@ export async function buildApp({ config, market, clock, logger }: AppOptions): P
 
   app.addHook("onRequest", (_request, reply, done) => {
     reply.headers(SECURITY_HEADERS);
+    done();
+  });
+  // Closing waits without limit for a connection that has sent no request yet, as browsers and
+  // proxies open in advance, and for the keep-alive timeout of one with a request in progress.
+  app.addHook("preClose", (done) => {
+    setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
     done();
   });
   await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: "1 minute" });
