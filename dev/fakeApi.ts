@@ -1,12 +1,14 @@
 import {
+  buildMarketDay,
+  buildMarketHistory,
   buildSnapshot,
+  ColumnIndex,
   createSnapshotApi,
   type DailyRecords,
   decodeTable,
   type MarketApi,
   MarketApiError,
   type MarketHistory,
-  MarketHistoryBuilder,
   type Meta,
   queryStockDetail,
   type ReferenceRecords,
@@ -28,13 +30,13 @@ export interface FakeApi extends MarketApi {
 }
 
 function buildFixtureHistory(): MarketHistory {
-  const { dates, reference, days } = fixture;
-  const builder = new MarketHistoryBuilder({ dates, tradedDates: dates, reference: reference as ReferenceRecords });
-  for (const tables of days) {
-    const entries = Object.entries(tables).map(([kind, table]) => [kind, decodeTable(table)]);
-    builder.appendDay(Object.fromEntries(entries) as DailyRecords);
-  }
-  return builder.build();
+  const { dates, reference } = fixture;
+  const columns = new ColumnIndex();
+  const days = dates.map((date, dayIndex) => {
+    const entries = Object.entries(fixture.days[dayIndex] ?? {}).map(([kind, table]) => [kind, decodeTable(table)]);
+    return buildMarketDay(date, Object.fromEntries(entries) as DailyRecords, columns);
+  });
+  return buildMarketHistory({ days, columns, tradedDates: dates, reference: reference as ReferenceRecords });
 }
 
 /** The whole API over fixture.json, computed by the same `core` functions as on the server. */

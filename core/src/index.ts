@@ -1,10 +1,13 @@
 export * from "./calendar/dates";
 export * from "./calendar/tradingCalendar";
+export * from "./history/buildMarketDay";
+export * from "./history/buildMarketHistory";
+export * from "./history/ColumnIndex";
+export type { MarketDay } from "./history/marketDay";
 export type { MarketHistory } from "./history/marketHistory";
-export * from "./history/MarketHistoryBuilder";
 export { MAX_STREAK_DAYS } from "./metrics/flows";
 export { FULL_HISTORY_DAY_COUNT, getFlag, SHARES_PER_LOT } from "./metrics/markers";
-export { SCORE_WEIGHTS } from "./metrics/strengthScore";
+export { SCORE_WEIGHTS, writeScores } from "./metrics/strengthScore";
 export * from "./queries/dividends";
 export * from "./queries/lending";
 export * from "./queries/marketOverview";

@@ -120,6 +120,17 @@ describe("the builder", () => {
 
     expect(screen.getByLabelText("Days (N)")).toHaveDisplayValue("17");
   });
+
+  test("conditions that Undo restored can be restored again", async () => {
+    await enterText("Days (N)", "17");
+    await pressButton("Foreign turns buyer");
+    await pressButton("Undo");
+    await pressButton("Foreign turns buyer");
+
+    await pressButton("Undo");
+
+    expect(screen.getByLabelText("Days (N)")).toHaveDisplayValue("17");
+  });
 });
 
 describe("results", () => {

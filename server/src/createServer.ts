@@ -6,6 +6,7 @@ import { buildApp } from "./api/buildApp";
 import { MarketState } from "./api/MarketState";
 import type { Config } from "./config";
 import { connectDatabase, migrateDatabase } from "./database/connection";
+import { MarketHistoryLoader } from "./database/MarketHistoryLoader";
 import { describeError } from "./describeError";
 import type { ReportSource } from "./exchanges/reportSource";
 import type { Clock } from "./pipeline/clock";
@@ -38,7 +39,8 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const { config, sources, clock, logger, pollIntervalMs = DEFAULT_POLL_INTERVAL_MS } = options;
   const database = connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database);
-  const market = new MarketState(database);
+  const historyLoader = new MarketHistoryLoader(database);
+  const market = new MarketState(database, historyLoader);
   const app = await buildApp({ config, market, clock, logger });
 
   const shutdown = new AbortController();
@@ -60,7 +62,16 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   async function runPipelineOnce(): Promise<void> {
     await runQueue.add(async () => {
       const onPublished = market.refresh.bind(market);
-      await runPipeline({ database, sources, clock, logger, historyDays: config.HISTORY_DAYS, signal, onPublished });
+      await runPipeline({
+        database,
+        historyLoader,
+        sources,
+        clock,
+        logger,
+        historyDays: config.HISTORY_DAYS,
+        signal,
+        onPublished,
+      });
       await refreshMarket();
     });
   }

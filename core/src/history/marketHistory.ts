@@ -7,7 +7,9 @@ export interface MarketHistory {
   dataDate: string;
   /** Consecutive trading days that end on `dataDate`. Series use the same indexes. */
   dates: readonly string[];
-  /** Index of the last day with both markets' margin and short-sale reports, or -1. */
+  /** Whether each day has both markets' margin and short-sale reports. */
+  hasLending: readonly boolean[];
+  /** Index of the last such day, or -1. */
   lendingIndex: number;
   calendar: TradingCalendar;
   /** The securities with at least one quote row, in code order. */

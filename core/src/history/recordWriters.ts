@@ -1,8 +1,6 @@
-// Each function copies one exchange record into the series of one security.
+// Each function copies one exchange record into one column of a day.
 import type BigNumber from "bignumber.js";
 import { computeNetAmount, getValuationPrice } from "../metrics/flows";
-import { computeChangePct } from "../metrics/priceChange";
-
 import type {
   BorrowingRecord,
   FlowRecord,
@@ -11,79 +9,65 @@ import type {
   QuoteRecord,
   ShortSaleRecord,
 } from "../schemas/records";
-import { findEffectiveIndex } from "./marketHistory";
-import type { FlowSeries, SecurityHistory } from "./securityHistory";
-import { getValue, setValue } from "./series";
+import type { FlowFigureName, MarketDay } from "./marketDay";
 
-export function writeQuote(
-  security: SecurityHistory,
-  dayIndex: number,
-  quote: QuoteRecord,
-  dates: readonly string[],
-): void {
-  const { series } = security;
-  security.market = quote.market;
-  security.isQuoted[dayIndex] = true;
-  if (security.names[0] !== quote.name) security.names = [...new Set([quote.name, ...security.names])];
-  setValue(series.open, dayIndex, quote.open ?? NaN);
-  setValue(series.high, dayIndex, quote.high ?? NaN);
-  setValue(series.low, dayIndex, quote.low ?? NaN);
-  setValue(series.close, dayIndex, quote.close ?? NaN);
-  setValue(series.volume, dayIndex, quote.volume);
-  setValue(series.tradedValue, dayIndex, quote.tradedValue);
-  setValue(series.issuedShares, dayIndex, quote.issuedShares ?? NaN);
-  const priceEvent =
-    quote.change === null
-      ? security.priceEvents.findLast((event) => findEffectiveIndex(dates, event.date) === dayIndex)
-      : undefined;
-  setValue(series.changePct, dayIndex, computeChangePct(quote, priceEvent));
+export function writeQuote({ names, markets, figures }: MarketDay, column: number, quote: QuoteRecord): void {
+  names[column] = quote.name;
+  markets[column] = quote.market;
+  figures.open[column] = quote.open ?? NaN;
+  figures.high[column] = quote.high ?? NaN;
+  figures.low[column] = quote.low ?? NaN;
+  figures.close[column] = quote.close ?? NaN;
+  figures.change[column] = quote.change ?? NaN;
+  figures.volume[column] = quote.volume;
+  figures.tradedValue[column] = quote.tradedValue;
+  figures.issuedShares[column] = quote.issuedShares ?? NaN;
 }
 
 function writeTrades(
-  flows: FlowSeries,
-  dayIndex: number,
+  figures: Record<FlowFigureName, Float64Array>,
+  column: number,
   price: BigNumber,
   buyShares: number,
   sellShares: number,
 ): void {
-  setValue(flows.buyShares, dayIndex, buyShares);
-  setValue(flows.netShares, dayIndex, buyShares - sellShares);
-  setValue(flows.netAmounts, dayIndex, computeNetAmount(buyShares - sellShares, price));
+  figures.buyShares[column] = buyShares;
+  figures.netShares[column] = buyShares - sellShares;
+  figures.netAmounts[column] = computeNetAmount(buyShares - sellShares, price);
 }
 
-export function writeFlow(security: SecurityHistory, dayIndex: number, flow: FlowRecord): void {
-  const price = getValuationPrice(security, dayIndex);
+/** The day's quotes must be written first, because they supply the price. */
+export function writeFlow(day: MarketDay, column: number, flow: FlowRecord): void {
+  const price = getValuationPrice(day, column);
   const dealerBuy = flow.dealerOwnBuy + flow.dealerHedgeBuy;
   const dealerSell = flow.dealerOwnSell + flow.dealerHedgeSell;
-  writeTrades(security.flows.FOREIGN, dayIndex, price, flow.foreignBuy, flow.foreignSell);
-  writeTrades(security.flows.TRUST, dayIndex, price, flow.trustBuy, flow.trustSell);
-  writeTrades(security.flows.DEALER, dayIndex, price, dealerBuy, dealerSell);
-  setValue(security.series.hedgeNetShares, dayIndex, flow.dealerHedgeBuy - flow.dealerHedgeSell);
+  writeTrades(day.flows.FOREIGN, column, price, flow.foreignBuy, flow.foreignSell);
+  writeTrades(day.flows.TRUST, column, price, flow.trustBuy, flow.trustSell);
+  writeTrades(day.flows.DEALER, column, price, dealerBuy, dealerSell);
+  day.figures.hedgeNetShares[column] = flow.dealerHedgeBuy - flow.dealerHedgeSell;
 }
 
-export function writeMargin({ series }: SecurityHistory, dayIndex: number, margin: MarginRecord): void {
-  setValue(series.marginBalance, dayIndex, margin.marginBalance);
-  setValue(series.marginChange, dayIndex, margin.marginChange);
-  setValue(series.shortBalance, dayIndex, margin.shortBalance);
-  setValue(series.shortChange, dayIndex, margin.shortChange);
+export function writeMargin({ figures }: MarketDay, column: number, margin: MarginRecord): void {
+  figures.marginBalance[column] = margin.marginBalance;
+  figures.marginChange[column] = margin.marginChange;
+  figures.shortBalance[column] = margin.shortBalance;
+  figures.shortChange[column] = margin.shortChange;
 }
 
-export function writeShortSale({ series }: SecurityHistory, dayIndex: number, shortSale: ShortSaleRecord): void {
-  setValue(series.shortSellShares, dayIndex, shortSale.soldShares);
-  setValue(series.netSoldShares, dayIndex, shortSale.soldShares - shortSale.returnedShares);
-  setValue(series.outstandingShares, dayIndex, shortSale.outstandingShares);
+export function writeShortSale({ figures }: MarketDay, column: number, shortSale: ShortSaleRecord): void {
+  figures.shortSellShares[column] = shortSale.soldShares;
+  figures.netSoldShares[column] = shortSale.soldShares - shortSale.returnedShares;
+  figures.outstandingShares[column] = shortSale.outstandingShares;
 }
 
-export function writeBorrowing({ series }: SecurityHistory, dayIndex: number, borrowing: BorrowingRecord): void {
-  setValue(series.borrowBalance, dayIndex, borrowing.borrowBalance);
-  setValue(series.borrowNew, dayIndex, borrowing.borrowNew);
-  setValue(series.borrowReturn, dayIndex, borrowing.borrowReturn);
+export function writeBorrowing({ figures }: MarketDay, column: number, borrowing: BorrowingRecord): void {
+  figures.borrowBalance[column] = borrowing.borrowBalance;
+  figures.borrowNew[column] = borrowing.borrowNew;
+  figures.borrowReturn[column] = borrowing.borrowReturn;
 }
 
-export function writeHolding({ series }: SecurityHistory, dayIndex: number, holding: HoldingRecord): void {
-  setValue(series.foreignHoldingPct, dayIndex, holding.foreignHoldingPct);
+export function writeHolding({ figures }: MarketDay, column: number, holding: HoldingRecord): void {
+  figures.foreignHoldingPct[column] = holding.foreignHoldingPct;
   // The quoting market's own share count takes precedence.
-  if (Number.isNaN(getValue(series.issuedShares, dayIndex))) {
-    setValue(series.issuedShares, dayIndex, holding.issuedShares ?? NaN);
-  }
+  if (Number.isNaN(figures.issuedShares[column])) figures.issuedShares[column] = holding.issuedShares ?? NaN;
 }

@@ -1,5 +1,9 @@
-const INITIAL_COLUMN_CAPACITY = 64;
-const GROWTH_FACTOR = 1.5;
+/** One figure of every security, with a row per trading day and a column per security. */
+export interface SeriesTable {
+  rows: readonly Float64Array[];
+  /** The value of a column that was assigned after its row was built. */
+  defaultValue: number;
+}
 
 /**
  * One value per trading day, oldest first. NaN means unknown: it propagates through sums and ratios,
@@ -10,32 +14,11 @@ export interface Series {
   column: number;
 }
 
-/** One figure of every security, with a row per day. A pass over the whole market then reads adjacent memory. */
-export class SeriesTable {
-  rows: Float64Array[];
-  private readonly initialValue: number;
-  private columnCount = 0;
-
-  constructor(dayCount: number, initialValue: number) {
-    this.initialValue = initialValue;
-    this.rows = Array.from({ length: dayCount }, () => new Float64Array(INITIAL_COLUMN_CAPACITY).fill(initialValue));
-  }
-
-  addSeries(): Series {
-    if (this.columnCount === this.rows[0]?.length) {
-      this.rows = this.rows.map((row) => {
-        const widerRow = new Float64Array(Math.ceil(row.length * GROWTH_FACTOR)).fill(this.initialValue);
-        widerRow.set(row);
-        return widerRow;
-      });
-    }
-    return { table: this, column: this.columnCount++ };
-  }
-}
-
 /** NaN outside the series. */
 export function getValue({ table, column }: Series, dayIndex: number): number {
-  return dayIndex < 0 ? NaN : (table.rows[dayIndex]?.[column] ?? NaN);
+  const row = dayIndex < 0 ? undefined : table.rows[dayIndex];
+  if (!row) return NaN;
+  return column < row.length ? (row[column] as number) : table.defaultValue;
 }
 
 export function setValue({ table, column }: Series, dayIndex: number, value: number): void {

@@ -1,7 +1,8 @@
 import BigNumber from "bignumber.js";
+import type { MarketDay } from "../history/marketDay";
 import type { SecurityHistory } from "../history/securityHistory";
 import { getValue, type Series, sumWindow } from "../history/series";
-import { type Group, INSTITUTIONS, type Period } from "../schemas/enums";
+import { type Group, type Institution, INSTITUTIONS, type Period } from "../schemas/enums";
 import type { FlowSums, GroupTuple, PeriodSums } from "../schemas/snapshot";
 import { roundToCents } from "../utils/numbers";
 
@@ -14,13 +15,14 @@ const INACTIVE = "0";
 
 export const MAX_STREAK_DAYS = 60;
 
+type HasFlows = Pick<SecurityHistory, "flows">;
+
+export function mapInstitutions<Value>(getGroupValue: (group: Institution) => Value): Record<Institution, Value> {
+  return { FOREIGN: getGroupValue("FOREIGN"), TRUST: getGroupValue("TRUST"), DEALER: getGroupValue("DEALER") };
+}
+
 export function mapGroups<Value>(getGroupValue: (group: Group) => Value): Record<Group, Value> {
-  return {
-    FOREIGN: getGroupValue("FOREIGN"),
-    TRUST: getGroupValue("TRUST"),
-    DEALER: getGroupValue("DEALER"),
-    ALL: getGroupValue("ALL"),
-  };
+  return { ...mapInstitutions(getGroupValue), ALL: getGroupValue("ALL") };
 }
 
 export function buildGroupTuple<Value>(getGroupValue: (group: Group) => Value): GroupTuple<Value> {
@@ -28,12 +30,12 @@ export function buildGroupTuple<Value>(getGroupValue: (group: Group) => Value): 
 }
 
 /** The close. A day on which only odd lots traded has none and uses its average price. */
-export function getValuationPrice({ series }: SecurityHistory, dayIndex: number): BigNumber {
-  const close = getValue(series.close, dayIndex);
+export function getValuationPrice({ figures }: MarketDay, column: number): BigNumber {
+  const close = figures.close[column] ?? NaN;
   if (!Number.isNaN(close)) return new BigNumber(close);
-  const volume = getValue(series.volume, dayIndex);
+  const volume = figures.volume[column] ?? 0;
   if (volume === 0) return new BigNumber(0);
-  return new BigNumber(getValue(series.tradedValue, dayIndex)).dividedBy(volume).decimalPlaces(2);
+  return new BigNumber(figures.tradedValue[column] ?? 0).dividedBy(volume).decimalPlaces(2);
 }
 
 export function computeNetAmount(netShares: number, price: BigNumber): number {
@@ -88,8 +90,7 @@ export function getFlowSum(sums: FlowSums, group: Group, period: Period): number
   return createFlowSumGetter(group, period)(sums);
 }
 
-export function getNetShares(security: SecurityHistory, group: Group, dayIndex: number): number {
-  const { flows } = security;
+export function getNetShares({ flows }: HasFlows, group: Group, dayIndex: number): number {
   if (group !== "ALL") return getValue(flows[group].netShares, dayIndex);
   return (
     getValue(flows.FOREIGN.netShares, dayIndex) +
@@ -103,13 +104,14 @@ function getDirection(netShares: number): string {
   return netShares > 0 ? BUYING : SELLING;
 }
 
-export function buildDirections(security: SecurityHistory): GroupTuple<string> {
-  return buildGroupTuple((group) =>
-    security.isQuoted
-      .map((_, dayIndex) => getDirection(getNetShares(security, group, dayIndex)))
-      .reverse()
-      .join(""),
-  );
+export function buildDirections(security: HasFlows, dayCount: number): GroupTuple<string> {
+  return buildGroupTuple((group) => {
+    const directions: string[] = [];
+    for (let dayIndex = dayCount - 1; dayIndex >= 0; dayIndex -= 1) {
+      directions.push(getDirection(getNetShares(security, group, dayIndex)));
+    }
+    return directions.join("");
+  });
 }
 
 /** Positive for consecutive buying days and negative for selling days. `directions` is newest first. */

@@ -4,6 +4,7 @@ import { type Institution, INSTITUTIONS } from "../schemas/enums";
 import type { Flag, Reason } from "../schemas/figures";
 import { roundTo, toNullable } from "../utils/numbers";
 import { getNetShares } from "./flows";
+import { computeChangePct } from "./priceChange";
 import { AVERAGE_DAY_COUNT, computeAverageShares } from "./shareAdjustments";
 
 export const SHARES_PER_LOT = 1000;
@@ -40,7 +41,7 @@ function listUnusualReasons(security: SecurityHistory, group: Institution, dayIn
 
 function listStrongReasons(security: SecurityHistory, dayIndex: number): Reason[] {
   const score = getValue(security.series.score, dayIndex);
-  const changePct = getValue(security.series.changePct, dayIndex);
+  const changePct = computeChangePct(security, dayIndex);
   const reasons: Reason[] = [];
   if (score >= MIN_STRONG_SCORE) reasons.push({ kind: "HIGH_SCORE", score });
   if (changePct > 0 && INSTITUTIONS.every((group) => getNetShares(security, group, dayIndex) > 0)) {

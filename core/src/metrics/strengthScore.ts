@@ -1,3 +1,4 @@
+import type { MarketHistory } from "../history/marketHistory";
 import { getHistoryLength, type SecurityHistory } from "../history/securityHistory";
 import { getValue, setValue, sumWindow } from "../history/series";
 import type { StrengthScore } from "../schemas/figures";
@@ -44,8 +45,9 @@ function createMidrankLookup(values: readonly number[]): (value: number) => numb
  * Scores the day's population. A missing lending report leaves the whole day unscored, because
  * percentiles need every member.
  */
-export function writeScores(securities: readonly SecurityHistory[], dayIndex: number, lendingIndex: number): void {
-  const population = securities
+export function writeScores({ securities, hasLending }: MarketHistory, dayIndex: number): void {
+  const lendingIndex = hasLending.lastIndexOf(true, dayIndex);
+  const population = [...securities.values()]
     .map((security) => computeScoreInputs(security, dayIndex, lendingIndex))
     .filter((inputs) => inputs !== null);
   if (population.some((inputs) => Number.isNaN(inputs.shortIncrease))) return;

@@ -4,6 +4,7 @@ import { getValue } from "../history/series";
 import { buildDividendEvent, computeDividendRecovery } from "../metrics/dividendEvents";
 import { getFlowSum, GROUP_INDEX, mapGroups } from "../metrics/flows";
 import { computeLendingFigures } from "../metrics/lending";
+import { computeChangePct } from "../metrics/priceChange";
 import { getAdjustmentRatio } from "../metrics/shareAdjustments";
 import { computeStatistics } from "../metrics/statistics";
 import { getStrengthScore } from "../metrics/strengthScore";
@@ -49,7 +50,7 @@ function buildDailyQuote(security: SecurityHistory, { date, dayIndex }: Day, las
     low: toNullable(getValue(series.low, dayIndex)),
     close: toNullable(getValue(series.close, dayIndex)),
     volume: getValue(series.volume, dayIndex),
-    changePct: toNullable(roundTo(getValue(series.changePct, dayIndex), 2)),
+    changePct: toNullable(roundTo(computeChangePct(security, dayIndex), 2)),
     adjustmentRatio: getAdjustmentRatio(security, dayIndex, lastIndex),
   };
 }

@@ -7,6 +7,7 @@ import { computeYearlyYield, DAYS_PER_YEAR } from "../metrics/dividendYield";
 import { buildGroupTuple, countStreakDays, GROUP_INDEX, sumFlows } from "../metrics/flows";
 import { computeLendingFigures } from "../metrics/lending";
 import { listReasons } from "../metrics/markers";
+import { computeChangePct } from "../metrics/priceChange";
 import { getStrengthScore } from "../metrics/strengthScore";
 import { MAX_CONDITION_DAYS } from "../schemas/screen";
 import type { Snapshot, StockSummary } from "../schemas/snapshot";
@@ -28,7 +29,7 @@ function summarizeStock(security: SecurityHistory, lastIndex: number): StockSumm
     market: security.market,
     securityType: getSecurityType(code) ?? "STOCK",
     close: toNullable(getLastKnownValue(series.close, lastIndex)),
-    changePct: toNullable(roundTo(getValue(series.changePct, lastIndex), 2)),
+    changePct: toNullable(roundTo(computeChangePct(security, lastIndex), 2)),
     formerNames,
     industry: security.industry,
     isQuoted,

@@ -1,6 +1,8 @@
 // Builders for tests. Every market ends on 2026-12-09.
 import { isWeekday, shiftDate } from "../calendar/dates";
-import { MarketHistoryBuilder } from "../history/MarketHistoryBuilder";
+import { buildMarketDay } from "../history/buildMarketDay";
+import { buildMarketHistory } from "../history/buildMarketHistory";
+import { ColumnIndex } from "../history/ColumnIndex";
 import { queryStockDetail } from "../queries/stockDetail";
 import { type Market, MARKETS } from "../schemas/enums";
 import type { DailyRecords, DividendRecord, PriceEventRecord, ReferenceRecords } from "../schemas/records";
@@ -105,18 +107,19 @@ function createEmptyDay(): DailyRecords {
 
 export function buildTestHistory(stocks: TestStock[], market: TestMarket = {}) {
   const { dayCount = 25, dates = listDates(dayCount), editDay, ...reference } = market;
-  const builder = new MarketHistoryBuilder({
-    dates,
-    tradedDates: dates,
-    reference: { companies: [], dividends: [], priceEvents: [], holidays: [], ...reference },
-  });
-  dates.forEach((date, index) => {
+  const columns = new ColumnIndex();
+  const days = dates.map((date, index) => {
     const records = createEmptyDay();
     for (const stock of stocks) addStockRecords(records, stock, index - dates.length);
     editDay?.(records, date);
-    builder.appendDay(records);
+    return buildMarketDay(date, records, columns);
   });
-  return builder.build();
+  return buildMarketHistory({
+    days,
+    columns,
+    tradedDates: dates,
+    reference: { companies: [], dividends: [], priceEvents: [], holidays: [], ...reference },
+  });
 }
 
 export function buildTestSnapshot(stocks: TestStock[], market?: TestMarket) {

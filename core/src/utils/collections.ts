@@ -9,6 +9,14 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
   return groups;
 }
 
+export function mapValues<Key extends string, Value, Result>(
+  record: Record<Key, Value>,
+  mapValue: (value: Value, key: Key) => Result,
+): Record<Key, Result> {
+  const entries = Object.entries(record) as [Key, Value][];
+  return Object.fromEntries(entries.map(([key, value]) => [key, mapValue(value, key)])) as Record<Key, Result>;
+}
+
 /** Caches the result of `compute` for as long as its argument is reachable. */
 export function memoizeByReference<Argument extends object, Result extends object>(
   compute: (argument: Argument) => Result,

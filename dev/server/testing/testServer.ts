@@ -12,7 +12,8 @@ export function createDatabaseName() {
  * report or throw, where `request` reads like "flows LISTED 2026-12-09".
  */
 export async function createTestServer(databaseName: string, options = {}) {
-  const { now = "2026-12-09T23:00", securityCount = 30, historyDays = 12, interceptReport, environment } = options;
+  const { securityCount = 30, historyDays = 12, interceptReport, environment } = options;
+  let now = options.now ?? "2026-12-09T23:00";
   const clock = () => new Date(`${now}+08:00`);
   const requests: string[] = [];
   const sources = createSampleSources(listSampleSecurities(securityCount), clock).map((source) => ({
@@ -31,5 +32,10 @@ export async function createTestServer(databaseName: string, options = {}) {
     pollIntervalMs: 100,
     environment: { LOG_LEVEL: "silent", HISTORY_DAYS: String(historyDays), ...environment },
   });
-  return { ...server, requests, getJson: async (url: string) => (await server.app.inject(url)).json() };
+  return {
+    ...server,
+    requests,
+    setNow: (taipeiTime: string) => (now = taipeiTime),
+    getJson: async (url: string) => (await server.app.inject(url)).json(),
+  };
 }

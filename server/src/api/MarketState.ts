@@ -8,7 +8,7 @@ import {
 } from "@lotwise/core";
 import PQueue from "p-queue";
 import { loadCalendar } from "../database/calendar";
-import { loadMarketHistory } from "../database/marketHistory";
+import type { MarketHistoryLoader } from "../database/MarketHistoryLoader";
 import { INITIAL_PIPELINE_STATE, loadPipelineState, type PipelineState } from "../database/pipelineState";
 import { loadPublication, loadPublicationHeader, type Publication } from "../database/publication";
 import type { Database } from "../database/schema";
@@ -35,11 +35,13 @@ export class MarketState implements MarketView {
   revision = 0;
 
   private readonly database: Database;
+  private readonly historyLoader: MarketHistoryLoader;
   /** Keeps a slow load of an older publication from finishing after a newer one. */
   private readonly refreshQueue = new PQueue({ concurrency: 1 });
 
-  constructor(database: Database) {
+  constructor(database: Database, historyLoader: MarketHistoryLoader) {
     this.database = database;
+    this.historyLoader = historyLoader;
   }
 
   /**
@@ -67,7 +69,7 @@ export class MarketState implements MarketView {
     const history =
       published?.publicationId === publication.publicationId
         ? published.history
-        : await loadMarketHistory(this.database, publication.dates);
+        : await this.historyLoader.loadHistory(publication.dates);
     const snapshot = deserializeSnapshot(JSON.parse(publication.snapshotJson) as SerializedSnapshot);
     return { ...publication, snapshot, history };
   }

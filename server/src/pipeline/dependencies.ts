@@ -1,5 +1,6 @@
 import type { MarketHistory } from "@lotwise/core";
 import type { Logger } from "pino";
+import type { MarketHistoryLoader } from "../database/MarketHistoryLoader";
 import type { Database } from "../database/schema";
 import type { ReportSource } from "../exchanges/reportSource";
 import type { Clock } from "./clock";
@@ -12,6 +13,7 @@ export interface PublishedHistory {
 
 export interface PipelineDependencies {
   database: Database;
+  historyLoader: MarketHistoryLoader;
   sources: readonly ReportSource[];
   clock: Clock;
   logger: Logger;

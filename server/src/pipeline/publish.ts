@@ -1,6 +1,5 @@
 import { createHash } from "node:crypto";
 import { buildSnapshot, type Edition, serializeSnapshot, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
-import { loadMarketHistory } from "../database/marketHistory";
 import { loadPublicationHeader, savePublication } from "../database/publication";
 import { listReports } from "../database/reports";
 import type { PipelineDependencies } from "./dependencies";
@@ -13,8 +12,8 @@ export async function publishDates(
   dates: string[],
   edition: Edition,
 ): Promise<void> {
-  const { database, clock, logger, onPublished } = dependencies;
-  const history = await loadMarketHistory(database, dates);
+  const { database, historyLoader, clock, logger, onPublished } = dependencies;
+  const history = await historyLoader.loadHistory(dates);
   const snapshot = buildSnapshot(history);
   // Stock details show figures that the snapshot lacks, so the reports' hashes are part of the content.
   const reports = (await listReports(database)).filter((report) => report.recordCount > 0);

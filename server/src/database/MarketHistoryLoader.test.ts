@@ -1,0 +1,46 @@
+import { runStatement } from "@lotwise/dev/server/databases";
+import { test } from "@lotwise/dev/server/testing/serverTest";
+import { expect } from "vitest";
+
+async function runPipelineAt(server, now) {
+  server.setNow(now);
+  await server.runPipelineOnce();
+}
+
+test.for(["/v1/snapshot", "/v1/stocks/2330"])(
+  "after one more day, a running server has the same %s as a restarted one",
+  async (url, { runServer }) => {
+    const running = await runServer({ now: "2026-12-08T17:00", historyDays: 25 });
+    await runPipelineAt(running, "2026-12-09T23:00");
+    const body = await running.getJson(url);
+
+    const restarted = await runServer({ historyDays: 25 });
+
+    expect(body).toEqual({ ...(await restarted.getJson(url)), dataDate: "2026-12-09" });
+  },
+);
+
+test("a running server reads a revised day again", async ({ runServer }) => {
+  let trustBuy = 0;
+  const server = await runServer({
+    now: "2026-12-09T17:00",
+    interceptReport: (request, { records }) =>
+      request.startsWith("flows")
+        ? { records: records.map((record) => ({ ...record, trustBuy, trustSell: 22_000 })) }
+        : undefined,
+  });
+  trustBuy = 176_586;
+
+  await runPipelineAt(server, "2026-12-09T17:00");
+
+  expect((await server.getJson("/v1/watch-summary?codes=2330")).rows[0].trustNetShares).toBe(154_586);
+});
+
+test("a running server does not read an unchanged day again", async ({ runServer, databaseName }) => {
+  const server = await runServer({ now: "2026-12-09T07:00" });
+  await runStatement(databaseName, "delete from quotes");
+
+  await runPipelineAt(server, "2026-12-09T23:00");
+
+  expect((await server.getJson("/v1/stocks/2330")).quotes).toHaveLength(12);
+});
