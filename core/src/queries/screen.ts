@@ -1,4 +1,4 @@
-import { getFlowSum } from "../metrics/flows";
+import { createFlowSumGetter } from "../metrics/flows";
 import type { List, ScreenRow } from "../schemas/responses";
 import type { Screen } from "../schemas/screen";
 import type { Snapshot, StockSummary } from "../schemas/snapshot";
@@ -10,8 +10,10 @@ const TODAY = 0;
 const PREVIOUS_DAY = 1;
 
 const SNAPSHOT_READER: FigureReader<StockSummary> = {
-  getNetAmount: (stock, dayOffset, group, period) =>
-    getFlowSum(dayOffset === TODAY ? stock.netAmounts : stock.previousNetAmounts, group, period),
+  createNetAmountGetter(group, period) {
+    const getSum = createFlowSumGetter(group, period);
+    return (stock, dayOffset) => getSum(dayOffset === TODAY ? stock.netAmounts : stock.previousNetAmounts);
+  },
   getScore: (stock, dayOffset) => (dayOffset === TODAY ? stock.score : stock.previousScore) ?? NaN,
 };
 

@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import type { Screen } from "../schemas/screen";
 import { buildDividend, buildSplit, buildTestHistory, listDates, repeatValue } from "../testing";
 import { ARBITRARY_DAY_COUNT, conditionsArbitrary, PROPERTY_OPTIONS, stocksArbitrary } from "../testing/arbitraries";
-import { listSignals, runBacktest } from "./backtest";
+import { createSignalEvaluator, runBacktest } from "./backtest";
 
 const FOREIGN_BUYING: Screen = { logic: "AND", conditions: [{ type: "N_OF_M_BUY", group: "FOREIGN", n: 1, m: 1 }] };
 /** Over six days, a signal on 12-02, an entry on 12-03 and an exit on 12-09. */
@@ -11,6 +11,13 @@ const FIRST_DAY_SIGNAL = [1, 0, 0, 0, 0, 0];
 
 async function getFiveDayHorizon(stocks, market = {}) {
   return (await runBacktest(buildTestHistory(stocks, { dayCount: 6, ...market }), FOREIGN_BUYING)).horizons[0];
+}
+
+function listSignalCodes(history, screen, dayIndex) {
+  const evaluateSignals = createSignalEvaluator(history, screen);
+  return [...history.securities.values()]
+    .filter((security) => evaluateSignals(security)[dayIndex])
+    .map(({ code }) => code);
 }
 
 test("a small market matches the calculation written out here", async () => {
@@ -107,8 +114,7 @@ test("changing later days never changes an earlier day's signals", () => {
       (stocks, replacements, conditions, dayIndex) => {
         const changedStocks = stocks.map((stock, index) => replaceLaterDays(stock, replacements[index], dayIndex + 1));
         const laterSplit = { ...buildSplit(listDates(ARBITRARY_DAY_COUNT)[dayIndex + 1], 4), code: "1100" };
-        const getSignalCodes = (history) =>
-          listSignals(history, { logic: "OR", conditions }, dayIndex).map(({ code }) => code);
+        const getSignalCodes = (history) => listSignalCodes(history, { logic: "OR", conditions }, dayIndex);
 
         expect(getSignalCodes(buildTestHistory(changedStocks, { priceEvents: [laterSplit] }))).toEqual(
           getSignalCodes(buildTestHistory(stocks)),

@@ -16,7 +16,7 @@ export type Predicate<Stock = HasDirections> = (stock: Stock, dayOffset: number)
 
 /** Lets the same conditions run on a snapshot and, for a backtest, on the whole history. */
 export interface FigureReader<Stock> {
-  getNetAmount: (stock: Stock, dayOffset: number, group: Group, period: Period) => number;
+  createNetAmountGetter: (group: Group, period: Period) => (stock: Stock, dayOffset: number) => number;
   /** NaN without a score. */
   getScore: (stock: Stock, dayOffset: number) => number;
 }
@@ -78,9 +78,10 @@ export function createConditionPredicate<Stock extends HasDirections>(
       return createSameDirectionPredicate(INSTITUTIONS, BUYING);
     case "N_OF_M_BUY":
       return createBuyingDaysPredicate(condition.group, condition.n, condition.m);
-    case "CUM_AMOUNT":
-      return (stock, dayOffset) =>
-        reader.getNetAmount(stock, dayOffset, condition.group, condition.days) >= condition.amount;
+    case "CUM_AMOUNT": {
+      const getNetAmount = reader.createNetAmountGetter(condition.group, condition.days);
+      return (stock, dayOffset) => getNetAmount(stock, dayOffset) >= condition.amount;
+    }
     case "MIN_SCORE":
       return (stock, dayOffset) => reader.getScore(stock, dayOffset) >= condition.score;
   }

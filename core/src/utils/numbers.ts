@@ -32,11 +32,6 @@ export function computeSum(values: readonly number[]): number {
 }
 
 /** NaN when `values` is empty. */
-export function computeMean(values: readonly number[]): number {
-  return computeSum(values) / values.length;
-}
-
-/** NaN when `values` is empty. */
 export function computeMedian(values: readonly number[]): number {
   const sorted = new Float64Array(values).sort();
   const middleIndex = (sorted.length - 1) / 2;

@@ -35,7 +35,7 @@ export function addScreenRoute(context: RouteContext): void {
 }
 
 export function addBacktestRoute({ app, market }: RouteContext, requestsPerMinute: number): void {
-  // One at a time, so that other requests wait for at most one signal day's calculation.
+  // One at a time, so that other requests wait for at most one step of one backtest.
   const queue = new PQueue({ concurrency: 1 });
   const results = new LRUCache<string, Promise<Backtest>>({ max: MAX_CACHED_BACKTESTS });
   const options = {
