@@ -225,6 +225,12 @@ describe("rate limits", () => {
     expect(await getSecondStatus(await createApp({ environment }), ["203.0.113.1", "203.0.113.2"])).toBe(429);
   });
 
+  test("a cacheable response has no client's counters", async () => {
+    const { headers } = await (await createApp()).sendRequest("/v1/meta");
+
+    expect(Object.keys(headers).filter((name) => name.startsWith("x-ratelimit"))).toEqual([]);
+  });
+
   test("backtests have their own limit", async () => {
     const app = await createApp({ environment: { BACKTEST_RATE_LIMIT_PER_MINUTE: "1" } });
     await app.sendRequest("/v1/screen/backtest");

@@ -62,7 +62,12 @@ export async function buildApp({ config, market, clock, logger }: AppOptions): P
     setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS).unref();
     done();
   });
-  await app.register(rateLimit, { max: config.RATE_LIMIT_PER_MINUTE, timeWindow: "1 minute" });
+  await app.register(rateLimit, {
+    max: config.RATE_LIMIT_PER_MINUTE,
+    timeWindow: "1 minute",
+    // A shared cache would give one client's counters to every other client.
+    addHeadersOnExceeding: { "x-ratelimit-limit": false, "x-ratelimit-remaining": false, "x-ratelimit-reset": false },
+  });
   await app.register(etag);
   await app.register(swagger, {
     openapi: { info: { title: "Lotwise API", version: "1" } },
