@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { Screen } from "@lotwise/core";
 import { type ReactElement, useRef, useState } from "react";
-import { FormProvider, useForm, useFormState } from "react-hook-form";
+import { FormProvider, type KeepStateOptions, useForm, useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { Banner } from "@/components/Banner";
@@ -26,8 +26,8 @@ export default function ScreenerScreen(): ReactElement {
   const [editedId, setEditedId] = useState<string>();
   const editedScreen = useSavedScreens().screens.find(({ id }) => id === editedId);
 
-  function showValues(values: ScreenFormValues, id: string | undefined): void {
-    form.reset(values);
+  function showValues(values: ScreenFormValues, id: string | undefined, resetOptions?: KeepStateOptions): void {
+    form.reset(values, resetOptions);
     setEditedId(id);
     scrollRef.current?.scrollTo({ y: 0 });
   }
@@ -37,9 +37,11 @@ export default function ScreenerScreen(): ReactElement {
     const previousValues = form.getValues();
     showValues(toFormValues(screen), screen.id);
     if (!isDirty) return;
+    // Keeping the defaults leaves the restored values dirty, so that the next preset offers Undo too.
+    const restoreValues = (): void => showValues(previousValues, editedId, { keepDefaultValues: true });
     showToast({
       message: t("screener.loaded", { name: screen.name }),
-      action: { label: t("common.undo"), onPress: () => showValues(previousValues, editedId) },
+      action: { label: t("common.undo"), onPress: restoreValues },
     });
   }
 
