@@ -58,7 +58,9 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
       await Promise.all(Object.values(stores).map((store) => store.load()));
     },
     async refreshMarketData() {
-      await Promise.all([stores.marketSync.sync(), queryClient.invalidateQueries()]);
+      // With a snapshot, a new publication changes every key, so only failed and incomplete results need repeating.
+      const filters = stores.marketSync.getState().publication ? { stale: true } : {};
+      await Promise.all([stores.marketSync.sync(), queryClient.invalidateQueries(filters)]);
     },
   };
 }

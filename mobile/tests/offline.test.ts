@@ -12,6 +12,16 @@ function createApiWithMeta(fields) {
   return { ...api, getMeta: async () => ({ ...(await api.getMeta()), ...fields }) };
 }
 
+async function returnToForeground() {
+  act(() => AppState.addEventListener.mock.lastCall[1]("active"));
+  await flushUpdates();
+}
+
+async function openBacktest() {
+  await pressButton(/^Run/);
+  await pressButton("Backtest");
+}
+
 describe.each(["network-error", "http-500"])("on %s", (failureMode) => {
   test("acceptance 12: a relaunch shows the cached rankings with the offline banner", async () => {
     await launchApp();
@@ -66,6 +76,37 @@ test.each([
   expect(screen.queryByText(BANNER)).toBeNull();
 });
 
+test("a sync with nothing new does not request a backtest again", async () => {
+  const api = await launchApp("/screener");
+  await openBacktest();
+  jest.spyOn(api, "runBacktest");
+
+  await returnToForeground();
+
+  expect(api.runBacktest).not.toHaveBeenCalled();
+});
+
+test("a sync repeats a backtest that failed", async () => {
+  const api = await launchApp("/screener");
+  api.setFailureMode("network-error");
+  await openBacktest();
+  api.setFailureMode("none");
+
+  await returnToForeground();
+
+  expect(screen.getByText("Held 5 trading days")).toBeVisible();
+});
+
+test("a sync adds the chart to a stock that was opened offline", async () => {
+  await launchApp();
+  const api = await relaunchApp("/stock/2330", createFailingApi());
+  api.setFailureMode("none");
+
+  await returnToForeground();
+
+  expect(screen.getAllByTestId("candle")).toHaveLength(30);
+});
+
 test("a visited stock keeps its chart offline", async () => {
   await launchApp("/stock/2330");
 
@@ -81,8 +122,7 @@ test("a chart stays on screen while a new publication's detail loads", async () 
   api.getSnapshot = async () => ({ ...snapshot, publicationId: "next" });
   api.setFailureMode("delay");
 
-  act(() => AppState.addEventListener.mock.lastCall[1]("active"));
-  await flushUpdates();
+  await returnToForeground();
 
   expect(screen.getAllByTestId("candle")).toHaveLength(30);
 });
