@@ -25,13 +25,10 @@ export default function WatchlistScreen(): ReactElement {
   const { watchlist } = useServices();
   const exportCsv = useCsvExport("watchlist");
   const items = useWatchItems();
+  const isEmpty = items.length === 0;
   const { data, error, isPlaceholderData } = useWatchSummary(items.map(({ code }) => code));
 
   function renderSummary(): ReactElement {
-    if (items.length === 0) {
-      const action = { label: t("watchlist.findStocks"), onPress: openAddSearch };
-      return <StateMessage icon="star-outline" title={t("watchlist.empty")} action={action} />;
-    }
     if (data) return <DailySummaryCard rows={data.rows} />;
     return error ? <LoadError error={error} /> : <Skeleton rowCount={1} rowHeight={96} />;
   }
@@ -39,19 +36,21 @@ export default function WatchlistScreen(): ReactElement {
   const header = (
     <>
       <UnreadableDataBanner store={watchlist} />
-      {renderSummary()}
+      {!isEmpty && renderSummary()}
       <View style={layout.row}>
         <ColumnText variant="section" style={layout.fill}>
           {t("common.stockCount", { count: items.length })}
         </ColumnText>
-        <Chip
-          icon="share-outline"
-          label={t("csv.export")}
-          isDisabled={items.length === 0}
-          onPress={() => exportCsv(items)}
-        />
+        <Chip icon="share-outline" label={t("csv.export")} isDisabled={isEmpty} onPress={() => exportCsv(items)} />
         <Chip isActive icon="add" label={t("watchlist.add")} onPress={openAddSearch} />
       </View>
+      {isEmpty && (
+        <StateMessage
+          icon="star-outline"
+          title={t("watchlist.empty")}
+          action={{ label: t("watchlist.findStocks"), onPress: openAddSearch }}
+        />
+      )}
     </>
   );
   return (
