@@ -1,5 +1,15 @@
 import { expect, test } from "vitest";
-import { buildTestDetail, buildTestSnapshot } from "../testing";
+import { buildTestDetail, buildTestSnapshot, repeatValue } from "../testing";
+import { ColumnIndex } from "./ColumnIndex";
+
+const NEW_LISTING = { code: "1101", isQuoted: [...repeatValue(false, 24), true], foreign: [3000], netSold: [1000] };
+
+/** Leaves `NEW_LISTING` out of every report before its first day. */
+function removeUnlistedRecords(records, date) {
+  if (date === "2026-12-09") return;
+  for (const kind of Object.keys(records))
+    records[kind] = records[kind].filter(({ code }) => code !== NEW_LISTING.code);
+}
 
 test("a renamed stock appears once, under its newest name", () => {
   const { stocks } = buildTestSnapshot(
@@ -40,4 +50,20 @@ test("a halted stock keeps its latest close and has no change", () => {
   const { stock } = buildTestDetail({ close: [88, 0], isQuoted: [true, false] });
 
   expect(stock).toMatchObject({ isQuoted: false, close: 88, changePct: null });
+});
+
+test("the days before a code first appears count as zero in sums", () => {
+  const { stocks } = buildTestSnapshot([NEW_LISTING], { editDay: removeUnlistedRecords });
+
+  expect(stocks[0].netShares[0]).toEqual([3000, 3000, 3000, 3000]);
+});
+
+test("columns assigned by an earlier history do not change the snapshot", () => {
+  const stocks = [{ foreign: [1000], netSold: [500] }, NEW_LISTING];
+  const columns = new ColumnIndex();
+  for (const code of ["9999", NEW_LISTING.code]) columns.assignColumn(code);
+
+  const snapshot = buildTestSnapshot(stocks, { editDay: removeUnlistedRecords, columns });
+
+  expect(snapshot).toEqual(buildTestSnapshot(stocks, { editDay: removeUnlistedRecords }));
 });

@@ -30,6 +30,7 @@ export interface TestStock {
 
 export interface TestMarket extends Partial<ReferenceRecords> {
   dayCount?: number;
+  columns?: ColumnIndex;
   dates?: string[];
   editDay?: (records: DailyRecords, date: string) => void;
 }
@@ -106,8 +107,7 @@ function createEmptyDay(): DailyRecords {
 }
 
 export function buildTestHistory(stocks: TestStock[], market: TestMarket = {}) {
-  const { dayCount = 25, dates = listDates(dayCount), editDay, ...reference } = market;
-  const columns = new ColumnIndex();
+  const { dayCount = 25, dates = listDates(dayCount), editDay, columns = new ColumnIndex(), ...reference } = market;
   const days = dates.map((date, index) => {
     const records = createEmptyDay();
     for (const stock of stocks) addStockRecords(records, stock, index - dates.length);
