@@ -6,6 +6,7 @@ import {
   createSnapshotApi,
   type DailyRecords,
   decodeTable,
+  mapValues,
   type MarketApi,
   MarketApiError,
   type MarketHistory,
@@ -33,8 +34,9 @@ function buildFixtureHistory(): MarketHistory {
   const { dates, reference } = fixture;
   const columns = new ColumnIndex();
   const days = dates.map((date, dayIndex) => {
-    const entries = Object.entries(fixture.days[dayIndex] ?? {}).map(([kind, table]) => [kind, decodeTable(table)]);
-    return buildMarketDay(date, Object.fromEntries(entries) as DailyRecords, columns);
+    const tables = fixture.days[dayIndex];
+    if (!tables) throw new Error(`fixture.days has no entry for ${date}`);
+    return buildMarketDay(date, mapValues(tables, decodeTable) as DailyRecords, columns);
   });
   return buildMarketHistory({ days, columns, tradedDates: dates, reference: reference as ReferenceRecords });
 }

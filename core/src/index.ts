@@ -5,7 +5,7 @@ export * from "./history/buildMarketHistory";
 export * from "./history/ColumnIndex";
 export type { MarketDay } from "./history/marketDay";
 export type { MarketHistory } from "./history/marketHistory";
-export { MAX_STREAK_DAYS } from "./metrics/flows";
+export { mapInstitutions, MAX_STREAK_DAYS } from "./metrics/flows";
 export { FULL_HISTORY_DAY_COUNT, getFlag, SHARES_PER_LOT } from "./metrics/markers";
 export { SCORE_WEIGHTS, writeScores } from "./metrics/strengthScore";
 export * from "./queries/dividends";

@@ -1,4 +1,4 @@
-import { computeSum, type DailyFlow, type Group, groupBy } from "@lotwise/core";
+import { computeSum, type DailyFlow, type Group, groupBy, mapInstitutions } from "@lotwise/core";
 
 export type FlowColumn = Group | "DEALER_OWN" | "DEALER_HEDGE";
 
@@ -15,9 +15,7 @@ export function groupFlowsByDay(flows: readonly DailyFlow[]): FlowDay[] {
     return {
       date,
       netShares: {
-        FOREIGN: getNetShares("FOREIGN"),
-        TRUST: getNetShares("TRUST"),
-        DEALER: getNetShares("DEALER"),
+        ...mapInstitutions(getNetShares),
         DEALER_OWN: getNetShares("DEALER") - hedgeNetShares,
         DEALER_HEDGE: hedgeNetShares,
         ALL: computeSum(dayFlows.map((flow) => flow.netShares)),
