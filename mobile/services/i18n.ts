@@ -1,6 +1,6 @@
 import { createInstance, type i18n } from "i18next";
-import en from "@/locales/en.json";
-import zhTW from "@/locales/zh-TW.json";
+import { en } from "@/locales/en";
+import { zhTW } from "@/locales/zh-TW";
 
 export type Language = "en" | "zh-TW";
 
