@@ -21,6 +21,11 @@ export function getYear(date: string): number {
   return Number(date.slice(0, 4));
 }
 
+/** Such as "2026Q4". */
+export function getQuarterName(date: string): string {
+  return `${getYear(date)}Q${Math.ceil(Number(date.slice(5, 7)) / 3)}`;
+}
+
 /** `time` is HH:mm. Taiwan has no daylight saving time. */
 export function toTaipeiInstant(date: string, time: string): Date {
   return new Date(`${date}T${time}:00+08:00`);

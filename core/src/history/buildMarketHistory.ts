@@ -1,93 +1,74 @@
-import { selectLatestAnnouncements } from "../metrics/dividendEvents";
-import { buildDirections, mapInstitutions } from "../metrics/flows";
-import { buildShareFactors, listShareAdjustments } from "../metrics/shareAdjustments";
-import { writeScores } from "../metrics/strengthScore";
-import type { ReferenceRecords, SecurityRecord } from "../schemas/records";
-import { groupBy, mapValues } from "../utils/collections";
+import { getDataset, REFERENCE_REPORT_KINDS, type ReferenceRecords } from "../datasets/definitions";
+import { buildRecord, groupBy, keepLastByKey } from "../utils/collections";
+import type { Computation } from "../utils/computation";
+import { getSecurityType } from "../utils/securityType";
 import { compareText } from "../utils/text";
-import type { ColumnIndex } from "./ColumnIndex";
-import type { MarketDay } from "./marketDay";
-import { findEffectiveIndex, type MarketHistory } from "./marketHistory";
-import type { SecurityHistory, SecurityReference } from "./securityHistory";
-import type { Series, SeriesTable } from "./series";
-import { buildSeriesTables } from "./seriesTables";
+import type { DailyFigures, SecurityIndexes } from "./dailyFigures";
+import { selectCurrentAnnouncements } from "./dividendAnnouncements";
+import type { CodedKind, MarketHistory, ReportGap, SecurityHistory, Timeline } from "./marketHistory";
 
 export interface HistoryInputs {
   /** Consecutive trading days, oldest first. */
-  days: readonly MarketDay[];
-  /** The index that `days` were built with. */
-  columns: ColumnIndex;
-  /** Every day known to have traded. It may start before `days`. */
-  tradedDates: readonly string[];
+  days: readonly DailyFigures[];
+  /** The indexes that `days` were built with. */
+  securityIndexes: SecurityIndexes;
+  /** When several reports state one record, the newest report's comes last. */
   reference: ReferenceRecords;
+  /** A daily report that `days` lack needs an entry only to count as late. */
+  gaps: readonly ReportGap[];
 }
 
-function indexReferenceRecords(reference: ReferenceRecords): (code: string) => SecurityReference {
-  const industries = new Map(reference.companies.map((company) => [company.code, company.industry]));
-  const dividends = groupBy(reference.dividends, (dividend) => dividend.code);
-  const sortedEvents = [...reference.priceEvents].sort((left, right) => compareText(left.date, right.date));
-  const priceEvents = groupBy(sortedEvents, (event) => event.code);
-  return (code) => ({
-    industry: industries.get(code) ?? null,
-    dividends: selectLatestAnnouncements(dividends.get(code) ?? []),
-    priceEvents: priceEvents.get(code) ?? [],
-  });
+type CodedRecord = { code: string } & Record<string, string | number | null>;
+
+const CODED_KINDS = REFERENCE_REPORT_KINDS.filter((kind): kind is CodedKind => getDataset(kind).key.includes("code"));
+
+function listDistinctDates(records: readonly { date: string }[]): string[] {
+  return [...new Set(records.map(({ date }) => date))].sort();
 }
 
-/** For a caller that runs `writeScores` for each day itself, to yield to its event loop in between. */
-export function buildUnscoredHistory({ days, columns, tradedDates, reference }: HistoryInputs): MarketHistory {
-  const dates = days.map(({ date }) => date);
-  const dataDate = dates.at(-1);
-  if (dataDate === undefined) throw new RangeError("days is empty");
+/** One record per key, in key order. */
+function selectDistinctRecords(kind: CodedKind, records: readonly CodedRecord[]): CodedRecord[] {
+  const getKey = (record: CodedRecord): string =>
+    getDataset(kind)
+      .key.map((field) => record[field])
+      .join(" ");
+  return keepLastByKey(records, getKey).sort((left, right) => compareText(getKey(left), getKey(right)));
+}
 
-  const codes = columns.listCodes();
-  const latestMarkets = codes.map((_code, column) => days.findLast((day) => day.markets[column])?.markets[column]);
-  const tables = buildSeriesTables(days, latestMarkets);
-  const getReference = indexReferenceRecords(reference);
-
-  function buildSecurity({ code, market }: SecurityRecord, column: number): SecurityHistory {
-    const { industry, dividends, priceEvents } = getReference(code);
-    const selectColumn = (table: SeriesTable): Series => ({ table, column });
-    const dailyNames = days.map((day) => day.names[column]);
-    const flows = mapInstitutions((group) => mapValues(tables.flows[group], selectColumn));
-    const shareAdjustments = listShareAdjustments(dividends, priceEvents);
-    return {
-      code,
-      market,
-      names: [...new Set(dailyNames.filter((name) => name !== undefined).reverse())],
-      industry,
-      dividends,
-      priceEvents,
-      isQuoted: dailyNames.map((name) => name !== undefined),
-      series: mapValues(tables.series, selectColumn),
-      flows,
-      directions: buildDirections({ flows }, days.length),
-      basePrices: new Map(priceEvents.map(({ date, basePrice }) => [findEffectiveIndex(dates, date), basePrice])),
-      shareAdjustments,
-      shareFactors: buildShareFactors(shareAdjustments, dates),
-    };
-  }
-
-  const securities = codes
-    .flatMap((code, column) => {
-      const market = latestMarkets[column];
-      return market ? [buildSecurity({ code, market }, column)] : [];
-    })
-    .sort((left, right) => compareText(left.code, right.code));
-  const hasLending = days.map((day) => day.marketsWithoutMargins.length + day.marketsWithoutShortSales.length === 0);
-  return {
-    dataDate,
-    dates,
-    hasLending,
-    lendingIndex: hasLending.lastIndexOf(true),
-    calendar: { tradedDates, holidays: reference.holidays.map((holiday) => holiday.date) },
-    securities: new Map(securities.map((security) => [security.code, security])),
-    marketTotals: days.flatMap(({ date, marketTotals }) => marketTotals.map((total) => ({ date, ...total }))),
+export function* buildMarketHistory(inputs: HistoryInputs): Computation<MarketHistory> {
+  const { days, securityIndexes, reference, gaps } = inputs;
+  if (days.length === 0) throw new RangeError("days is empty");
+  const calendar = {
+    tradedDates: listDistinctDates(reference.tradingDays),
+    holidays: listDistinctDates(reference.holidays),
   };
-}
+  const timeline: Timeline = { dates: days.map(({ date }) => date), days, gaps, calendar };
+  const recordsByCode = buildRecord(CODED_KINDS, (kind) =>
+    groupBy<CodedRecord, string>(reference[kind], ({ code }) => code),
+  );
+  const announcementsByCode = groupBy(reference.dividends, ({ code }) => code);
 
-export function buildMarketHistory(inputs: HistoryInputs): MarketHistory {
-  const history = buildUnscoredHistory(inputs);
-  for (const dayIndex of history.dates.keys()) writeScores(history, dayIndex);
-  return history;
+  const securities: SecurityHistory[] = [];
+  for (const [code, index] of securityIndexes) {
+    yield;
+    const market = days.findLast((day) => day.markets[index])?.markets[index];
+    if (!market) continue;
+    const records = buildRecord(CODED_KINDS, (kind) =>
+      selectDistinctRecords(kind, recordsByCode[kind].get(code) ?? []),
+    );
+    securities.push({
+      ...timeline,
+      code,
+      securityType: getSecurityType(code) ?? "STOCK",
+      market,
+      index,
+      firstDayIndex: days.findIndex((day) => day.markets[index]),
+      records: {
+        ...(records as SecurityHistory["records"]),
+        dividends: selectCurrentAnnouncements(announcementsByCode.get(code) ?? []),
+      },
+    });
+  }
+  securities.sort((left, right) => compareText(left.code, right.code));
+  return { ...timeline, securities, reference };
 }

@@ -1,72 +1,71 @@
 import { getLastBuyDate } from "../calendar/tradingCalendar";
-import { findEffectiveIndex, getLastDayIndex, type MarketHistory } from "../history/marketHistory";
-import type { SecurityHistory } from "../history/securityHistory";
-import { getLastKnownValue, getValue } from "../history/series";
-import type { DividendEvent } from "../schemas/figures";
-import type { DividendRecord } from "../schemas/records";
-import type { DividendRecovery } from "../schemas/stockDetail";
-import { roundTo, roundToCents, toNullable } from "../utils/numbers";
-import { compareText } from "../utils/text";
+import type { DividendRecord } from "../datasets/records";
+import { findEffectiveIndex, getDate, type SecurityHistory } from "../history/marketHistory";
+import { getFigure, getValue } from "../history/series";
+import type { DividendEvent, DividendRecovery } from "../schemas/figures";
+import { roundFigure, roundToCents } from "../utils/numbers";
+import { listYearPayments } from "./dividendYield";
+import { getLatestCloses } from "./prices";
 import { getAdjustmentRatio } from "./shareAdjustments";
 
-/** Keeps one announcement per ex-date, oldest ex-date first. Among undated ones, one that states its amount wins. */
-export function selectLatestAnnouncements(announcements: readonly DividendRecord[]): DividendRecord[] {
-  const sorted = [...announcements].sort(
-    (left, right) =>
-      compareText(left.exDate, right.exDate) ||
-      compareText(left.announcedAt ?? "", right.announcedAt ?? "") ||
-      Number(left.cashDividend !== null) - Number(right.cashDividend !== null),
-  );
-  return [...new Map(sorted.map((dividend) => [dividend.exDate, dividend])).values()];
-}
-
 /** NaN when neither the exchange's ex-date report nor the stored quotes have it. */
-function getCloseBeforeExDate(history: MarketHistory, security: SecurityHistory, exDate: string): number {
-  const priceEvent = security.priceEvents.find((event) => event.date === exDate);
-  if (priceEvent) return priceEvent.previousClose;
-  const exDateIndex = findEffectiveIndex(history.dates, exDate);
-  return exDateIndex === -1 ? NaN : getLastKnownValue(security.series.close, exDateIndex - 1);
-}
-
-export function buildDividendEvent(
-  history: MarketHistory,
-  security: SecurityHistory,
-  dividend: DividendRecord,
-): DividendEvent {
-  const { exDate, cashDividend, rightsIssueRatioPct: ratioPct, rightsIssuePrice: price } = dividend;
-  const close =
-    exDate <= history.dataDate
-      ? getCloseBeforeExDate(history, security, exDate)
-      : getLastKnownValue(security.series.close, getLastDayIndex(history));
-  return {
-    fiscalYear: dividend.fiscalYear,
-    exDate,
-    cashDividend,
-    stockDividend: dividend.stockDividend,
-    rightsIssue: ratioPct === null && price === null ? null : { ratioPct, price },
-    paymentDate: dividend.paymentDate,
-    lastBuyDate: getLastBuyDate(history.calendar, exDate),
-    yieldPct: cashDividend === null ? null : toNullable(roundTo((cashDividend / close) * 100, 2)),
-  };
+function getCloseBeforeExDate(security: SecurityHistory, exDate: string): number {
+  const priceEvent = security.records.priceEvents.find((event) => event.date === exDate);
+  return priceEvent?.previousClose ?? getValue(getLatestCloses(security), findEffectiveIndex(security, exDate) - 1);
 }
 
 /**
- * Whether the close regained its pre-ex-date level (填息). Null for an event outside the history, or
- * without a dividend.
+ * The close at which a holding is worth what it was before the ex-date. The reference price of a capital reduction
+ * on that date deducts the dividend too, so only the rest of its ratio is a change in the share count.
  */
-export function computeDividendRecovery(
-  history: MarketHistory,
+function getRecoveryPrice(security: SecurityHistory, { exDate, cashDividend }: DividendRecord): number {
+  const close = getCloseBeforeExDate(security, exDate);
+  const reduction = security.records.priceEvents.find(({ date, type }) => date === exDate && type === "SHARE_CHANGE");
+  if (!reduction) return close;
+  const shareRatio = (close - (cashDividend ?? 0)) / reduction.referencePrice;
+  return roundToCents(close / shareRatio);
+}
+
+/** 填息. Null for an upcoming event, one before the history, one without a dividend, or past an unknown adjustment. */
+function computeRecovery(
   security: SecurityHistory,
   dividend: DividendRecord,
+  lastIndex: number,
 ): DividendRecovery | null {
-  const exDateIndex = findEffectiveIndex(history.dates, dividend.exDate);
-  const targetClose = getCloseBeforeExDate(history, security, dividend.exDate);
+  const exDateIndex = findEffectiveIndex(security, dividend.exDate);
+  const recoveryPrice = getRecoveryPrice(security, dividend);
   const hasDividend = (dividend.cashDividend ?? 0) > 0 || dividend.stockDividend > 0;
-  if (exDateIndex === -1 || Number.isNaN(targetClose) || !hasDividend) return null;
+  if (exDateIndex === -1 || exDateIndex > lastIndex || Number.isNaN(recoveryPrice) || !hasDividend) return null;
 
-  for (let dayIndex = exDateIndex; dayIndex < history.dates.length; dayIndex += 1) {
-    const close = getValue(security.series.close, dayIndex) * getAdjustmentRatio(security, exDateIndex, dayIndex);
-    if (roundToCents(close) >= targetClose) return { isRecovered: true, dayCount: dayIndex - exDateIndex + 1 };
+  for (let dayIndex = exDateIndex; dayIndex <= lastIndex; dayIndex += 1) {
+    const ratio = getAdjustmentRatio(security, exDateIndex, dayIndex);
+    if (Number.isNaN(ratio)) return null;
+    const close = roundToCents(getFigure(security, "close", dayIndex) * ratio);
+    if (close >= recoveryPrice) return { isRecovered: true, dayCount: dayIndex - exDateIndex + 1 };
   }
-  return { isRecovered: false, dayCount: history.dates.length - exDateIndex };
+  return { isRecovered: false, dayCount: lastIndex - exDateIndex + 1 };
+}
+
+/** The events with an ex-date from `startDate` onward, oldest first, as of `dayIndex`. */
+export function listDividendEvents(security: SecurityHistory, dayIndex: number, startDate = ""): DividendEvent[] {
+  const countedDates = listYearPayments(security, dayIndex).map(({ exDate }) => exDate);
+  const latestClose = getValue(getLatestCloses(security), dayIndex);
+  return security.records.dividends
+    .filter(({ exDate }) => exDate >= startDate)
+    .map((dividend) => {
+      const { exDate, cashDividend, rightsIssueRatioPct: ratioPct, rightsIssuePrice: price } = dividend;
+      const close = exDate <= getDate(security, dayIndex) ? getCloseBeforeExDate(security, exDate) : latestClose;
+      return {
+        fiscalYear: dividend.fiscalYear,
+        exDate,
+        cashDividend,
+        stockDividend: dividend.stockDividend,
+        rightsIssue: ratioPct === null && price === null ? null : { ratioPct, price },
+        paymentDate: dividend.paymentDate,
+        lastBuyDate: getLastBuyDate(security.calendar, exDate),
+        yieldPct: cashDividend === null ? null : roundFigure((cashDividend / close) * 100),
+        isInYearlyYield: countedDates.includes(exDate),
+        recovery: computeRecovery(security, dividend, dayIndex),
+      };
+    });
 }

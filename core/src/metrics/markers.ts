@@ -1,73 +1,77 @@
-import { getHistoryLength, type SecurityHistory } from "../history/securityHistory";
 import { getValue } from "../history/series";
 import { type Institution, INSTITUTIONS } from "../schemas/enums";
-import type { Flag, Reason } from "../schemas/figures";
-import { roundTo, toNullable } from "../utils/numbers";
-import { getNetShares } from "./flows";
+import { type Flag, flagSchema, type Reason } from "../schemas/figures";
+import { computePercent, roundTo, toNullable } from "../utils/numbers";
+import { getNetShares, getReversedStreakDays, sumNetAmount, sumNetShares } from "./flows";
 import { computeChangePct } from "./priceChange";
 import { AVERAGE_DAY_COUNT, computeAverageShares } from "./shareAdjustments";
+import type { ScoredSecurity } from "./strengthScore";
+import { computeAverageTradedValue } from "./volume";
 
 export const SHARES_PER_LOT = 1000;
 /** A spike needs today and the 20 days before it. No other marker or score needs more. */
 export const FULL_HISTORY_DAY_COUNT = AVERAGE_DAY_COUNT + 1;
+/** In NT$. A smaller trade says little, however unusual it is for the security. */
+export const MIN_SIGNIFICANT_AMOUNT = 10_000_000;
 
 const SPIKE_MULTIPLIER = 3;
 const MIN_REVERSAL_AMOUNT = 50_000_000;
 const MIN_STRONG_SCORE = 80;
 
-const REASON_ORDER: readonly Reason["kind"][] = ["SPIKE", "REVERSAL", "HIGH_SCORE", "ALL_THREE_BUYING"];
+const REASON_TIERS = { significantFlow: 0, highScore: 1, allThreeBuying: 2, minorFlow: 3 };
 
-function listUnusualReasons(security: SecurityHistory, group: Institution, dayIndex: number): Reason[] {
-  const flows = security.flows[group];
-  const netShares = getValue(flows.netShares, dayIndex);
-  const netAmount = getValue(flows.netAmounts, dayIndex);
+function listUnusualReasons(security: ScoredSecurity, group: Institution, dayIndex: number): Reason[] {
+  const netShares = sumNetShares(security, group, dayIndex, 1);
+  const netAmount = sumNetAmount(security, group, dayIndex, 1);
+  const tradedValuePct = computePercent(Math.abs(netAmount), computeAverageTradedValue(security, dayIndex));
+  const flow = { group, netShares, netAmount, tradedValuePct };
   const reasons: Reason[] = [];
 
-  if (getHistoryLength(security, dayIndex) >= FULL_HISTORY_DAY_COUNT) {
-    const averageShares = computeAverageShares(security, flows.netShares, dayIndex - 1, dayIndex);
-    // The one-lot minimum exists because `0 >= 3 * 0` would flag every inactive group.
-    if (Math.abs(netShares) >= Math.max(SHARES_PER_LOT, SPIKE_MULTIPLIER * averageShares)) {
-      const multiple = toNullable(roundTo(Math.abs(netShares) / averageShares, 1));
-      reasons.push({ kind: "SPIKE", group, netShares, netAmount, multiple });
-    }
+  const averageShares = computeAverageShares(security, getNetShares(security, group), dayIndex - 1, dayIndex);
+  // The one-lot minimum exists because `0 >= 3 * 0` would flag every inactive group.
+  if (Math.abs(netShares) >= Math.max(SHARES_PER_LOT, SPIKE_MULTIPLIER * averageShares)) {
+    reasons.push({ kind: "SPIKE", ...flow, multiple: toNullable(roundTo(Math.abs(netShares) / averageShares, 1)) });
   }
-
-  const hasOppositeSigns = netShares * getValue(flows.netShares, dayIndex - 1) < 0;
-  if (hasOppositeSigns && Math.abs(netAmount) >= MIN_REVERSAL_AMOUNT) {
-    reasons.push({ kind: "REVERSAL", group, netShares, netAmount });
+  if (getReversedStreakDays(security, group, dayIndex) !== 0 && Math.abs(netAmount) >= MIN_REVERSAL_AMOUNT) {
+    reasons.push({ kind: "REVERSAL", ...flow });
   }
   return reasons;
 }
 
-function listStrongReasons(security: SecurityHistory, dayIndex: number): Reason[] {
-  const score = getValue(security.series.score, dayIndex);
+function listStrongReasons(security: ScoredSecurity, dayIndex: number): Reason[] {
+  const score = getValue(security.scores.score, dayIndex);
   const changePct = computeChangePct(security, dayIndex);
   const reasons: Reason[] = [];
   if (score >= MIN_STRONG_SCORE) reasons.push({ kind: "HIGH_SCORE", score });
-  if (changePct > 0 && INSTITUTIONS.every((group) => getNetShares(security, group, dayIndex) > 0)) {
+  if (changePct > 0 && INSTITUTIONS.every((group) => sumNetShares(security, group, dayIndex, 1) > 0)) {
     reasons.push({ kind: "ALL_THREE_BUYING", changePct: roundTo(changePct, 2) });
   }
   return reasons;
 }
 
-function getMagnitude(reason: Reason): number {
+/** A flow is measured against the security's own trading, because most large stocks have some reversal on any day. */
+function getSignificance(reason: Reason): { tier: number; magnitude: number } {
   switch (reason.kind) {
     case "SPIKE":
-    case "REVERSAL":
-      return Math.abs(reason.netAmount);
+    case "REVERSAL": {
+      const isSignificant = Math.abs(reason.netAmount) >= MIN_SIGNIFICANT_AMOUNT;
+      const tier = isSignificant ? REASON_TIERS.significantFlow : REASON_TIERS.minorFlow;
+      return { tier, magnitude: reason.tradedValuePct ?? 0 };
+    }
     case "HIGH_SCORE":
-      return reason.score;
+      return { tier: REASON_TIERS.highScore, magnitude: reason.score };
     case "ALL_THREE_BUYING":
-      return reason.changePct;
+      return { tier: REASON_TIERS.allThreeBuying, magnitude: reason.changePct };
   }
 }
 
-/** Spikes come first because most large stocks have some reversal on any day. */
-export function compareReasons(left: Reason, right: Reason): number {
-  return REASON_ORDER.indexOf(left.kind) - REASON_ORDER.indexOf(right.kind) || getMagnitude(right) - getMagnitude(left);
+/** Most significant first. */
+export function compareReasons(leftReason: Reason, rightReason: Reason): number {
+  const [left, right] = [getSignificance(leftReason), getSignificance(rightReason)];
+  return left.tier - right.tier || right.magnitude - left.magnitude;
 }
 
-export function listReasons(security: SecurityHistory, dayIndex: number): Reason[] {
+export function listReasons(security: ScoredSecurity, dayIndex: number): Reason[] {
   const unusualReasons = INSTITUTIONS.flatMap((group) => listUnusualReasons(security, group, dayIndex));
   return [...unusualReasons, ...listStrongReasons(security, dayIndex)].sort(compareReasons);
 }
@@ -77,5 +81,5 @@ export function getFlag(reason: Reason): Flag {
 }
 
 export function listFlags(reasons: readonly Reason[]): Flag[] {
-  return [...new Set(reasons.map(getFlag))];
+  return flagSchema.options.filter((flag) => reasons.some((reason) => getFlag(reason) === flag));
 }

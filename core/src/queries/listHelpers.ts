@@ -1,37 +1,44 @@
-import type { SortDirection } from "../schemas/enums";
+import { getMetricKey, type MetricReference } from "../metrics/registry";
+import type { Market, SecurityType, SortDirection } from "../schemas/enums";
 import type { StockRow } from "../schemas/figures";
-import type { MarketFilter } from "../schemas/requests";
-import type { Snapshot, StockSummary } from "../schemas/snapshot";
-import { memoizeByReference } from "../utils/collections";
+import type { Column, Snapshot, StockSummary } from "../schemas/snapshot";
+import { memoizeByReference } from "../utils/memoize";
+
+/** A stock with its index in the snapshot's columns. */
+export interface IndexedStock {
+  stock: StockSummary;
+  index: number;
+}
+
+export const listIndexedStocks = memoizeByReference((snapshot: Snapshot): readonly IndexedStock[] =>
+  snapshot.stocks.map((stock, index) => ({ stock, index })),
+);
 
 export const getStocksByCode = memoizeByReference(
-  (snapshot: Snapshot): ReadonlyMap<string, StockSummary> =>
-    new Map(snapshot.stocks.map((stock) => [stock.code, stock])),
+  (snapshot: Snapshot): ReadonlyMap<string, IndexedStock> =>
+    new Map(listIndexedStocks(snapshot).map((entry) => [entry.stock.code, entry])),
 );
+
+/** Empty for a metric that the server does not have yet. */
+export function getColumn(snapshot: Snapshot, reference: MetricReference): Column {
+  return snapshot.metrics[getMetricKey(reference)] ?? [];
+}
+
+export function getMetricValue(snapshot: Snapshot, stockIndex: number, reference: MetricReference): number | null {
+  return getColumn(snapshot, reference)[stockIndex] ?? null;
+}
 
 /** The fields that every list row has, followed by `figures`. */
 export function buildRow<Figures extends object>(stock: StockSummary, figures: Figures): StockRow & Figures {
-  const { code, name, market, securityType, close, changePct } = stock;
-  return { code, name, market, securityType, close, changePct, ...figures };
+  const { code, name, market, securityType, close, closeDate, changePct, restriction } = stock;
+  return { code, name, market, securityType, close, closeDate, changePct, restriction, ...figures };
 }
 
-/** Adds the common fields to each row of a snapshot table, and drops halted and delisted securities. */
-export function joinQuotedStocks<Row extends { code: string }>(
-  snapshot: Snapshot,
-  table: readonly Row[],
-): (StockRow & Row)[] {
-  const stocksByCode = getStocksByCode(snapshot);
-  return table.flatMap((row) => {
-    const stock = stocksByCode.get(row.code);
-    return stock?.isQuoted ? [buildRow(stock, row)] : [];
-  });
-}
-
-export function matchesMarketFilter(stock: StockRow, { market, securityType }: MarketFilter): boolean {
-  return (
-    (market === undefined || stock.market === market) &&
-    (securityType === undefined || stock.securityType === securityType)
-  );
+export function matchesMarketFilter(
+  stock: Pick<StockRow, "market" | "securityType">,
+  { market, securityType }: { market?: Market | null; securityType?: SecurityType | null },
+): boolean {
+  return (!market || stock.market === market) && (!securityType || stock.securityType === securityType);
 }
 
 /** Null sorts last in both directions. The sort is stable, so ties keep the snapshot's code order. */

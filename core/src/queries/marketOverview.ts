@@ -1,19 +1,19 @@
-import { createFlowSumGetter } from "../metrics/flows";
 import type { Group, Market } from "../schemas/enums";
 import type { MarketTotal } from "../schemas/figures";
 import type { MarketQuery } from "../schemas/requests";
 import type { MarketOverview } from "../schemas/responses";
 import type { Snapshot } from "../schemas/snapshot";
+import { listDatedDays } from "../snapshot/snapshotDates";
 import { computeSum, roundToCents } from "../utils/numbers";
-import { sortByValue } from "./listHelpers";
+import { getColumn, sortByValue } from "./listHelpers";
 
 function rankIndustries(snapshot: Snapshot, { group, period }: MarketQuery): MarketOverview["industries"] {
   if (period > snapshot.historyDayCount) return [];
-  const getFlowSum = createFlowSumGetter(group, period);
+  const netAmounts = getColumn(snapshot, { metric: "netAmount", group, days: period });
   const amounts = new Map<string, number>();
-  for (const { industry, isQuoted, netAmounts } of snapshot.stocks) {
+  for (const [index, { industry, isQuoted }] of snapshot.stocks.entries()) {
     if (industry === null || !isQuoted) continue;
-    amounts.set(industry, (amounts.get(industry) ?? 0) + getFlowSum(netAmounts));
+    amounts.set(industry, (amounts.get(industry) ?? 0) + (netAmounts[index] ?? 0));
   }
   const industries = [...amounts].map(([industry, amount]) => ({ industry, netAmount: roundToCents(amount) }));
   return sortByValue(industries, ({ netAmount }) => netAmount, "DESC");
@@ -23,8 +23,10 @@ function rankIndustries(snapshot: Snapshot, { group, period }: MarketQuery): Mar
 export function queryMarketOverview(snapshot: Snapshot, query: MarketQuery): MarketOverview {
   return {
     dataDate: snapshot.dataDate,
-    dates: snapshot.marketTotalDates,
+    dates: listDatedDays(snapshot),
     totals: snapshot.marketTotals,
+    indices: snapshot.indices,
+    futures: snapshot.futures,
     industries: rankIndustries(snapshot, query),
   };
 }

@@ -1,24 +1,16 @@
-import { createFlowSumGetter, GROUP_INDEX } from "../metrics/flows";
+import type { RankingSort } from "../schemas/enums";
 import type { RankingsQuery } from "../schemas/requests";
 import type { List, RankingRow } from "../schemas/responses";
 import type { Snapshot, StockSummary } from "../schemas/snapshot";
 import { computePercent } from "../utils/numbers";
-import { matchesMarketFilter } from "./listHelpers";
-
-/** Zero leaves a security out of both sides. */
-function createSortValueGetter({ sort, group, period }: RankingsQuery): (stock: StockSummary) => number {
-  const getSum = createFlowSumGetter(group, period);
-  switch (sort) {
-    case "SHARES":
-      return (stock) => getSum(stock.netShares);
-    case "AMOUNT":
-      return (stock) => getSum(stock.netAmounts);
-    case "CAPITAL_PCT":
-      return (stock) => (stock.issuedShares ? getSum(stock.netShares) / stock.issuedShares : 0);
-    case "STREAK":
-      return (stock) => stock.streakDays[GROUP_INDEX[group]];
-  }
-}
+import {
+  buildRow,
+  getColumn,
+  type IndexedStock,
+  listIndexedStocks,
+  matchesMarketFilter,
+  sortByValue,
+} from "./listHelpers";
 
 function matchesFilters(stock: StockSummary, query: RankingsQuery): boolean {
   const { close } = stock;
@@ -34,33 +26,39 @@ function matchesFilters(stock: StockSummary, query: RankingsQuery): boolean {
 
 export function queryRankings(snapshot: Snapshot, query: RankingsQuery): List<RankingRow> {
   const { dataDate } = snapshot;
-  if (query.period > snapshot.historyDayCount) return { dataDate, rows: [] };
+  const { group, period: days } = query;
+  // Flows are stored for every published day, so only a longer period makes the columns below null.
+  if (days > snapshot.historyDayCount) return { dataDate, rows: [] };
 
-  const getSortValue = createSortValueGetter(query);
+  const netShares = getColumn(snapshot, { metric: "netShares", group, days });
+  const netAmounts = getColumn(snapshot, { metric: "netAmount", group, days });
+  const streakDays = getColumn(snapshot, { metric: "streakDays", group });
+  const streakNetShares = getColumn(snapshot, { metric: "streakNetShares", group });
+  const streakNetAmounts = getColumn(snapshot, { metric: "streakNetAmount", group });
+  const sortValueGetters: Record<RankingSort, (entry: IndexedStock) => number> = {
+    SHARES: ({ index }) => netShares[index] ?? 0,
+    AMOUNT: ({ index }) => netAmounts[index] ?? 0,
+    CAPITAL_PCT: ({ stock, index }) => (stock.issuedShares ? (netShares[index] ?? 0) / stock.issuedShares : 0),
+    STREAK: ({ index }) => streakDays[index] ?? 0,
+  };
+
+  const getSortValue = sortValueGetters[query.sort];
   const sign = query.side === "BUY" ? 1 : -1;
-  const matches: { stock: StockSummary; magnitude: number }[] = [];
-  for (const stock of snapshot.stocks) {
-    const magnitude = sign * getSortValue(stock);
-    if (magnitude > 0 && matchesFilters(stock, query)) matches.push({ stock, magnitude });
-  }
-  // The sort is stable, so ties keep the snapshot's code order.
-  matches.sort((left, right) => right.magnitude - left.magnitude);
-
-  const getSum = createFlowSumGetter(query.group, query.period);
-  const groupIndex = GROUP_INDEX[query.group];
-  // One literal, not `buildRow`: an interpreter copies spread properties several times more slowly.
-  const rows = matches.slice(0, query.limit).map(({ stock }, index) => ({
-    code: stock.code,
-    name: stock.name,
-    market: stock.market,
-    securityType: stock.securityType,
-    close: stock.close,
-    changePct: stock.changePct,
-    rank: index + 1,
-    netShares: getSum(stock.netShares),
-    netAmount: getSum(stock.netAmounts),
-    streakDays: stock.streakDays[groupIndex],
-    netCapitalPct: computePercent(getSum(stock.netShares), stock.issuedShares),
-  }));
+  const matches = listIndexedStocks(snapshot).filter(
+    (entry) => sign * getSortValue(entry) > 0 && matchesFilters(entry.stock, query),
+  );
+  const rows = sortByValue(matches, getSortValue, query.side === "BUY" ? "DESC" : "ASC")
+    .slice(0, query.limit)
+    .map(({ stock, index }, rowIndex) =>
+      buildRow(stock, {
+        rank: rowIndex + 1,
+        netShares: netShares[index] ?? 0,
+        netAmount: netAmounts[index] ?? 0,
+        streakDays: streakDays[index] ?? 0,
+        streakNetShares: streakNetShares[index] ?? 0,
+        streakNetAmount: streakNetAmounts[index] ?? 0,
+        netCapitalPct: computePercent(netShares[index] ?? null, stock.issuedShares),
+      }),
+    );
   return { dataDate, rows };
 }

@@ -1,36 +1,71 @@
-import { createFlowSumGetter } from "../metrics/flows";
-import type { List, ScreenRow } from "../schemas/responses";
+import type { ScreenResult, ScreenRow } from "../schemas/responses";
 import type { Screen } from "../schemas/screen";
-import type { Snapshot, StockSummary } from "../schemas/snapshot";
-import { combinePredicates, createConditionPredicate, type FigureReader } from "../screener/conditions";
-import { sortByValue } from "./listHelpers";
+import type { Snapshot } from "../schemas/snapshot";
+import { combinePredicates, createConditionPredicate, getShownMetric, type Predicate } from "../screener/conditions";
+import {
+  buildRow,
+  getColumn,
+  getStocksByCode,
+  type IndexedStock,
+  listIndexedStocks,
+  matchesMarketFilter,
+  sortByValue,
+} from "./listHelpers";
 
-/** The two day offsets that a snapshot covers. */
-const TODAY = 0;
-const PREVIOUS_DAY = 1;
+function createPredicates(snapshot: Snapshot, { conditions }: Screen): Predicate[] {
+  return conditions.map((condition) =>
+    createConditionPredicate(condition, (reference) => {
+      const column = getColumn(snapshot, reference);
+      return (index) => column[index] ?? null;
+    }),
+  );
+}
 
-const SNAPSHOT_READER: FigureReader<StockSummary> = {
-  createNetAmountGetter(group, period) {
-    const getSum = createFlowSumGetter(group, period);
-    return (stock, dayOffset) => getSum(dayOffset === TODAY ? stock.netAmounts : stock.previousNetAmounts);
-  },
-  getScore: (stock, dayOffset) => (dayOffset === TODAY ? stock.score : stock.previousScore) ?? NaN,
-};
+function createMatcher(snapshot: Snapshot, screen: Screen): (entry: IndexedStock) => boolean {
+  const matchesConditions = combinePredicates(screen.logic, createPredicates(snapshot, screen));
+  return ({ stock, index }) => stock.isQuoted && matchesMarketFilter(stock, screen) && matchesConditions(index);
+}
 
-export function queryScreen(snapshot: Snapshot, { logic, conditions }: Screen, limit?: number): List<ScreenRow> {
-  const predicates = conditions.map((condition) => createConditionPredicate(condition, SNAPSHOT_READER));
-  const matchesScreen = combinePredicates(logic, predicates);
-  const requiredCount = logic === "AND" ? conditions.length : 1;
-  const rows: ScreenRow[] = [];
-  for (const stock of snapshot.stocks) {
-    const matchedConditions: number[] = [];
-    for (let index = 0; index < predicates.length; index += 1) {
-      if (predicates[index]?.(stock, TODAY)) matchedConditions.push(index);
-    }
-    if (!stock.isQuoted || matchedConditions.length < requiredCount) continue;
-    const { code, name, market, securityType, close, changePct, score } = stock;
-    const isNew = !matchesScreen(stock, PREVIOUS_DAY);
-    rows.push({ code, name, market, securityType, close, changePct, score, matchedConditions, isNew });
-  }
-  return { dataDate: snapshot.dataDate, rows: sortByValue(rows, (row) => row.score, "DESC").slice(0, limit) };
+/** Highest score first. */
+function buildRows(
+  snapshot: Snapshot,
+  screen: Screen,
+  entries: readonly IndexedStock[],
+  previousCodes: ReadonlySet<string> | null,
+): ScreenRow[] {
+  const scores = getColumn(snapshot, { metric: "score" });
+  const predicates = createPredicates(snapshot, screen);
+  const conditionIndexes = [...predicates.keys()];
+  const valueColumns = screen.conditions.map(getShownMetric).map((shown) => (shown ? getColumn(snapshot, shown) : []));
+  const rows = entries.map(({ stock, index }) =>
+    buildRow(stock, {
+      score: scores[index] ?? null,
+      matchedConditions: conditionIndexes.filter((conditionIndex) => predicates[conditionIndex]?.(index)),
+      conditionValues: valueColumns.map((column) => column[index] ?? null),
+      isNew: previousCodes && !previousCodes.has(stock.code),
+    }),
+  );
+  return sortByValue(rows, (row) => row.score, "DESC");
+}
+
+/** `previousSnapshot` is of the trading day before `snapshot`. Without it, entries and exits are unknown. */
+export function queryScreen(
+  snapshot: Snapshot,
+  previousSnapshot: Snapshot | null,
+  screen: Screen,
+  limit?: number,
+): ScreenResult {
+  const isMatch = createMatcher(snapshot, screen);
+  const previousMatches =
+    previousSnapshot && listIndexedStocks(previousSnapshot).filter(createMatcher(previousSnapshot, screen));
+  const previousCodes = previousMatches && new Set(previousMatches.map(({ stock }) => stock.code));
+  const stocksByCode = getStocksByCode(snapshot);
+  const departed = previousMatches
+    ?.map(({ stock }) => stocksByCode.get(stock.code))
+    .filter((entry): entry is IndexedStock => entry !== undefined && !isMatch(entry));
+  return {
+    dataDate: snapshot.dataDate,
+    rows: buildRows(snapshot, screen, listIndexedStocks(snapshot).filter(isMatch), previousCodes).slice(0, limit),
+    departedRows: departed ? buildRows(snapshot, screen, departed, previousCodes).slice(0, limit) : null,
+  };
 }

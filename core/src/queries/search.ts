@@ -1,7 +1,7 @@
 import type { SearchQuery } from "../schemas/requests";
 import type { List, SearchRow } from "../schemas/responses";
 import type { Snapshot } from "../schemas/snapshot";
-import { memoizeByReference } from "../utils/collections";
+import { memoizeByReference } from "../utils/memoize";
 import { normalizeText } from "../utils/text";
 import { buildRow, sortByValue } from "./listHelpers";
 
@@ -17,7 +17,7 @@ interface SearchEntry {
 const getSearchEntries = memoizeByReference((snapshot: Snapshot): SearchEntry[] =>
   snapshot.stocks.map((stock) => {
     const name = normalizeText(stock.name);
-    const fullText = `${stock.code}${name} ${stock.formerNames.map(normalizeText).join(" ")}`;
+    const fullText = `${stock.code}${name} ${stock.otherNames.map(normalizeText).join(" ")}`;
     return { stock: buildRow(stock, { isQuoted: stock.isQuoted }), name, fullText };
   }),
 );

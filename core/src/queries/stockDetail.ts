@@ -1,128 +1,128 @@
-import { getLastDayIndex, type MarketHistory } from "../history/marketHistory";
-import type { SecurityHistory } from "../history/securityHistory";
-import { getValue } from "../history/series";
-import { buildDividendEvent, computeDividendRecovery } from "../metrics/dividendEvents";
-import { getFlowSum, GROUP_INDEX, mapGroups } from "../metrics/flows";
-import { computeLendingFigures } from "../metrics/lending";
+import { getDate, getLastDayIndex, listDayIndexes, type SecurityHistory } from "../history/marketHistory";
+import { getFigure, getValue, isQuoted } from "../history/series";
+import { listDividendEvents } from "../metrics/dividendEvents";
+import { getBuyShares, sumNetAmount, sumNetShares } from "../metrics/flows";
+import { computeLendingFigures, findLendingIndex } from "../metrics/lending";
 import { computeChangePct } from "../metrics/priceChange";
+import type { MetricId } from "../metrics/registry";
 import { getAdjustmentRatio } from "../metrics/shareAdjustments";
 import { computeStatistics } from "../metrics/statistics";
-import { getStrengthScore } from "../metrics/strengthScore";
-import { INSTITUTIONS, PERIODS } from "../schemas/enums";
+import { getStrengthScore, type ScoredHistory } from "../metrics/strengthScore";
+import { type Group, GROUPS, INSTITUTIONS, PERIODS } from "../schemas/enums";
+import { strengthScoreSchema } from "../schemas/figures";
 import type { Snapshot } from "../schemas/snapshot";
 import type { DailyFlow, DailyQuote, StockDetail, StockProfile } from "../schemas/stockDetail";
-import { roundTo, toNullable } from "../utils/numbers";
-import { getStocksByCode } from "./listHelpers";
+import { buildRecord, mapValues } from "../utils/collections";
+import { roundFigure, toNullable } from "../utils/numbers";
+import { getLendingFigures } from "./lending";
+import { getMetricValue, getStocksByCode, type IndexedStock } from "./listHelpers";
 import { buildWatchRow } from "./watchSummary";
 
 const DETAIL_DAY_COUNT = 30;
 
-interface Day {
-  date: string;
-  dayIndex: number;
+function selectFigures<Row extends { code: string }>(rows: readonly Row[], code: string): Omit<Row, "code">[] {
+  return rows.filter((row) => row.code === code).map(({ code: _code, ...figures }) => figures);
 }
 
-function selectFigures<Row extends { code: string }>(table: readonly Row[], code: string): Omit<Row, "code">[] {
-  return table.filter((row) => row.code === code).map(({ code: _code, ...figures }) => figures);
-}
-
-function buildStockProfile(snapshot: Snapshot, code: string): StockProfile | null {
-  const stock = getStocksByCode(snapshot).get(code);
-  if (!stock) return null;
+function buildStockProfile(snapshot: Snapshot, entry: IndexedStock): StockProfile {
+  const getGroupValues = (metric: MetricId, days?: number): Record<Group, number> =>
+    buildRecord(GROUPS, (group) => getMetricValue(snapshot, entry.index, { metric, group, days }) ?? 0);
   return {
-    ...buildWatchRow(stock),
-    industry: stock.industry,
-    streakDays: mapGroups((group) => stock.streakDays[GROUP_INDEX[group]]),
+    ...buildWatchRow(snapshot, entry),
+    industry: entry.stock.industry,
+    streakDays: getGroupValues("streakDays"),
     periodFlows: PERIODS.filter((period) => period <= snapshot.historyDayCount).map((period) => ({
       period,
-      netShares: mapGroups((group) => getFlowSum(stock.netShares, group, period)),
+      netShares: getGroupValues("netShares", period),
     })),
-    yearlyYield: selectFigures(snapshot.yields, code)[0] ?? null,
+    yearlyYield: selectFigures(snapshot.yields, entry.stock.code)[0] ?? null,
   };
 }
 
-function buildDailyQuote(security: SecurityHistory, { date, dayIndex }: Day, lastIndex: number): DailyQuote {
-  const { series } = security;
+function buildDailyQuote(security: SecurityHistory, dayIndex: number): DailyQuote {
   return {
-    date,
-    open: toNullable(getValue(series.open, dayIndex)),
-    high: toNullable(getValue(series.high, dayIndex)),
-    low: toNullable(getValue(series.low, dayIndex)),
-    close: toNullable(getValue(series.close, dayIndex)),
-    volume: getValue(series.volume, dayIndex),
-    changePct: toNullable(roundTo(computeChangePct(security, dayIndex), 2)),
-    adjustmentRatio: getAdjustmentRatio(security, dayIndex, lastIndex),
+    date: getDate(security, dayIndex),
+    open: toNullable(getFigure(security, "open", dayIndex)),
+    high: toNullable(getFigure(security, "high", dayIndex)),
+    low: toNullable(getFigure(security, "low", dayIndex)),
+    close: toNullable(getFigure(security, "close", dayIndex)),
+    volume: getFigure(security, "volume", dayIndex),
+    changePct: roundFigure(computeChangePct(security, dayIndex)),
+    adjustmentRatio: toNullable(getAdjustmentRatio(security, dayIndex, getLastDayIndex(security))),
   };
 }
 
-function buildDailyFlows(security: SecurityHistory, { date, dayIndex }: Day): DailyFlow[] {
+function buildDailyFlows(security: SecurityHistory, dayIndex: number): DailyFlow[] {
   return INSTITUTIONS.map((group) => {
-    const flows = security.flows[group];
-    const buyShares = getValue(flows.buyShares, dayIndex);
-    const netShares = getValue(flows.netShares, dayIndex);
+    const buyShares = getValue(getBuyShares(security, group), dayIndex);
+    const netShares = sumNetShares(security, group, dayIndex, 1);
     return {
-      date,
+      date: getDate(security, dayIndex),
       group,
       buyShares,
       sellShares: buyShares - netShares,
       netShares,
-      netAmount: getValue(flows.netAmounts, dayIndex),
-      hedgeNetShares: group === "DEALER" ? getValue(security.series.hedgeNetShares, dayIndex) : null,
+      netAmount: sumNetAmount(security, group, dayIndex, 1),
+      hedgeNetShares: group === "DEALER" ? netShares - sumNetShares(security, "DEALER_OWN", dayIndex, 1) : null,
     };
   });
 }
 
 /** One row for each day that has the figures. */
 function buildDailyRows<Figures>(
-  days: readonly Day[],
+  security: SecurityHistory,
+  dayIndexes: readonly number[],
   getFigures: (dayIndex: number) => Figures | null,
 ): (Figures & { date: string })[] {
-  return days.flatMap(({ date, dayIndex }) => {
+  return dayIndexes.flatMap((dayIndex) => {
     const figures = getFigures(dayIndex);
-    return figures === null ? [] : [{ date, ...figures }];
+    return figures === null ? [] : [{ date: getDate(security, dayIndex), ...figures }];
   });
 }
 
 /** Null for an unknown code. Daily lists are oldest first and dividends newest first. */
-export function queryStockDetail(snapshot: Snapshot, history: MarketHistory, code: string): StockDetail | null {
-  const stock = buildStockProfile(snapshot, code);
-  const security = history.securities.get(code);
-  if (!stock || !security) return null;
+export function queryStockDetail(snapshot: Snapshot, history: ScoredHistory, code: string): StockDetail | null {
+  const entry = getStocksByCode(snapshot).get(code);
+  const security = history.securities.find((candidate) => candidate.code === code);
+  if (!entry || !security) return null;
 
   const lastIndex = getLastDayIndex(history);
-  const days = history.dates.map((date, dayIndex) => ({ date, dayIndex })).slice(-DETAIL_DAY_COUNT);
-  const quotedDays = days.filter(({ dayIndex }) => security.isQuoted[dayIndex]);
-  const lendingDays = days.filter(({ dayIndex }) => dayIndex <= history.lendingIndex);
+  const lendingIndex = findLendingIndex(history, lastIndex);
+  const dayIndexes = listDayIndexes(lastIndex, DETAIL_DAY_COUNT);
+  const quotedIndexes = dayIndexes.filter((dayIndex) => isQuoted(security, dayIndex));
+  const lendingIndexes = dayIndexes.filter((dayIndex) => dayIndex <= lendingIndex);
   return {
     dataDate: snapshot.dataDate,
-    stock,
-    quotes: quotedDays.map((day) => buildDailyQuote(security, day, lastIndex)),
-    flows: quotedDays.flatMap((day) => buildDailyFlows(security, day)),
-    lending: buildDailyRows(lendingDays, (dayIndex) => computeLendingFigures(history, security, dayIndex)),
-    scores: buildDailyRows(days, (dayIndex) => getStrengthScore(security, dayIndex)),
-    dividends: [...security.dividends].reverse().map((dividend) => ({
-      ...buildDividendEvent(history, security, dividend),
-      recovery: computeDividendRecovery(history, security, dividend),
-    })),
+    stock: buildStockProfile(snapshot, entry),
+    quotes: quotedIndexes.map((dayIndex) => buildDailyQuote(security, dayIndex)),
+    flows: quotedIndexes.flatMap((dayIndex) => buildDailyFlows(security, dayIndex)),
+    // Earlier days use the share count of their time, so that a later split does not shrink their ratios.
+    lending: buildDailyRows(security, lendingIndexes, (dayIndex) =>
+      computeLendingFigures(security, dayIndex, dayIndex === lendingIndex ? lastIndex : dayIndex),
+    ),
+    scores: buildDailyRows(security, dayIndexes, (dayIndex) => getStrengthScore(security, dayIndex)),
+    dividends: listDividendEvents(security, lastIndex).reverse(),
     statistics: computeStatistics(security, lastIndex),
   };
 }
 
 /** The part of a stock's detail that the snapshot alone supplies, for use offline. Null for an unknown code. */
 export function queryPartialStockDetail(snapshot: Snapshot, code: string): StockDetail | null {
-  const stock = buildStockProfile(snapshot, code);
-  if (!stock) return null;
+  const entry = getStocksByCode(snapshot).get(code);
+  if (!entry) return null;
   const { dataDate, lendingDate } = snapshot;
+  const lending = getLendingFigures(snapshot, entry.index);
+  const score = strengthScoreSchema.safeParse(
+    mapValues(strengthScoreSchema.shape, (_schema, metric) => getMetricValue(snapshot, entry.index, { metric })),
+  ).data;
   return {
     dataDate,
-    stock,
+    stock: buildStockProfile(snapshot, entry),
     quotes: [],
     flows: [],
-    lending: selectFigures(snapshot.lending, code).map((figures) => ({ date: lendingDate ?? dataDate, ...figures })),
-    scores: selectFigures(snapshot.scores, code).map((score) => ({ date: dataDate, ...score })),
-    dividends: selectFigures(snapshot.dividends, code)
-      .reverse()
-      .map((event) => ({ ...event, recovery: null })),
+    lending: lending && lendingDate ? [{ date: lendingDate, ...lending }] : [],
+    scores: score ? [{ date: dataDate, ...score }] : [],
+    dividends: selectFigures(snapshot.dividends, code).reverse(),
     statistics: null,
   };
 }

@@ -1,19 +1,22 @@
-import { getFlowSum } from "../metrics/flows";
 import { compareReasons, listFlags } from "../metrics/markers";
+import type { Institution } from "../schemas/enums";
 import type { Reason } from "../schemas/figures";
 import type { WatchSummaryQuery } from "../schemas/requests";
-import type { List, WatchRow } from "../schemas/responses";
-import type { Snapshot, StockSummary } from "../schemas/snapshot";
+import type { List } from "../schemas/responses";
+import type { Snapshot } from "../schemas/snapshot";
+import type { WatchRow } from "../schemas/watchSummary";
 import { compareText } from "../utils/text";
-import { buildRow, getStocksByCode } from "./listHelpers";
+import { buildRow, getMetricValue, getStocksByCode, type IndexedStock } from "./listHelpers";
 
-export function buildWatchRow(stock: StockSummary): WatchRow {
+export function buildWatchRow(snapshot: Snapshot, { stock, index }: IndexedStock): WatchRow {
+  const getNetShares = (group: Institution): number =>
+    getMetricValue(snapshot, index, { metric: "netShares", group, days: 1 }) ?? 0;
   return buildRow(stock, {
     isQuoted: stock.isQuoted,
-    foreignNetShares: getFlowSum(stock.netShares, "FOREIGN", 1),
-    trustNetShares: getFlowSum(stock.netShares, "TRUST", 1),
-    dealerNetShares: getFlowSum(stock.netShares, "DEALER", 1),
-    score: stock.score,
+    foreignNetShares: getNetShares("FOREIGN"),
+    trustNetShares: getNetShares("TRUST"),
+    dealerNetShares: getNetShares("DEALER"),
+    score: getMetricValue(snapshot, index, { metric: "score" }),
     flags: listFlags(stock.reasons),
     reasons: stock.reasons,
   });
@@ -23,7 +26,7 @@ export function buildWatchRow(stock: StockSummary): WatchRow {
 export function queryWatchSummary(snapshot: Snapshot, { codes, limit }: WatchSummaryQuery): List<WatchRow> {
   const stocksByCode = getStocksByCode(snapshot);
   const stocks = [...new Set(codes)].flatMap((code) => stocksByCode.get(code) ?? []);
-  return { dataDate: snapshot.dataDate, rows: stocks.slice(0, limit).map(buildWatchRow) };
+  return { dataDate: snapshot.dataDate, rows: stocks.slice(0, limit).map((entry) => buildWatchRow(snapshot, entry)) };
 }
 
 export interface SummaryItem {

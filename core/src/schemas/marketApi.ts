@@ -1,4 +1,4 @@
-import type { SerializedSnapshot } from "../snapshot/serialization";
+import type { Backtest } from "./backtest";
 import type { Meta } from "./meta";
 import type {
   LendingQuery,
@@ -10,19 +10,19 @@ import type {
   YieldQuery,
 } from "./requests";
 import type {
-  Backtest,
   LendingRow,
   List,
   MarketOverview,
   RankingRow,
   ScheduleRow,
-  ScreenRow,
+  ScreenResult,
   SearchRow,
-  WatchRow,
   YieldRow,
 } from "./responses";
 import type { Screen } from "./screen";
+import type { PublishedSnapshot } from "./snapshot";
 import type { StockDetail } from "./stockDetail";
+import type { WatchRow } from "./watchSummary";
 
 /** The calls that a snapshot can answer. */
 export interface ListApi {
@@ -32,14 +32,14 @@ export interface ListApi {
   getDividendSchedule(query: ScheduleQuery): Promise<List<ScheduleRow>>;
   searchStocks(query: SearchQuery): Promise<List<SearchRow>>;
   getWatchSummary(query: WatchSummaryQuery): Promise<List<WatchRow>>;
-  runScreen(screen: Screen): Promise<List<ScreenRow>>;
+  runScreen(screen: Screen): Promise<ScreenResult>;
   getMarketOverview(query: MarketQuery): Promise<MarketOverview>;
 }
 
 /** Every call rejects with a `MarketApiError`. */
 export interface MarketApi extends ListApi {
   getMeta(): Promise<Meta>;
-  getSnapshot(): Promise<SerializedSnapshot>;
+  getSnapshot(): Promise<PublishedSnapshot>;
   getStockDetail(code: string): Promise<StockDetail>;
   runBacktest(screen: Screen): Promise<Backtest>;
 }

@@ -1,23 +1,11 @@
 import { z } from "zod";
-import { marketSchema } from "./enums";
+import { editionSchema, marketSchema } from "./enums";
 import { isoDateSchema } from "./figures";
-
-export const DAILY_REPORT_KINDS = [
-  "quotes",
-  "flows",
-  "margins",
-  "shortSales",
-  "borrowings",
-  "holdings",
-  "marketTotals",
-] as const;
-export const REFERENCE_REPORT_KINDS = ["priceEvents", "dividends", "companies", "holidays"] as const;
-const REPORT_KINDS = [...DAILY_REPORT_KINDS, ...REFERENCE_REPORT_KINDS, "tradingDays"] as const;
-export type ReportKind = (typeof REPORT_KINDS)[number];
 
 const reportStatusSchema = z.object({
   name: z.string(),
-  kind: z.enum(REPORT_KINDS),
+  /** A `ReportKind`, or one that a newer server added. */
+  kind: z.string(),
   /** Null for a report that covers both markets. */
   market: marketSchema.nullable(),
   status: z.enum(["OK", "PENDING", "ERROR"]),
@@ -29,9 +17,6 @@ export type ReportStatus = z.infer<typeof reportStatusSchema>;
 
 const pipelineStatusSchema = z.enum(["OK", "RUNNING", "DEGRADED", "ERROR"]);
 export type PipelineStatus = z.infer<typeof pipelineStatusSchema>;
-
-export const editionSchema = z.enum(["PRELIMINARY", "FINAL"]);
-export type Edition = z.infer<typeof editionSchema>;
 
 export const metaSchema = z.object({
   lastDataDate: isoDateSchema.nullable(),

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { normalizeText, parseTypedNumber } from "../utils/text";
 import {
+  flowGroupSchema,
   groupSchema,
   marketSchema,
   periodSchema,
@@ -38,7 +39,11 @@ const marketFilterSchema = z.object({
 });
 export type MarketFilter = z.infer<typeof marketFilterSchema>;
 
-export const marketQuerySchema = z.object({
+/** `date` is one of the last 20 trading days. Without it, the answer is as of the latest. */
+export const dateQuerySchema = z.object({ date: z.iso.date().optional() });
+export type DateQuery = z.infer<typeof dateQuerySchema>;
+
+export const marketQuerySchema = dateQuerySchema.extend({
   group: groupSchema.default("FOREIGN"),
   period: z.preprocess(parseTypedNumber, periodSchema).default(1),
 });
@@ -46,6 +51,7 @@ export type MarketQuery = z.infer<typeof marketQuerySchema>;
 
 export const rankingsQuerySchema = priceRangeSchema.safeExtend({
   ...marketQuerySchema.shape,
+  group: flowGroupSchema.default("FOREIGN"),
   side: z.enum(SIDES).default("BUY"),
   sort: z.enum(RANKING_SORTS).default("SHARES"),
   ...marketFilterSchema.shape,
@@ -57,6 +63,7 @@ export type RankingsQuery = z.infer<typeof rankingsQuerySchema>;
 export const lendingQuerySchema = marketFilterSchema.extend({
   sort: lendingKeySchema.default("outstandingShares"),
   dir: z.enum(SORT_DIRECTIONS).default("DESC"),
+  ...dateQuerySchema.shape,
   ...limitShape,
 });
 export type LendingQuery = z.infer<typeof lendingQuerySchema>;

@@ -1,12 +1,11 @@
 import { z } from "zod";
+import { futuresRecordSchema, indexRecordSchema } from "../datasets/records";
 import {
   dividendEventSchema,
-  flagSchema,
   isoDateSchema,
   lendingFiguresSchema,
   marketTotalSchema,
   nullableNumberSchema,
-  reasonSchema,
   stockRowSchema,
   yearlyYieldSchema,
 } from "./figures";
@@ -25,6 +24,9 @@ export const rankingRowSchema = stockRowSchema.extend({
   netShares: z.number(),
   netAmount: z.number(),
   streakDays: z.number(),
+  /** The net of the streak's own days. */
+  streakNetShares: z.number(),
+  streakNetAmount: z.number(),
   netCapitalPct: nullableNumberSchema,
 });
 export type RankingRow = z.infer<typeof rankingRowSchema>;
@@ -41,51 +43,34 @@ export type ScheduleRow = z.infer<typeof scheduleRowSchema>;
 export const searchRowSchema = stockRowSchema.extend({ isQuoted: z.boolean() });
 export type SearchRow = z.infer<typeof searchRowSchema>;
 
-export const watchRowSchema = stockRowSchema.extend({
-  isQuoted: z.boolean(),
-  foreignNetShares: z.number(),
-  trustNetShares: z.number(),
-  dealerNetShares: z.number(),
-  score: nullableNumberSchema,
-  flags: z.array(flagSchema),
-  reasons: z.array(reasonSchema),
-});
-export type WatchRow = z.infer<typeof watchRowSchema>;
-
 export const screenRowSchema = stockRowSchema.extend({
   score: nullableNumberSchema,
   /** Indexes into the request's `conditions`. */
   matchedConditions: z.array(z.number()),
-  /** True when the security did not match on the previous trading day. */
-  isNew: z.boolean(),
+  /** One per condition: its metric, streak, count of buying days, amount or score. Null for the other types. */
+  conditionValues: z.array(nullableNumberSchema),
+  /** True when the security did not match on the previous trading day. Null without that day's snapshot. */
+  isNew: z.boolean().nullable(),
 });
 export type ScreenRow = z.infer<typeof screenRowSchema>;
+
+export const screenResultSchema = z.object({
+  dataDate: isoDateSchema,
+  rows: z.array(screenRowSchema),
+  /** The previous day's matches that no longer match, with the figures of `dataDate`. Null like `isNew`. */
+  departedRows: z.array(screenRowSchema).nullable(),
+});
+export type ScreenResult = z.infer<typeof screenResultSchema>;
 
 export const marketOverviewSchema = z.object({
   dataDate: isoDateSchema,
   /** The trading days that `totals` covers, oldest first. A day whose report is missing has no total. */
   dates: z.array(isoDateSchema),
   totals: z.array(marketTotalSchema),
+  indices: z.array(indexRecordSchema),
+  futures: z.array(futuresRecordSchema),
   industries: z.array(z.object({ industry: z.string(), netAmount: z.number() })),
 });
 export type MarketOverview = z.infer<typeof marketOverviewSchema>;
-
-const backtestHorizonSchema = z.object({
-  holdingDays: z.number(),
-  signalCount: z.number(),
-  meanReturnPct: nullableNumberSchema,
-  medianReturnPct: nullableNumberSchema,
-  marketReturnPct: nullableNumberSchema,
-  outperformPct: nullableNumberSchema,
-});
-export type BacktestHorizon = z.infer<typeof backtestHorizonSchema>;
-
-export const backtestSchema = z.object({
-  dataDate: isoDateSchema,
-  /** The first signal day. Null when the stored history is shorter than the screen needs. */
-  fromDate: isoDateSchema.nullable(),
-  horizons: z.array(backtestHorizonSchema),
-});
-export type Backtest = z.infer<typeof backtestSchema>;
 
 export const apiErrorSchema = z.object({ statusCode: z.number(), error: z.string(), message: z.string() });

@@ -1,46 +1,41 @@
 import { z } from "zod";
+import { futuresRecordSchema, indexRecordSchema } from "../datasets/records";
+import { editionSchema, priceLimitSchema } from "./enums";
 import {
   dividendEventSchema,
   isoDateSchema,
-  lendingFiguresSchema,
+  lendingKeySchema,
   marketTotalSchema,
+  missingReportSchema,
   nullableNumberSchema,
   reasonSchema,
   stockRowSchema,
-  strengthScoreSchema,
   yearlyYieldSchema,
 } from "./figures";
 
-/** Increment when a snapshot field is added, removed or changes meaning. */
-export const SNAPSHOT_SCHEMA_VERSION = 1;
+/** Increment when a field is removed or changes meaning. An app ignores fields and columns that it does not know. */
+export const SNAPSHOT_SCHEMA_VERSION = 2;
 
-const periodSumsSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
-export type PeriodSums = z.infer<typeof periodSumsSchema>;
-
-/** Rows follow `INSTITUTIONS` and columns follow `PERIODS`. Read it with `getFlowSum`. */
-const flowSumsSchema = z.tuple([periodSumsSchema, periodSumsSchema, periodSumsSchema]);
-export type FlowSums = z.infer<typeof flowSumsSchema>;
-
-/** Items follow `GROUPS`. Index it with `GROUP_INDEX`. */
-export type GroupTuple<Value> = [Value, Value, Value, Value];
+/** How many of the latest trading days have a snapshot. */
+export const DATED_DAY_COUNT = 20;
 
 const stockSummarySchema = stockRowSchema.extend({
-  formerNames: z.array(z.string()),
+  /** In NT$. */
+  change: nullableNumberSchema,
+  priceLimit: priceLimitSchema.nullable(),
+  /** Its former names, then its company's full and English names. */
+  otherNames: z.array(z.string()),
   industry: z.string().nullable(),
-  /** False for a halted or delisted security: it has no quote row on the data date. */
+  /** False for a halted or delisted security: it has no quote record on the data date. */
   isQuoted: z.boolean(),
   issuedShares: nullableNumberSchema,
-  netShares: flowSumsSchema,
-  netAmounts: flowSumsSchema,
-  previousNetAmounts: flowSumsSchema,
-  /** One character per trading day, newest first: "+" net buying, "-" net selling, "0" neither. */
-  directions: z.tuple([z.string(), z.string(), z.string(), z.string()]),
-  streakDays: z.tuple([z.number(), z.number(), z.number(), z.number()]),
-  score: nullableNumberSchema,
-  previousScore: nullableNumberSchema,
   reasons: z.array(reasonSchema),
 });
 export type StockSummary = z.infer<typeof stockSummarySchema>;
+
+/** One value per item of `stocks`. */
+const columnSchema = z.array(nullableNumberSchema);
+export type Column = z.infer<typeof columnSchema>;
 
 const codeShape = { code: z.string() };
 
@@ -48,16 +43,34 @@ export const snapshotHeaderSchema = z.object({
   dataDate: isoDateSchema,
   lendingDate: isoDateSchema.nullable(),
   historyDayCount: z.number(),
-  marketTotalDates: z.array(isoDateSchema),
+  /** The trading days of the longest period, oldest first. The last is `dataDate`. */
+  recentDates: z.array(isoDateSchema),
+  /** What each data set lacks among `recentDates`. */
+  missingReports: z.array(missingReportSchema),
 });
+export type SnapshotHeader = z.infer<typeof snapshotHeaderSchema>;
 
-/** Tables with a `code` are sorted by it, except `dividends`, which is sorted by `exDate` first. */
+/** The whole market as of one trading day. */
 export const snapshotSchema = snapshotHeaderSchema.extend({
+  /** In code order. */
   stocks: z.array(stockSummarySchema),
-  scores: z.array(strengthScoreSchema.extend(codeShape)),
-  lending: z.array(lendingFiguresSchema.extend(codeShape)),
+  /** By `getMetricKey`. */
+  metrics: z.record(z.string(), columnSchema),
+  /** As of `lendingDate`. */
+  lending: z.record(lendingKeySchema, columnSchema),
   yields: z.array(yearlyYieldSchema.extend(codeShape)),
+  /** In the order of `exDate`, then `code`. */
   dividends: z.array(dividendEventSchema.extend(codeShape)),
   marketTotals: z.array(marketTotalSchema),
+  indices: z.array(indexRecordSchema),
+  futures: z.array(futuresRecordSchema),
 });
 export type Snapshot = z.infer<typeof snapshotSchema>;
+
+/** The body of `/v1/snapshot`. */
+export const publishedSnapshotSchema = snapshotSchema.extend({
+  schemaVersion: z.literal(SNAPSHOT_SCHEMA_VERSION),
+  publicationId: z.string(),
+  edition: editionSchema,
+});
+export type PublishedSnapshot = z.infer<typeof publishedSnapshotSchema>;

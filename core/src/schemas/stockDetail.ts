@@ -8,7 +8,7 @@ import {
   strengthScoreSchema,
   yearlyYieldSchema,
 } from "./figures";
-import { watchRowSchema } from "./responses";
+import { watchRowSchema } from "./watchSummary";
 
 const stockProfileSchema = watchRowSchema.extend({
   industry: z.string().nullable(),
@@ -27,7 +27,8 @@ const dailyQuoteSchema = z.object({
   close: nullableNumberSchema,
   volume: z.number(),
   changePct: nullableNumberSchema,
-  adjustmentRatio: z.number(),
+  /** Null when a missing report leaves a later share adjustment unknown. */
+  adjustmentRatio: nullableNumberSchema,
 });
 export type DailyQuote = z.infer<typeof dailyQuoteSchema>;
 
@@ -43,14 +44,8 @@ const dailyFlowSchema = z.object({
 });
 export type DailyFlow = z.infer<typeof dailyFlowSchema>;
 
-const dividendRecoverySchema = z.object({
-  isRecovered: z.boolean(),
-  /** Trading days until the close regained its pre-ex-date level, or elapsed so far. The ex-date is day 1. */
-  dayCount: z.number(),
-});
-export type DividendRecovery = z.infer<typeof dividendRecoverySchema>;
-
 const stockStatisticsSchema = z.object({
+  foreignHoldingDate: isoDateSchema.nullable(),
   foreignHoldingPct: nullableNumberSchema,
   /** Percentage points over 20 trading days. */
   foreignHoldingChange: nullableNumberSchema,
@@ -67,7 +62,7 @@ export const stockDetailSchema = z.object({
   flows: z.array(dailyFlowSchema),
   lending: z.array(lendingFiguresSchema.extend({ date: isoDateSchema })),
   scores: z.array(strengthScoreSchema.extend({ date: isoDateSchema })),
-  dividends: z.array(dividendEventSchema.extend({ recovery: dividendRecoverySchema.nullable() })),
+  dividends: z.array(dividendEventSchema),
   /** Null in a detail that was built from the snapshot, which has no daily history. */
   statistics: stockStatisticsSchema.nullable(),
 });

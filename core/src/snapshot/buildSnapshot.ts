@@ -1,91 +1,83 @@
-import { shiftDate } from "../calendar/dates";
-import { getLastDayIndex, type MarketHistory } from "../history/marketHistory";
-import type { SecurityHistory } from "../history/securityHistory";
-import { getLastKnownValue, getValue } from "../history/series";
-import { buildDividendEvent } from "../metrics/dividendEvents";
-import { computeYearlyYield, DAYS_PER_YEAR } from "../metrics/dividendYield";
-import { buildGroupTuple, countStreakDays, GROUP_INDEX, sumFlows } from "../metrics/flows";
-import { computeLendingFigures } from "../metrics/lending";
-import { listReasons } from "../metrics/markers";
-import { computeChangePct } from "../metrics/priceChange";
-import { getStrengthScore } from "../metrics/strengthScore";
-import { MAX_CONDITION_DAYS } from "../schemas/screen";
-import type { Snapshot, StockSummary } from "../schemas/snapshot";
-import { roundTo, toNullable } from "../utils/numbers";
-import { getSecurityType } from "../utils/securityType";
+import { getDate, listDayIndexes } from "../history/marketHistory";
+import { isQuoted } from "../history/series";
+import { listDividendEvents } from "../metrics/dividendEvents";
+import { computeYearlyYield } from "../metrics/dividendYield";
+import { computeLendingFigures, findLendingIndex } from "../metrics/lending";
+import { bindMetric, getMetricKey, METRIC_REFERENCES } from "../metrics/registry";
+import type { ScoredHistory } from "../metrics/strengthScore";
+import { PERIODS } from "../schemas/enums";
+import { LENDING_KEYS } from "../schemas/figures";
+import type { Column, Snapshot, SnapshotHeader } from "../schemas/snapshot";
+import { buildRecord } from "../utils/collections";
+import type { Computation } from "../utils/computation";
 import { compareText } from "../utils/text";
+import { listMissingReports } from "./missingReports";
+import { getScheduleStartDate, listDatedDays } from "./snapshotDates";
+import { summarizeStock } from "./summarizeStock";
 
-const MARKET_TOTAL_DAY_COUNT = 20;
-/** The longest condition, plus one day to evaluate it as of the previous trading day. */
-const DIRECTION_DAY_COUNT = MAX_CONDITION_DAYS + 1;
+/** A security without a quote record for this many trading days leaves the snapshot. */
+const MAX_UNQUOTED_DAY_COUNT = 120;
 
-function summarizeStock(security: SecurityHistory, lastIndex: number): StockSummary {
-  const { code, series, directions } = security;
-  const [name = code, ...formerNames] = security.names;
-  const isQuoted = security.isQuoted[lastIndex] === true;
+type MarketFigures = Pick<Snapshot, "marketTotals" | "indices" | "futures">;
+
+function buildHeader(history: ScoredHistory, dayIndex: number): SnapshotHeader {
+  const recentDays = history.days.slice(0, dayIndex + 1).slice(-Math.max(...PERIODS));
   return {
-    code,
-    name,
-    market: security.market,
-    securityType: getSecurityType(code) ?? "STOCK",
-    close: toNullable(getLastKnownValue(series.close, lastIndex)),
-    changePct: toNullable(roundTo(computeChangePct(security, lastIndex), 2)),
-    formerNames,
-    industry: security.industry,
-    isQuoted,
-    issuedShares: toNullable(getLastKnownValue(series.issuedShares, lastIndex)),
-    netShares: sumFlows(security, "netShares", lastIndex),
-    netAmounts: sumFlows(security, "netAmounts", lastIndex),
-    previousNetAmounts: sumFlows(security, "netAmounts", lastIndex - 1),
-    directions: buildGroupTuple((group) => directions[GROUP_INDEX[group]].slice(0, DIRECTION_DAY_COUNT)),
-    streakDays: buildGroupTuple((group) => countStreakDays(directions[GROUP_INDEX[group]])),
-    score: toNullable(getValue(series.score, lastIndex)),
-    previousScore: toNullable(getValue(series.score, lastIndex - 1)),
-    reasons: isQuoted ? listReasons(security, lastIndex) : [],
+    dataDate: getDate(history, dayIndex),
+    lendingDate: history.dates[findLendingIndex(history, dayIndex)] ?? null,
+    historyDayCount: dayIndex + 1,
+    recentDates: recentDays.map(({ date }) => date),
+    missingReports: listMissingReports(history, recentDays),
   };
 }
 
-/** One row for each security that has the figures. */
-function buildTable<Figures>(
-  securities: readonly SecurityHistory[],
-  getFigures: (security: SecurityHistory) => Figures | null,
-): (Figures & { code: string })[] {
-  return securities.flatMap((security) => {
-    const figures = getFigures(security);
-    return figures === null ? [] : [{ code: security.code, ...figures }];
-  });
-}
-
-/** The first ex-date that a snapshot contains. */
-export function getScheduleStartDate(dataDate: string): string {
-  return shiftDate(dataDate, -DAYS_PER_YEAR);
-}
-
-function buildDividendTable(history: MarketHistory, securities: readonly SecurityHistory[]): Snapshot["dividends"] {
-  const startDate = getScheduleStartDate(history.dataDate);
-  return securities
-    .flatMap((security) =>
-      security.dividends
-        .filter((dividend) => dividend.exDate >= startDate)
-        .map((dividend) => ({ code: security.code, ...buildDividendEvent(history, security, dividend) })),
-    )
-    .sort((left, right) => compareText(left.exDate, right.exDate) || compareText(left.code, right.code));
-}
-
-export function buildSnapshot(history: MarketHistory): Snapshot {
-  const securities = [...history.securities.values()];
-  const lastIndex = getLastDayIndex(history);
-  const marketTotalDates = history.dates.slice(-MARKET_TOTAL_DAY_COUNT);
+function selectMarketFigures({ days, reference }: ScoredHistory, dates: readonly string[]): MarketFigures {
+  const selectDates = <Row extends { date: string }>(rows: readonly Row[]): Row[] =>
+    dates.flatMap((date) => rows.filter((row) => row.date === date));
   return {
-    dataDate: history.dataDate,
-    lendingDate: history.dates[history.lendingIndex] ?? null,
-    historyDayCount: history.dates.length,
-    marketTotalDates,
-    stocks: securities.map((security) => summarizeStock(security, lastIndex)),
-    scores: buildTable(securities, (security) => getStrengthScore(security, lastIndex)),
-    lending: buildTable(securities, (security) => computeLendingFigures(history, security, history.lendingIndex)),
-    yields: buildTable(securities, (security) => computeYearlyYield(history, security)),
-    dividends: buildDividendTable(history, securities),
-    marketTotals: history.marketTotals.filter((total) => marketTotalDates.includes(total.date)),
+    marketTotals: selectDates(days).flatMap(({ date, marketTotals }) => marketTotals.map((row) => ({ date, ...row }))),
+    indices: selectDates(reference.indices),
+    futures: selectDates(reference.futures),
   };
+}
+
+export function* buildSnapshot(history: ScoredHistory, dayIndex: number): Computation<Snapshot> {
+  const header = buildHeader(history, dayIndex);
+  const lendingIndex = findLendingIndex(history, dayIndex);
+  const scheduleStartDate = getScheduleStartDate(header.dataDate);
+  const metrics = METRIC_REFERENCES.map((reference) => ({
+    key: getMetricKey(reference),
+    computeValue: bindMetric(reference),
+    column: [] as Column,
+  }));
+  const snapshot: Snapshot = {
+    ...header,
+    stocks: [],
+    metrics: Object.fromEntries(metrics.map(({ key, column }) => [key, column])),
+    lending: buildRecord(LENDING_KEYS, (): Column => []),
+    yields: [],
+    dividends: [],
+    ...selectMarketFigures(history, listDatedDays(header)),
+  };
+
+  const recentDayIndexes = listDayIndexes(dayIndex, MAX_UNQUOTED_DAY_COUNT);
+  for (const security of history.securities) {
+    if (!recentDayIndexes.some((index) => isQuoted(security, index))) continue;
+    const { code } = security;
+    snapshot.stocks.push(summarizeStock(security, dayIndex));
+    for (const { column, computeValue } of metrics) column.push(computeValue(security, dayIndex));
+
+    const lending = computeLendingFigures(security, lendingIndex, dayIndex);
+    for (const key of LENDING_KEYS) snapshot.lending[key].push(lending?.[key] ?? null);
+
+    const yearlyYield = computeYearlyYield(security, dayIndex);
+    if (yearlyYield) snapshot.yields.push({ code, ...yearlyYield });
+    for (const event of listDividendEvents(security, dayIndex, scheduleStartDate)) {
+      snapshot.dividends.push({ code, ...event });
+    }
+    yield;
+  }
+  // The sort is stable, so the events of one date stay in code order.
+  snapshot.dividends.sort((left, right) => compareText(left.exDate, right.exDate));
+  return snapshot;
 }

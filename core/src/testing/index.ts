@@ -1,12 +1,25 @@
 // Builders for tests. Every market ends on 2026-12-09.
 import { isWeekday, shiftDate } from "../calendar/dates";
-import { buildMarketDay } from "../history/buildMarketDay";
+import { convertToColumns } from "../datasets/columns";
+import {
+  DAILY_REPORT_KINDS,
+  type DailyRecords,
+  REFERENCE_REPORT_KINDS,
+  type ReferenceRecords,
+} from "../datasets/definitions";
+import type { DividendRecord, PriceEventRecord } from "../datasets/records";
+import { buildDailyFigures } from "../history/buildDailyFigures";
 import { buildMarketHistory } from "../history/buildMarketHistory";
-import { ColumnIndex } from "../history/ColumnIndex";
+import type { SecurityIndexes } from "../history/dailyFigures";
+import { getLastDayIndex, type ReportGap } from "../history/marketHistory";
+import type { MetricReference } from "../metrics/registry";
+import { scoreHistory } from "../metrics/strengthScore";
+import { getColumn } from "../queries/listHelpers";
 import { queryStockDetail } from "../queries/stockDetail";
 import { type Market, MARKETS } from "../schemas/enums";
-import type { DailyRecords, DividendRecord, PriceEventRecord, ReferenceRecords } from "../schemas/records";
 import { buildSnapshot } from "../snapshot/buildSnapshot";
+import { buildRecord } from "../utils/collections";
+import { runToCompletion } from "../utils/computation";
 
 /** Each array holds the last days, oldest first. Earlier days take the default. */
 export interface TestStock {
@@ -30,7 +43,8 @@ export interface TestStock {
 
 export interface TestMarket extends Partial<ReferenceRecords> {
   dayCount?: number;
-  columns?: ColumnIndex;
+  securityIndexes?: SecurityIndexes;
+  gaps?: ReportGap[];
   dates?: string[];
   editDay?: (records: DailyRecords, date: string) => void;
 }
@@ -96,40 +110,45 @@ function addStockRecords(records: DailyRecords, stock: TestStock, offset: number
 function createEmptyDay(): DailyRecords {
   const unquoted = MARKETS.map((market, index) => ({ code: `999${index}`, market }));
   return {
-    quotes: [],
-    flows: [],
-    borrowings: [],
-    holdings: [],
-    marketTotals: [],
+    ...buildRecord(DAILY_REPORT_KINDS, () => []),
     margins: unquoted.map((key) => ({ ...key, marginBalance: 0, marginChange: 0, shortBalance: 0, shortChange: 0 })),
     shortSales: unquoted.map((key) => ({ ...key, soldShares: 0, returnedShares: 0, outstandingShares: 0 })),
   };
 }
 
 export function buildTestHistory(stocks: TestStock[], market: TestMarket = {}) {
-  const { dayCount = 25, dates = listDates(dayCount), editDay, columns = new ColumnIndex(), ...reference } = market;
+  const { dayCount = 25, dates = listDates(dayCount), editDay, securityIndexes = new Map(), gaps = [] } = market;
   const days = dates.map((date, index) => {
     const records = createEmptyDay();
     for (const stock of stocks) addStockRecords(records, stock, index - dates.length);
     editDay?.(records, date);
-    return buildMarketDay(date, records, columns);
+    return buildDailyFigures(date, convertToColumns(records), securityIndexes);
   });
-  return buildMarketHistory({
-    days,
-    columns,
-    tradedDates: dates,
-    reference: { companies: [], dividends: [], priceEvents: [], holidays: [], ...reference },
-  });
+  const reference = {
+    ...buildRecord(REFERENCE_REPORT_KINDS, (kind) => market[kind] ?? []),
+    tradingDays: dates.map((date) => ({ date })),
+  };
+  const history = runToCompletion(buildMarketHistory({ days, securityIndexes, reference, gaps }));
+  return runToCompletion(scoreHistory(history));
+}
+
+export function buildSnapshotOfDay(history, dayIndex = getLastDayIndex(history)) {
+  return runToCompletion(buildSnapshot(history, dayIndex));
 }
 
 export function buildTestSnapshot(stocks: TestStock[], market?: TestMarket) {
-  return buildSnapshot(buildTestHistory(stocks, market));
+  return buildSnapshotOfDay(buildTestHistory(stocks, market));
+}
+
+/** A metric of the last day, for `stock` alone in its market. */
+export function computeTestMetric(reference: MetricReference, stock: TestStock, market?: TestMarket) {
+  return getColumn(buildTestSnapshot([stock], market), reference)[0];
 }
 
 /** The detail of code 2330, alone in its market. */
 export function buildTestDetail(stock: TestStock, market?: TestMarket) {
   const history = buildTestHistory([stock], market);
-  return queryStockDetail(buildSnapshot(history), history, "2330")!;
+  return queryStockDetail(buildSnapshotOfDay(history), history, "2330")!;
 }
 
 export function buildDividend(

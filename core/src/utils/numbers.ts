@@ -37,3 +37,23 @@ export function computeMedian(values: readonly number[]): number {
   const middleIndex = (sorted.length - 1) / 2;
   return ((sorted[Math.floor(middleIndex)] ?? NaN) + (sorted[Math.ceil(middleIndex)] ?? NaN)) / 2;
 }
+
+/** NaN when `values` is empty. */
+export function computeMean(values: readonly number[]): number {
+  return computeSum(values) / values.length;
+}
+
+/** NaN unless `divisor` is positive. */
+export function divideByPositive(dividend: number, divisor: number): number {
+  return divisor > 0 ? dividend / divisor : NaN;
+}
+
+/** How far `value` is above `base`, in percent. NaN unless `base` is positive. */
+export function computeGrowthPct(value: number, base: number): number {
+  return (divideByPositive(value, base) - 1) * 100;
+}
+
+/** Rounds to two decimals. Null for an unknown value. */
+export function roundFigure(value: number): number | null {
+  return toNullable(roundToCents(value));
+}
