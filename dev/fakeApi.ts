@@ -1,20 +1,21 @@
 import {
-  buildMarketDay,
+  buildDailyFigures,
   buildMarketHistory,
   buildSnapshot,
-  ColumnIndex,
+  buildTradableMarket,
   createSnapshotApi,
-  type DailyRecords,
-  decodeTable,
-  mapValues,
+  type DailyColumns,
+  getLastDayIndex,
   type MarketApi,
   MarketApiError,
-  type MarketHistory,
   type Meta,
   queryStockDetail,
   type ReferenceRecords,
   runBacktest,
-  serializeSnapshot,
+  runToCompletion,
+  type ScoredHistory,
+  scoreHistory,
+  type SecurityIndexes,
   SNAPSHOT_SCHEMA_VERSION,
   toTaipeiInstant,
 } from "@lotwise/core";
@@ -30,21 +31,20 @@ export interface FakeApi extends MarketApi {
   setFailureMode(mode: FailureMode): void;
 }
 
-function buildFixtureHistory(): MarketHistory {
-  const { dates, reference } = fixture;
-  const columns = new ColumnIndex();
-  const days = dates.map((date, dayIndex) => {
-    const tables = fixture.days[dayIndex];
-    if (!tables) throw new Error(`fixture.days has no entry for ${date}`);
-    return buildMarketDay(date, mapValues(tables, decodeTable) as DailyRecords, columns);
-  });
-  return buildMarketHistory({ days, columns, tradedDates: dates, reference: reference as ReferenceRecords });
+function buildFixtureHistory(): ScoredHistory {
+  const securityIndexes: SecurityIndexes = new Map();
+  const days = fixture.dates.map((date, dayIndex) =>
+    buildDailyFigures(date, fixture.days[dayIndex] as DailyColumns, securityIndexes),
+  );
+  const reference = { ...(fixture.reference as ReferenceRecords), tradingDays: days.map(({ date }) => ({ date })) };
+  const history = runToCompletion(buildMarketHistory({ days, securityIndexes, reference, gaps: [] }));
+  return runToCompletion(scoreHistory(history));
 }
 
 /** The whole API over fixture.json, computed by the same `core` functions as on the server. */
 export function createFakeApi(): FakeApi {
   const history = buildFixtureHistory();
-  const snapshot = buildSnapshot(history);
+  const snapshot = runToCompletion(buildSnapshot(history, getLastDayIndex(history)));
   const { dataDate, lendingDate, historyDayCount } = snapshot;
   const publishedAt = toTaipeiInstant(dataDate, "21:00").toISOString();
   const meta: Meta = {
@@ -68,10 +68,20 @@ export function createFakeApi(): FakeApi {
   }
 
   return {
-    ...createSnapshotApi(() => simulateResponse(snapshot)),
+    ...createSnapshotApi({
+      getSnapshot: () => simulateResponse(snapshot),
+      getPreviousSnapshot: () => runToCompletion(buildSnapshot(history, getLastDayIndex(history) - 1)),
+    }),
     getMeta: () => simulateResponse(meta),
-    getSnapshot: () => simulateResponse(serializeSnapshot(snapshot, PUBLICATION_ID, "FINAL")),
-    runBacktest: async (screen) => simulateResponse(await runBacktest(history, screen)),
+    getSnapshot: () =>
+      simulateResponse({
+        ...snapshot,
+        schemaVersion: SNAPSHOT_SCHEMA_VERSION,
+        publicationId: PUBLICATION_ID,
+        edition: "FINAL",
+      }),
+    runBacktest: (screen) =>
+      simulateResponse(runToCompletion(runBacktest(runToCompletion(buildTradableMarket(history)), screen))),
     async getStockDetail(code) {
       const detail = await simulateResponse(queryStockDetail(snapshot, history, code));
       if (!detail) throw new MarketApiError("NOT_FOUND", `The fixture has no code ${code}`);

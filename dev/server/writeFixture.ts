@@ -1,6 +1,6 @@
 // Regenerates dev/fixture.json. Run it with `npm run fixture`.
 import { writeFileSync } from "node:fs";
-import { DAILY_REPORT_KINDS, encodeTable } from "@lotwise/core";
+import { convertToColumns } from "@lotwise/core";
 import { listSampleDates } from "./sample/calendar";
 import { generateDailyRecords } from "./sample/dailyRecords";
 import { generateReferenceRecords } from "./sample/referenceRecords";
@@ -12,9 +12,6 @@ const DAY_COUNT = 35;
 const dataDate = SCENARIOS.foreignSpike.date;
 const securities = listSampleSecurities(SECURITY_COUNT);
 const dates = listSampleDates(dataDate, DAY_COUNT);
-const days = dates.map((date) => {
-  const records = generateDailyRecords(securities, date);
-  return Object.fromEntries(DAILY_REPORT_KINDS.map((kind) => [kind, encodeTable(records[kind])]));
-});
+const days = dates.map((date) => convertToColumns(generateDailyRecords(securities, date)));
 const fixture = { dates, reference: generateReferenceRecords(securities, dataDate), days };
 writeFileSync(new URL("../fixture.json", import.meta.url), `${JSON.stringify(fixture)}\n`);

@@ -9,7 +9,7 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { Skeleton } from "@/components/Skeleton";
 import { StackScreen } from "@/components/StackScreen";
 import { LoadError, StateMessage } from "@/components/StateMessage";
-import { useBacktest } from "@/hooks/useMarketData";
+import { useBacktest } from "@/hooks/useScreenResults";
 import { useScreenParams } from "@/hooks/useScreenParams";
 import { describeScreen } from "@/utils/conditionText";
 import { formatDate } from "@/utils/formatDate";

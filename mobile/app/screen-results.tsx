@@ -9,7 +9,7 @@ import { ScreenResultRow } from "@/components/screener/ScreenResultRow";
 import { StackScreen } from "@/components/StackScreen";
 import { layout } from "@/constants/layout";
 import { useCsvExport } from "@/hooks/useCsvExport";
-import { useScreenResults } from "@/hooks/useMarketData";
+import { useScreenResults } from "@/hooks/useScreenResults";
 import { openScreenRoute, useScreenParams } from "@/hooks/useScreenParams";
 import { describeCondition, describeScreen } from "@/utils/conditionText";
 

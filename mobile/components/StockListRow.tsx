@@ -1,10 +1,10 @@
 import type { StockRow } from "@lotwise/core";
-import { router } from "expo-router";
 import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
+import { openStockDetail } from "@/services/stockNavigation";
 import { describeListing } from "@/utils/stockText";
 import { ColumnText } from "./AppText";
 import { Touchable } from "./Touchable";
@@ -17,10 +17,6 @@ interface StockListRowProps extends PropsWithChildren {
   badges?: ReactNode;
   /** Defaults to opening Stock Detail. */
   onPress?: () => void;
-}
-
-export function openStockDetail(code: string): void {
-  router.navigate({ pathname: "/stock/[code]", params: { code } });
 }
 
 /** A two-line row. `children` are its number columns, and the name wraps in the width that they leave. */

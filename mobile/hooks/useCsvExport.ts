@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
 import { buildStockCsv, type NamedStock } from "@/utils/csv";
-import { useListApi } from "./useMarketData";
+import { useListApi } from "./useListCall";
 
 /** A screen can match more stocks than one call accepts. */
 async function loadSummary(api: ListApi, codes: readonly string[]): Promise<List<WatchRow>> {

@@ -1,10 +1,9 @@
 import {
-  deserializeSnapshot,
   type Edition,
   type MarketApi,
   type Meta,
   metaSchema,
-  type SerializedSnapshot,
+  type PublishedSnapshot,
   type Snapshot,
   SNAPSHOT_SCHEMA_VERSION,
 } from "@lotwise/core";
@@ -35,7 +34,7 @@ export interface SyncState extends SyncMeta {
   /** Null on the first launch, after Clear cache, and while the server has another `schemaVersion`. */
   publication: LocalPublication | null;
   /** A downloaded snapshot that is in use but not on disk. Each sync tries the write again. */
-  unstoredSnapshot: SerializedSnapshot | null;
+  unstoredSnapshot: PublishedSnapshot | null;
   isSyncing: boolean;
 }
 
@@ -48,9 +47,9 @@ const INITIAL_STATE: SyncState = {
   isSyncing: false,
 };
 
-function toLocalPublication(serialized: SerializedSnapshot): LocalPublication {
+function toLocalPublication(serialized: PublishedSnapshot): LocalPublication {
   const { publicationId, edition } = serialized;
-  return { publicationId, edition, snapshot: deserializeSnapshot(serialized) };
+  return { publicationId, edition, snapshot: serialized };
 }
 
 function isStale({ lastDataDate, expectedDataDate }: Meta, publication: LocalPublication | null): boolean {

@@ -2,10 +2,11 @@ import type { MarketApi } from "@lotwise/core";
 import { QueryClient } from "@tanstack/react-query";
 import type { Device } from "./device";
 import { MarketSync } from "./MarketSync";
+import { createPreferenceStore, type Preferences } from "./preferences";
 import { createSavedScreenStore, type SavedScreen } from "./savedScreens";
 import { createSettingsStore, type Settings } from "./settings";
 import type { UserDataStore } from "./UserDataStore";
-import { createWatchlistStore, type WatchItem } from "./watchlist";
+import { createWatchlistStore, type Watchlist } from "./watchlist";
 
 const UNUSED_RESULT_LIFETIME_MS = 60_000;
 
@@ -18,7 +19,8 @@ export interface AppServices extends AppDependencies {
   queryClient: QueryClient;
   marketSync: MarketSync;
   settings: UserDataStore<Settings>;
-  watchlist: UserDataStore<WatchItem[]>;
+  preferences: UserDataStore<Preferences>;
+  watchlist: UserDataStore<Watchlist>;
   savedScreens: UserDataStore<SavedScreen[]>;
   /** Reads everything stored on the device. Never rejects. */
   loadStoredData: () => Promise<void>;
@@ -47,6 +49,7 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
   const stores = {
     marketSync: new MarketSync(dependencies.api),
     settings: createSettingsStore(),
+    preferences: createPreferenceStore(),
     watchlist: createWatchlistStore(),
     savedScreens: createSavedScreenStore(),
   };

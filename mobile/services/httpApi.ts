@@ -10,9 +10,9 @@ import {
   metaSchema,
   rankingRowSchema,
   scheduleRowSchema,
-  screenRowSchema,
+  screenResultSchema,
   searchRowSchema,
-  serializedSnapshotSchema,
+  publishedSnapshotSchema,
   stockDetailSchema,
   watchRowSchema,
   yieldRowSchema,
@@ -68,7 +68,7 @@ export function createHttpApi(baseUrl: string): MarketApi {
 
   return {
     getMeta: () => requestJson("/v1/meta", metaSchema),
-    getSnapshot: () => requestJson("/v1/snapshot", serializedSnapshotSchema),
+    getSnapshot: () => requestJson("/v1/snapshot", publishedSnapshotSchema),
     getRankings: (query) => requestJson(buildPath("/v1/rankings", query), createListSchema(rankingRowSchema)),
     getLending: (query) => requestJson(buildPath("/v1/lending", query), createListSchema(lendingRowSchema)),
     getDividendYields: (query) =>
@@ -79,7 +79,7 @@ export function createHttpApi(baseUrl: string): MarketApi {
     getWatchSummary: (query) => requestJson(buildPath("/v1/watch-summary", query), createListSchema(watchRowSchema)),
     getMarketOverview: (query) => requestJson(buildPath("/v1/market", query), marketOverviewSchema),
     getStockDetail: (code) => requestJson(`/v1/stocks/${encodeURIComponent(code)}`, stockDetailSchema),
-    runScreen: (screen) => requestJson("/v1/screen", createListSchema(screenRowSchema), screen),
+    runScreen: (screen) => requestJson("/v1/screen", screenResultSchema, screen),
     runBacktest: (screen) => requestJson("/v1/screen/backtest", backtestSchema, screen),
   };
 }

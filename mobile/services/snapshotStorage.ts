@@ -1,4 +1,4 @@
-import { type SerializedSnapshot, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
+import { type PublishedSnapshot, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { z } from "zod";
 import { CACHE_PREFIX, listKeys, readCacheEntry, removeKeys } from "./cache";
@@ -29,19 +29,19 @@ async function removeUnreferencedChunks(): Promise<void> {
 }
 
 /** Null when none is stored, or when it is damaged or has another `schemaVersion`. It was validated at download. */
-export async function loadStoredSnapshot(): Promise<SerializedSnapshot | null> {
+export async function loadStoredSnapshot(): Promise<PublishedSnapshot | null> {
   const pointer = await readCacheEntry(POINTER_KEY, pointerSchema);
   if (!pointer) return null;
   try {
     const chunks = await Promise.all(pointer.chunkKeys.map((key) => AsyncStorage.getItem(key)));
-    return chunks.includes(null) ? null : (JSON.parse(chunks.join("")) as SerializedSnapshot);
+    return chunks.includes(null) ? null : (JSON.parse(chunks.join("")) as PublishedSnapshot);
   } catch {
     return null;
   }
 }
 
 /** Switches the pointer last, so a failed or interrupted write leaves the previous snapshot readable. */
-export async function storeSnapshot(snapshot: SerializedSnapshot): Promise<void> {
+export async function storeSnapshot(snapshot: PublishedSnapshot): Promise<void> {
   // An interrupted write leaves chunks that would count against Android's 6 MB total.
   await removeUnreferencedChunks();
   try {

@@ -5,6 +5,7 @@ import { UserDataStore } from "./UserDataStore";
 /** `name` is stored so that a stock keeps it after leaving the published history. The array's order is the list's. */
 const watchItemSchema = z.object({ code: z.string(), name: z.string(), addedAt: z.iso.datetime() });
 export type WatchItem = z.infer<typeof watchItemSchema>;
+export type Watchlist = WatchItem[];
 
 export class WatchlistError extends Error {
   override readonly name = "WatchlistError";
@@ -16,7 +17,7 @@ export class WatchlistError extends Error {
   }
 }
 
-export function createWatchlistStore(): UserDataStore<WatchItem[]> {
+export function createWatchlistStore(): UserDataStore<Watchlist> {
   return new UserDataStore("user/watchlist/v1", z.array(watchItemSchema), []);
 }
 

@@ -1,4 +1,4 @@
-import { computeSum, type DailyFlow, type Group, groupBy, mapInstitutions } from "@lotwise/core";
+import { buildRecord, computeSum, type DailyFlow, type Group, groupBy, INSTITUTIONS } from "@lotwise/core";
 
 export type FlowColumn = Group | "DEALER_OWN" | "DEALER_HEDGE";
 
@@ -15,7 +15,7 @@ export function groupFlowsByDay(flows: readonly DailyFlow[]): FlowDay[] {
     return {
       date,
       netShares: {
-        ...mapInstitutions(getNetShares),
+        ...buildRecord(INSTITUTIONS, getNetShares),
         DEALER_OWN: getNetShares("DEALER") - hedgeNetShares,
         DEALER_HEDGE: hedgeNetShares,
         ALL: computeSum(dayFlows.map((flow) => flow.netShares)),

@@ -2,6 +2,8 @@ import {
   type BorrowingRecord,
   computeSum,
   type DailyRecords,
+  type DayTradeRecord,
+  type ValuationRecord,
   type FlowRecord,
   type HoldingRecord,
   INSTITUTIONS,
@@ -139,6 +141,21 @@ function generateHolding({ code, market, seed }: SampleSecurity, { today }: Days
   return { code, market, foreignHoldingPct: roundTo(holdingPct, 2), issuedShares: null };
 }
 
+function generateDayTrade({ code, market, seed, typicalVolume }: SampleSecurity, { today }: Days): DayTradeRecord {
+  return { code, market, dayTradeShares: roundToLots(typicalVolume * 0.4 * getNoise(seed, "day trade", today.index)) };
+}
+
+function generateValuation(security: SampleSecurity, { today }: Days): ValuationRecord {
+  const { code, market, seed, typicalPrice } = security;
+  const priceLevel = generateClose(security, today) / typicalPrice;
+  return {
+    code,
+    market,
+    priceEarningsRatio: roundTo(priceLevel * (8 + 30 * getNoise(seed, "earnings")), 2),
+    priceBookRatio: roundTo(priceLevel * (0.6 + 5 * getNoise(seed, "book value")), 2),
+  };
+}
+
 function generateMarketTotals({ index }: SampleDay): MarketTotalRecord[] {
   return MARKETS.flatMap((market) =>
     INSTITUTIONS.map((group) => {
@@ -165,5 +182,7 @@ export function generateDailyRecords(securities: readonly SampleSecurity[], date
     borrowings: quoted.map((security) => generateBorrowing(security, days)),
     holdings: quoted.map((security) => generateHolding(security, days)),
     marketTotals: generateMarketTotals(days.today),
+    dayTrades: quoted.map((security) => generateDayTrade(security, days)),
+    valuations: quoted.map((security) => generateValuation(security, days)),
   };
 }

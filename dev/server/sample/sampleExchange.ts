@@ -54,7 +54,7 @@ export function createSampleSources(securities: readonly SampleSecurity[], clock
       ),
     ),
   );
-  const referenceSources = REFERENCE_REPORT_KINDS.map((kind) =>
+  const referenceSources = REFERENCE_REPORT_KINDS.filter((kind) => kind !== "tradingDays").map((kind) =>
     defineSource({ kind, market: null, coverage: "ALL" }, () => getReferenceRecords(getTaipeiDate(clock()))[kind]),
   );
   return [calendarSource, ...dailySources, ...referenceSources];

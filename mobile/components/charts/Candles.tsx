@@ -23,7 +23,7 @@ interface Candle {
 
 function listAdjustedCandles(quotes: readonly DailyQuote[]): Candle[] {
   return quotes.flatMap(({ open, high, low, close, changePct, adjustmentRatio: ratio }, index) => {
-    if (open === null || high === null || low === null || close === null) return [];
+    if (open === null || high === null || low === null || close === null || ratio === null) return [];
     const sign = close === open ? changePct : close - open;
     return [{ index, open: open / ratio, high: high / ratio, low: low / ratio, close: close / ratio, sign }];
   });

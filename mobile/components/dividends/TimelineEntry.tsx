@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { ColumnText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { openStockDetail } from "@/components/StockListRow";
+import { openStockDetail } from "@/services/stockNavigation";
 import { Touchable } from "@/components/Touchable";
 import { layout } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";

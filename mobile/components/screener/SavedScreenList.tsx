@@ -10,7 +10,7 @@ import { UnreadableDataBanner } from "@/components/UnreadableDataBanner";
 import { layout } from "@/constants/layout";
 import { useServices } from "@/contexts/services-context";
 import { useSheet } from "@/contexts/sheet-context";
-import { useScreenResults } from "@/hooks/useMarketData";
+import { useScreenResults } from "@/hooks/useScreenResults";
 import { useSavedScreens } from "@/hooks/useSavedScreens";
 import { openScreenRoute } from "@/hooks/useScreenParams";
 import type { SavedScreen } from "@/services/savedScreens";

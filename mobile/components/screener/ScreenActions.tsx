@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { layout } from "@/constants/layout";
 import { useSheet } from "@/contexts/sheet-context";
-import { useScreenResults } from "@/hooks/useMarketData";
+import { useScreenResults } from "@/hooks/useScreenResults";
 import { openScreenRoute } from "@/hooks/useScreenParams";
 import type { SavedScreen } from "@/services/savedScreens";
 import { screenFormSchema, type ScreenFormValues } from "@/utils/screenForm";

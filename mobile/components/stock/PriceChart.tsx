@@ -62,7 +62,7 @@ export function PriceChart({ quotes, flows }: Pick<StockDetail, "quotes" | "flow
   const describeBar = (quote: DailyQuote): string =>
     `${getSeriesLabel(series)} ${t("units.lots", { value: (isVolume ? formatLots : formatSignedLots)(getShares(quote)) })}`;
   const bars = quotes.map((quote) => ({
-    value: getShares(quote) * quote.adjustmentRatio,
+    value: getShares(quote) * (quote.adjustmentRatio ?? 1),
     color: getSignColor(isVolume ? quote.changePct : getShares(quote)),
   }));
 

@@ -6,7 +6,7 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { Skeleton } from "@/components/Skeleton";
 import { StackScreen } from "@/components/StackScreen";
 import { LoadError, StateMessage } from "@/components/StateMessage";
-import { useStockDetail } from "@/hooks/useMarketData";
+import { useStockDetail } from "@/hooks/useStockDetail";
 import type { StockDetailResult } from "@/services/stockDetails";
 
 export type DailyHistoryState = StockDetailResult["dailyHistory"] | "LOADING";

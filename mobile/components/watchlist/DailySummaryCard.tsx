@@ -6,7 +6,7 @@ import { AppText, ColumnText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { ExpandableList } from "@/components/ExpandableList";
 import { ReasonLine } from "@/components/ReasonList";
-import { openStockDetail } from "@/components/StockListRow";
+import { openStockDetail } from "@/services/stockNavigation";
 import { Touchable } from "@/components/Touchable";
 import { layout } from "@/constants/layout";
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { useReorderableDrag } from "react-native-reorderable-list";
 import { Icon } from "@/components/Icon";
-import { openStockDetail } from "@/components/StockListRow";
+import { openStockDetail } from "@/services/stockNavigation";
 import { Touchable } from "@/components/Touchable";
 import { RADIUS } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";

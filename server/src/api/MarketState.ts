@@ -1,7 +1,9 @@
 import {
-  deserializeSnapshot,
-  type MarketHistory,
-  type SerializedSnapshot,
+  buildSnapshot,
+  buildTradableMarket,
+  getLastDayIndex,
+  type ScoredHistory,
+  type TradableMarket,
   type Snapshot,
   SNAPSHOT_SCHEMA_VERSION,
   type TradingCalendar,
@@ -13,10 +15,13 @@ import { INITIAL_PIPELINE_STATE, loadPipelineState, type PipelineState } from ".
 import { loadPublication, loadPublicationHeader, type Publication } from "../database/publication";
 import type { Database } from "../database/schema";
 import type { PublishedHistory } from "../pipeline/dependencies";
+import { runInSlices } from "../runInSlices";
 
 export interface LoadedPublication extends Publication {
   snapshot: Snapshot;
-  history: MarketHistory;
+  previousSnapshot: Snapshot | null;
+  history: ScoredHistory;
+  tradableMarket: TradableMarket;
 }
 
 /** Everything that the API serves. It is in memory, so no request touches the database. */
@@ -70,7 +75,10 @@ export class MarketState implements MarketView {
       published?.publicationId === publication.publicationId
         ? published.history
         : await this.historyLoader.loadHistory(publication.dates);
-    const snapshot = deserializeSnapshot(JSON.parse(publication.snapshotJson) as SerializedSnapshot);
-    return { ...publication, snapshot, history };
+    const snapshot = JSON.parse(publication.snapshotJson) as Snapshot;
+    const previousIndex = getLastDayIndex(history) - 1;
+    const previousSnapshot = previousIndex < 0 ? null : await runInSlices(buildSnapshot(history, previousIndex));
+    const tradableMarket = await runInSlices(buildTradableMarket(history));
+    return { ...publication, snapshot, previousSnapshot, history, tradableMarket };
   }
 }

@@ -1,19 +1,21 @@
 import { Readable } from "node:stream";
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { isDeepStrictEqual } from "node:util";
 import {
-  buildMarketDay,
-  buildUnscoredHistory,
-  ColumnIndex,
-  type DailyRecords,
+  buildDailyFigures,
+  buildMarketHistory,
+  DAILY_REPORT_KINDS,
+  type DailyColumns,
+  type DailyFigures,
   groupBy,
-  type MarketDay,
-  type MarketHistory,
+  REFERENCE_REPORT_KINDS,
   type ReferenceRecords,
-  writeScores,
+  type ScoredHistory,
+  scoreHistory,
+  type SecurityIndexes,
 } from "@lotwise/core";
+import { runInSlices } from "../runInSlices";
 import { loadCalendar } from "./calendar";
-import { loadRecords } from "./records";
+import { loadColumns, loadRecords } from "./records";
 import { listReports, type StoredReport } from "./reports";
 import type { Database } from "./schema";
 
@@ -21,38 +23,28 @@ import type { Database } from "./schema";
 const PREFETCHED_DAY_COUNT = 2;
 
 interface LoadedDay {
-  day: MarketDay;
+  day: DailyFigures;
   /** The rows of the `reports` table that `day` was built from. */
   reports: readonly StoredReport[];
 }
 
-async function loadDailyRecords(database: Database, reports: readonly StoredReport[]): Promise<DailyRecords> {
-  const [quotes, flows, margins, shortSales, borrowings, holdings, marketTotals] = await Promise.all([
-    loadRecords(database, "quotes", reports),
-    loadRecords(database, "flows", reports),
-    loadRecords(database, "margins", reports),
-    loadRecords(database, "shortSales", reports),
-    loadRecords(database, "borrowings", reports),
-    loadRecords(database, "holdings", reports),
-    loadRecords(database, "marketTotals", reports),
-  ]);
-  return { quotes, flows, margins, shortSales, borrowings, holdings, marketTotals };
+async function loadDailyColumns(database: Database, reports: readonly StoredReport[]): Promise<DailyColumns> {
+  const entries = DAILY_REPORT_KINDS.map(async (kind) => [kind, await loadColumns(database, kind, reports)] as const);
+  return Object.fromEntries(await Promise.all(entries)) as DailyColumns;
 }
 
 async function loadReferenceRecords(database: Database, reports: readonly StoredReport[]): Promise<ReferenceRecords> {
-  const [companies, dividends, priceEvents, holidays] = await Promise.all([
-    loadRecords(database, "companies", reports),
-    loadRecords(database, "dividends", reports),
-    loadRecords(database, "priceEvents", reports),
-    loadRecords(database, "holidays", reports),
-  ]);
-  return { companies, dividends, priceEvents, holidays };
+  const tradingDays = (await loadCalendar(database)).tradedDates.map((date) => ({ date }));
+  const entries = REFERENCE_REPORT_KINDS.map(
+    async (kind) => [kind, kind === "tradingDays" ? tradingDays : await loadRecords(database, kind, reports)] as const,
+  );
+  return Object.fromEntries(await Promise.all(entries)) as ReferenceRecords;
 }
 
 /** Keeps the days of the last history, and reads a day from the database only when one of its reports has changed. */
 export class MarketHistoryLoader {
   private readonly database: Database;
-  private readonly columns = new ColumnIndex();
+  private readonly securityIndexes: SecurityIndexes = new Map();
   private loadedDays: readonly LoadedDay[] = [];
 
   constructor(database: Database) {
@@ -60,7 +52,7 @@ export class MarketHistoryLoader {
   }
 
   /** Builds and scores one day per event loop iteration, so that requests are answered meanwhile. */
-  async loadHistory(dates: readonly string[]): Promise<MarketHistory> {
+  async loadHistory(dates: readonly string[]): Promise<ScoredHistory> {
     const reports = await listReports(this.database);
     const reportsByPeriod = groupBy(reports, (report) => report.period);
     const loadedDays = (await Readable.from(dates)
@@ -68,22 +60,21 @@ export class MarketHistoryLoader {
       .toArray()) as LoadedDay[];
     this.loadedDays = loadedDays;
 
-    const history = buildUnscoredHistory({
+    const inputs = {
       days: loadedDays.map(({ day }) => day),
-      columns: this.columns,
-      tradedDates: (await loadCalendar(this.database)).tradedDates,
+      securityIndexes: this.securityIndexes,
       reference: await loadReferenceRecords(this.database, reports),
-    });
-    for (const dayIndex of dates.keys()) {
-      await yieldToEventLoop();
-      writeScores(history, dayIndex);
-    }
-    return history;
+      gaps: [],
+    };
+    return runInSlices(scoreHistory(await runInSlices(buildMarketHistory(inputs))));
   }
 
   private async loadDay(date: string, reports: readonly StoredReport[]): Promise<LoadedDay> {
     const loaded = this.loadedDays.find(({ day }) => day.date === date);
     if (loaded && isDeepStrictEqual(loaded.reports, reports)) return loaded;
-    return { day: buildMarketDay(date, await loadDailyRecords(this.database, reports), this.columns), reports };
+    return {
+      day: buildDailyFigures(date, await loadDailyColumns(this.database, reports), this.securityIndexes),
+      reports,
+    };
   }
 }

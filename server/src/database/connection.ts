@@ -2,10 +2,11 @@ import { Kysely, Migrator, PostgresDialect, sql } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
 import * as initial from "./migrations/0001-initial";
+import * as moreDatasets from "./migrations/0002-more-datasets";
 import type { Database } from "./schema";
 
 /** A released migration is never edited. Add a numbered file and list it here. */
-const MIGRATIONS = { "0001-initial": initial };
+const MIGRATIONS = { "0001-initial": initial, "0002-more-datasets": moreDatasets };
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Any number that no other application on the database uses as an advisory lock. */

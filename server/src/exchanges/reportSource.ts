@@ -1,8 +1,4 @@
-import type { DailyRecords, Market, ReferenceRecords, ReportKind } from "@lotwise/core";
-
-export interface RecordsByKind extends DailyRecords, ReferenceRecords {
-  tradingDays: { date: string }[];
-}
+import type { Market, RecordsByKind, ReportKind } from "@lotwise/core";
 
 /** Inclusive ISO dates. They are equal for a daily report. */
 export interface DateRange {

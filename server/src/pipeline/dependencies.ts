@@ -1,4 +1,4 @@
-import type { MarketHistory } from "@lotwise/core";
+import type { ScoredHistory } from "@lotwise/core";
 import type { Logger } from "pino";
 import type { MarketHistoryLoader } from "../database/MarketHistoryLoader";
 import type { Database } from "../database/schema";
@@ -8,7 +8,7 @@ import type { Clock } from "./clock";
 /** The history that a publication was computed from. */
 export interface PublishedHistory {
   publicationId: string;
-  history: MarketHistory;
+  history: ScoredHistory;
 }
 
 export interface PipelineDependencies {

@@ -1,7 +1,8 @@
 import { createHash } from "node:crypto";
-import { buildSnapshot, type Edition, serializeSnapshot, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
+import { buildSnapshot, type Edition, getLastDayIndex, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
 import { loadPublicationHeader, savePublication } from "../database/publication";
 import { listReports } from "../database/reports";
+import { runInSlices } from "../runInSlices";
 import type { PipelineDependencies } from "./dependencies";
 
 const PUBLICATION_ID_LENGTH = 16;
@@ -14,7 +15,7 @@ export async function publishDates(
 ): Promise<void> {
   const { database, historyLoader, clock, logger, onPublished } = dependencies;
   const history = await historyLoader.loadHistory(dates);
-  const snapshot = buildSnapshot(history);
+  const snapshot = await runInSlices(buildSnapshot(history, getLastDayIndex(history)));
   // Stock details show figures that the snapshot lacks, so the reports' hashes are part of the content.
   const reports = (await listReports(database)).filter((report) => report.recordCount > 0);
   const content = [SNAPSHOT_SCHEMA_VERSION, edition, snapshot, reports.map((report) => report.contentHash)];
@@ -30,7 +31,7 @@ export async function publishDates(
     publishedAt: clock(),
     edition,
     dates,
-    snapshotJson: JSON.stringify(serializeSnapshot(snapshot, publicationId, edition)),
+    snapshotJson: JSON.stringify({ schemaVersion: SNAPSHOT_SCHEMA_VERSION, publicationId, edition, ...snapshot }),
   });
   logger.info(`Published ${snapshot.dataDate} (${edition}, ${dates.length} trading days) as ${publicationId}`);
   await onPublished?.({ publicationId, history });

@@ -39,7 +39,7 @@ export function getReportStatus(
 export function getPipelineStatus(reports: readonly ReportStatus[]): PipelineStatus {
   const failed = reports.filter(({ status }) => status === "ERROR");
   if (failed.length === 0) return "OK";
-  const required = reports.filter(({ kind }) => REQUIRED_KINDS.includes(kind));
+  const required = reports.filter(({ kind }) => REQUIRED_KINDS.some((requiredKind) => requiredKind === kind));
   // The calendar is requested first, so its failure can keep quotes and flows from being requested at all.
   const isHeldByCalendar =
     failed.some(({ kind }) => kind === "tradingDays") && required.some(({ status }) => status === "PENDING");

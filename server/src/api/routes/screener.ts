@@ -1,17 +1,16 @@
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import {
   type Backtest,
   backtestSchema,
-  createListSchema,
   limitQuerySchema,
   queryScreen,
   runBacktest,
   type Screen,
-  screenRowSchema,
+  screenResultSchema,
   screenSchema,
 } from "@lotwise/core";
 import { LRUCache } from "lru-cache";
 import PQueue from "p-queue";
+import { runInSlices } from "../../runInSlices";
 import { HttpError } from "../errors";
 import { describeResponses, prepareCachedReply, requirePublication, type RouteContext } from "./routeContext";
 
@@ -24,13 +23,15 @@ export function addScreenRoute(context: RouteContext): void {
     summary: "Securities that match a screen, highest score first",
     querystring: limitQuerySchema,
     body: screenSchema,
-    response: describeResponses(createListSchema(screenRowSchema)),
+    response: describeResponses(screenResultSchema),
   };
   context.app.post<{ Body: Screen; Querystring: { limit?: number } }>(
     "/v1/screen",
     { schema },
     ({ body, query }, reply) =>
-      prepareCachedReply(context, reply, [body, query], ({ snapshot }) => queryScreen(snapshot, body, query.limit)),
+      prepareCachedReply(context, reply, [body, query], ({ snapshot, previousSnapshot }) =>
+        queryScreen(snapshot, previousSnapshot, body, query.limit),
+      ),
   );
 }
 
@@ -48,13 +49,13 @@ export function addBacktestRoute({ app, market }: RouteContext, requestsPerMinut
   };
 
   app.post<{ Body: Screen }>("/v1/screen/backtest", options, ({ body }) => {
-    const { publicationId, history } = requirePublication(market);
+    const { publicationId, tradableMarket } = requirePublication(market);
     const key = JSON.stringify([publicationId, body]);
     let result = results.get(key);
     if (!result) {
       if (queue.size >= MAX_QUEUED_BACKTESTS)
         throw new HttpError(429, `${queue.size} backtests are queued; retry later`);
-      result = queue.add(() => runBacktest(history, body, yieldToEventLoop));
+      result = queue.add(() => runInSlices(runBacktest(tradableMarket, body)));
       results.set(key, result);
     }
     return result;

@@ -1,4 +1,4 @@
-import { type Meta, metaSchema, serializedSnapshotSchema, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
+import { type Meta, metaSchema, publishedSnapshotSchema, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
 import { z } from "zod";
 import { getExpectedDataDate, getNextRunAt } from "../../pipeline/schedule";
 import type { MarketView } from "../MarketState";
@@ -41,7 +41,7 @@ export function addStatusRoutes({ app, market, cache, clock }: RouteContext): vo
 
   app.get(
     "/v1/snapshot",
-    { schema: { summary: "The data behind every list call", response: describeResponses(serializedSnapshotSchema) } },
+    { schema: { summary: "The data behind every list call", response: describeResponses(publishedSnapshotSchema) } },
     (_request, reply) => {
       const { publicationId, snapshotJson } = requirePublication(market);
       return cache.prepareReply(reply, `snapshot ${publicationId}`, () => snapshotJson);

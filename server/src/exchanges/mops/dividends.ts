@@ -56,6 +56,19 @@ const COLUMNS = {
   parValue: 18,
 };
 
+/** By the text after the year. */
+const FISCAL_PERIODS = new Map<string | undefined, DividendRecord["fiscalPeriod"]>([
+  ["", "ANNUAL"],
+  ["前半年度", "H1"],
+  ["上半年度", "H1"],
+  ["後半年度", "H2"],
+  ["下半年度", "H2"],
+  ["第1季", "Q1"],
+  ["第2季", "Q2"],
+  ["第3季", "Q3"],
+  ["第4季", "Q4"],
+]);
+
 /** Null when none of the cells has a number. */
 function sumAmounts(row: Row, indexes: readonly number[]): number | null {
   const amounts = indexes.map((index) => parseOptionalDecimal(row[index])).filter((amount) => amount !== null);
@@ -67,8 +80,8 @@ function parsePeriod(cell: unknown): Pick<DividendRecord, "fiscalYear" | "fiscal
   const period = parseText(cell);
   const rocYear = /\d{3}/.exec(period)?.[0];
   const fiscalYear = rocYear === undefined ? null : Number(rocYear) + ROC_YEAR_OFFSET;
-  if (/半年|季/.test(period)) return { fiscalYear, fiscalPeriod: "INTERIM" };
-  return { fiscalYear, fiscalPeriod: /^\d{3}年$/.test(period) ? "ANNUAL" : null };
+  const suffix = /^\d{3}年(.*)$/.exec(period)?.[1];
+  return { fiscalYear, fiscalPeriod: FISCAL_PERIODS.get(suffix) ?? null };
 }
 
 /** Null for no par value or one in a foreign currency. */

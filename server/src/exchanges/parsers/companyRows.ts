@@ -54,7 +54,12 @@ export function parseCompanyList(text: string, keys: { code: string; industry: s
   const rows = parseJson(text, companyListSchema).map((company) => [company[keys.code], company[keys.industry]]);
   const records: CompanyRecord[] = [];
   forEachSecurityRow(rows, 0, ([, industryCell], code) => {
-    records.push({ code, industry: INDUSTRY_NAMES.get(parseText(industryCell)) ?? null });
+    records.push({
+      code,
+      industry: INDUSTRY_NAMES.get(parseText(industryCell)) ?? null,
+      fullName: null,
+      englishName: null,
+    });
   });
   return { records };
 }

@@ -1,0 +1,17 @@
+import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+import type { Computation } from "@lotwise/core";
+
+const SLICE_DURATION_MS = 10;
+
+/** Runs `computation` while the server keeps answering requests. Rejects once `signal` is aborted. */
+export async function runInSlices<Result>(computation: Computation<Result>, signal?: AbortSignal): Promise<Result> {
+  for (;;) {
+    signal?.throwIfAborted();
+    const sliceEndTime = performance.now() + SLICE_DURATION_MS;
+    do {
+      const step = computation.next();
+      if (step.done) return step.value;
+    } while (performance.now() < sliceEndTime);
+    await yieldToEventLoop();
+  }
+}
