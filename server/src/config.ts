@@ -12,7 +12,7 @@ const configSchema = z.object({
     .regex(/^postgres(ql)?:\/\//, "Expected postgres://user:password@host:5432/database"),
   HOST: z.string().default("0.0.0.0"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  HISTORY_DAYS: positiveIntegerSchema.max(500).default(120),
+  HISTORY_DAYS: positiveIntegerSchema.max(1250).default(750),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(600),
   BACKTEST_RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(20),
   TRUSTED_PROXIES: z
