@@ -1,13 +1,19 @@
 import { type Group, GROUPS, type Period, PERIODS } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { type ChoiceProps, SegmentedControl } from "./SegmentedControl";
+import { SegmentedControl, type SegmentedControlProps } from "./SegmentedControl";
 
-type ControlProps<Value> = Pick<ChoiceProps<Value>, "selected" | "onSelect">;
+type ControlProps<Value> = Pick<SegmentedControlProps<Value>, "selected" | "onSelect" | "style">;
 
 export function GroupControl(props: ControlProps<Group>): ReactElement {
   const { t } = useTranslation();
-  return <SegmentedControl values={GROUPS} getLabel={(group) => t(`groups.${group}`)} {...props} />;
+  return (
+    <SegmentedControl
+      values={GROUPS}
+      getLabel={(group) => t(`groups.${group === "ALL" ? "allShort" : group}`)}
+      {...props}
+    />
+  );
 }
 
 export function PeriodControl(props: ControlProps<Period>): ReactElement {

@@ -1,8 +1,10 @@
 import type { StockRow } from "@lotwise/core";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ColorName } from "@/constants/colors";
 import { useColumnScale } from "@/hooks/useLayout";
+import { formatMonthDay } from "@/utils/formatDate";
 import { formatPrice, formatSignedPercent } from "@/utils/formatNumber";
 import { getSignColor } from "@/utils/signColor";
 import { NumberText } from "./AppText";
@@ -42,17 +44,23 @@ export function NumberColumn({
   );
 }
 
-export function PriceColumn({
-  stock: { close, changePct },
-}: {
-  stock: Pick<StockRow, "close" | "changePct">;
-}): ReactElement {
+interface PriceColumnProps {
+  stock: Pick<StockRow, "close" | "closeDate" | "changePct">;
+  /** Of the list that the row is in. */
+  dataDate: string;
+}
+
+/** The close above its change. A close from before `dataDate` is dimmed and has its own date instead. */
+export function PriceColumn({ stock: { close, closeDate, changePct }, dataDate }: PriceColumnProps): ReactElement {
+  const { t } = useTranslation();
+  const isOldClose = closeDate !== null && closeDate < dataDate;
   return (
     <NumberColumn
       width={PRICE_COLUMN_WIDTH}
       value={formatPrice(close)}
-      detail={formatSignedPercent(changePct)}
-      detailColor={getSignColor(changePct)}
+      color={isOldClose ? "secondaryText" : "text"}
+      detail={isOldClose ? t("columns.closeOn", { date: formatMonthDay(closeDate) }) : formatSignedPercent(changePct)}
+      detailColor={isOldClose ? "warningText" : getSignColor(changePct)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import type { PropsWithChildren, ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { layout } from "@/constants/layout";
 import { AppText, ColumnText } from "./AppText";
@@ -7,16 +7,19 @@ interface SectionProps extends PropsWithChildren {
   title: string;
   /** A unit or a date, shown opposite the title. */
   note?: string;
+  /** A control after the note. */
+  action?: ReactNode;
 }
 
-export function Section({ title, note, children }: SectionProps): ReactElement {
+export function Section({ title, note, action, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <View style={layout.spreadRow}>
-        <AppText role="heading" variant="section" style={layout.shrink}>
+      <View style={layout.row}>
+        <AppText role="heading" variant="section" style={layout.fill}>
           {title}
         </AppText>
         {note !== undefined && <ColumnText variant="caption">{note}</ColumnText>}
+        {action}
       </View>
       {children}
     </View>

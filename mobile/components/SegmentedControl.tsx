@@ -13,7 +13,7 @@ export interface ChoiceProps<Value> {
   onSelect: (value: Value) => void;
 }
 
-interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
+export interface SegmentedControlProps<Value> extends ChoiceProps<Value> {
   /** "pills" has no track and fills the selected segment with the primary color. */
   variant?: "track" | "pills";
   selectedColor?: ColorName;
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
   trackTarget: { flexGrow: 1, flexShrink: 1, padding: 4 },
   pillTarget: { flexShrink: 1, paddingVertical: 5 },
   segment: { flexGrow: 1, justifyContent: "center", borderRadius: RADIUS.chip },
-  pill: { paddingHorizontal: 9 },
+  pill: { paddingHorizontal: 10 },
   label: { textAlign: "center" },
 });

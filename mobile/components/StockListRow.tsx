@@ -4,30 +4,36 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
-import { openStockDetail } from "@/services/stockNavigation";
+import { openStockDetail, type StockSequence } from "@/services/stockNavigation";
 import { describeListing } from "@/utils/stockText";
 import { ColumnText } from "./AppText";
-import { Touchable } from "./Touchable";
+import { RestrictionBadge } from "./Badge";
+import { Touchable, type TouchableProps } from "./Touchable";
 
-interface StockListRowProps extends PropsWithChildren {
-  stock: StockRow;
+interface StockListRowProps extends PropsWithChildren, Omit<TouchableProps, "children"> {
+  stock: Pick<StockRow, "code" | "name"> & Partial<StockRow>;
+  /** The list that Stock Detail steps through. Unused when `onPress` replaces opening Stock Detail. */
+  sequence?: StockSequence;
   rank?: number;
+  /** Follows the name. */
+  nameAdornment?: ReactNode;
   /** Defaults to the code and the market. */
   subtitle?: string;
+  /** Follow the subtitle and the stock's restriction. */
   badges?: ReactNode;
-  /** Defaults to opening Stock Detail. */
-  onPress?: () => void;
 }
 
 /** A two-line row. `children` are its number columns, and the name wraps in the width that they leave. */
-export function StockListRow({ stock, rank, subtitle, badges, onPress, children }: StockListRowProps): ReactElement {
+export function StockListRow(props: StockListRowProps): ReactElement {
+  const { stock, sequence, rank, nameAdornment, subtitle, badges, style, children, ...touchableProps } = props;
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <Touchable
       testID={`stock-row-${stock.code}`}
-      onPress={onPress ?? (() => openStockDetail(stock.code))}
-      style={[styles.row, { borderColor: colors.border }]}
+      {...touchableProps}
+      onPress={props.onPress ?? (() => openStockDetail(stock.code, sequence))}
+      style={[styles.row, { borderColor: colors.border }, style]}
     >
       {rank !== undefined && (
         <ColumnText variant="caption" style={styles.rank}>
@@ -35,11 +41,17 @@ export function StockListRow({ stock, rank, subtitle, badges, onPress, children 
         </ColumnText>
       )}
       <View style={layout.fill}>
-        <ColumnText variant="row">{stock.name}</ColumnText>
-        <View style={layout.wrappingRow}>
+        <View style={[layout.wrappingRow, styles.line]}>
+          <ColumnText variant="row" style={layout.shrink}>
+            {stock.name}
+          </ColumnText>
+          {nameAdornment}
+        </View>
+        <View style={[layout.wrappingRow, styles.line]}>
           <ColumnText variant="caption" style={layout.shrink}>
             {subtitle ?? describeListing(t, stock)}
           </ColumnText>
+          <RestrictionBadge restriction={stock.restriction ?? null} />
           {badges}
         </View>
       </View>
@@ -48,15 +60,13 @@ export function StockListRow({ stock, rank, subtitle, badges, onPress, children 
   );
 }
 
-/** The header above `StockListRow`s. `children` are its column titles. */
-export function StockListHeader({ children }: PropsWithChildren): ReactElement {
+/** The header above `StockListRow`s. `children` are its column titles, and `title` replaces that of the names. */
+export function StockListHeader({ title, children }: PropsWithChildren<{ title?: ReactElement }>): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <View style={[styles.row, styles.header, { borderColor: colors.border }]}>
-      <ColumnText variant="caption" style={layout.fill}>
-        {t("columns.stock")}
-      </ColumnText>
+      <View style={layout.fill}>{title ?? <ColumnText variant="caption">{t("columns.stock")}</ColumnText>}</View>
       {children}
     </View>
   );
@@ -66,4 +76,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: 10, borderBottomWidth: 1 },
   header: { alignItems: "flex-end", paddingVertical: 6 },
   rank: { minWidth: 18 },
+  line: { columnGap: 4 },
 });

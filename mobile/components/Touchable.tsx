@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
 import { TOUCH_TARGET } from "@/constants/layout";
 
-interface TouchableProps extends Omit<PressableProps, "style"> {
+export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 

@@ -9,6 +9,8 @@ const light = {
   primary: "#164951",
   onPrimary: "#FFFFFF",
   primaryTint: "#DFE9EB",
+  /** Chart marks that stand behind a `primary` one. */
+  primaryMuted: "#A3BCC0",
   positive: "#D0214B",
   negative: "#15793F",
   danger: "#D0214B",
@@ -19,6 +21,11 @@ const light = {
   heroSecondaryText: "#C3D6D9",
   heroPositive: "#FF94A8",
   heroNegative: "#6FD895",
+  heroAccent: "#7CCBD8",
+  heroBorder: "#456D74",
+  shortAverage: "#B45309",
+  mediumAverage: "#2563EB",
+  longAverage: "#7C3AED",
 };
 
 export type Colors = typeof light;
@@ -35,11 +42,15 @@ const dark: Colors = {
   primary: "#7CCBD8",
   onPrimary: "#0D3540",
   primaryTint: "#164951",
+  primaryMuted: "#527F8C",
   positive: "#FF94A8",
   negative: "#6FD895",
   danger: "#FF94A8",
   warningText: "#FCD34D",
   warningSurface: "#453516",
+  shortAverage: "#FBBF24",
+  mediumAverage: "#93C5FD",
+  longAverage: "#D8B4FE",
 };
 
 export const COLORS = { light, dark };

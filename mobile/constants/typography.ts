@@ -13,6 +13,7 @@ const semibold = { fontFamily: "PlusJakartaSans_600SemiBold", fontWeight: "600" 
 const bold = { fontFamily: "PlusJakartaSans_700Bold", fontWeight: "600" } as const;
 
 export const TEXT_VARIANTS = StyleSheet.create({
+  display: { ...bold, fontSize: 32, lineHeight: 40 },
   title: { ...bold, fontSize: 24, lineHeight: 32 },
   section: { ...bold, fontSize: 17, lineHeight: 24 },
   row: { ...semibold, fontSize: 15, lineHeight: 21 },

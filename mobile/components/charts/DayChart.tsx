@@ -4,12 +4,9 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Line, Svg } from "react-native-svg";
 import { useColors } from "@/contexts/theme-context";
 import { formatMonthDay } from "@/utils/formatDate";
-import { AxisLabel } from "./AxisLabel";
 import { createDayScale } from "./dayScale";
+import { SLOT_AXIS_HEIGHT, SlotAxis } from "./SlotAxis";
 
-const DATE_AXIS_HEIGHT = 20;
-const DATE_LABEL_HALF_WIDTH = 17;
-const DATE_LABEL_POSITIONS = [0, 1 / 3, 2 / 3, 1];
 const PAN_THRESHOLD = 8;
 
 interface DayChartProps extends PropsWithChildren {
@@ -31,15 +28,12 @@ export function DayChart(props: DayChartProps): ReactElement {
   const lastIndex = dates.length - 1;
   const selectedIndex = selectedDate === null ? -1 : dates.indexOf(selectedDate);
   const currentIndex = selectedIndex === -1 ? lastIndex : selectedIndex;
-  const labelIndexes = new Set(DATE_LABEL_POSITIONS.map((position) => Math.round(position * lastIndex)));
 
   function selectIndex(index: number): void {
     const date = dates[Math.min(Math.max(index, 0), lastIndex)];
     if (date !== undefined) onSelect(date);
   }
   const selectPosition = ({ x }: { x: number }): void => selectIndex(dayScale.getIndex(x));
-  const getLabelX = (index: number): number =>
-    Math.min(Math.max(dayScale.getCenter(index), DATE_LABEL_HALF_WIDTH), plotWidth - DATE_LABEL_HALF_WIDTH);
 
   // A vertical drag fails the pan, which leaves it to the scroll view.
   const pan = Gesture.Pan()
@@ -62,13 +56,9 @@ export function DayChart(props: DayChartProps): ReactElement {
           selectIndex(currentIndex + (nativeEvent.actionName === "increment" ? 1 : -1))
         }
       >
-        <Svg width={plotWidth + valueAxisWidth} height={plotHeight + DATE_AXIS_HEIGHT}>
+        <Svg width={plotWidth + valueAxisWidth} height={plotHeight + SLOT_AXIS_HEIGHT}>
           {children}
-          {[...labelIndexes].map((index) => (
-            <AxisLabel key={index} x={getLabelX(index)} y={plotHeight + DATE_AXIS_HEIGHT - 3} textAnchor="middle">
-              {formatMonthDay(dates[index] ?? null)}
-            </AxisLabel>
-          ))}
+          <SlotAxis labels={dates.map(formatMonthDay)} width={plotWidth} top={plotHeight} />
           {selectedIndex !== -1 && (
             <Line
               x1={dayScale.getCenter(selectedIndex)}

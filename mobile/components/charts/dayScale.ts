@@ -1,5 +1,5 @@
-const BAR_WIDTH_RATIO = 0.64;
-const MAX_BAR_WIDTH = 14;
+const BAR_WIDTH_RATIO = 0.68;
+const MAX_BAR_WIDTH = 20;
 
 interface DayScale {
   barWidth: number;

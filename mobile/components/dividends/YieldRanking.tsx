@@ -14,11 +14,11 @@ import { formatPercent } from "@/utils/formatNumber";
 
 const YIELD_COLUMN_WIDTH = 92;
 
-function YieldListRow({ row, rank }: { row: YieldRow; rank: number }): ReactElement {
+function YieldListRow({ row, rank, dataDate }: { row: YieldRow; rank: number; dataDate: string }): ReactElement {
   const { t } = useTranslation();
   return (
     <StockListRow stock={row} rank={rank} subtitle={`${row.code} · ${describeYieldBasis(t, row)}`}>
-      <PriceColumn stock={row} />
+      <PriceColumn stock={row} dataDate={dataDate} />
       <NumberColumn
         width={YIELD_COLUMN_WIDTH}
         value={formatPercent(row.yieldPct)}
@@ -51,7 +51,9 @@ export function YieldRanking(): ReactElement {
       error={error}
       filter={filter}
       header={header}
-      renderItem={({ item, index }) => <YieldListRow row={item} rank={index + 1} />}
+      renderItem={({ item, index }) =>
+        data ? <YieldListRow row={item} rank={index + 1} dataDate={data.dataDate} /> : null
+      }
     />
   );
 }

@@ -26,7 +26,9 @@ export function RankingList({ initialFilter, header }: RankingListProps): ReactE
           <RankingListHeader sort={filter.sort} />
         </>
       }
-      renderItem={({ item }) => <RankingListRow row={item} sort={filter.sort} />}
+      renderItem={({ item }) =>
+        data ? <RankingListRow row={item} sort={filter.sort} dataDate={data.dataDate} /> : null
+      }
     />
   );
 }

@@ -31,7 +31,15 @@ export function RankingListHeader({ sort }: { sort: RankingSort }): ReactElement
   );
 }
 
-export function RankingListRow({ row, sort }: { row: RankingRow; sort: RankingSort }): ReactElement {
+export function RankingListRow({
+  row,
+  sort,
+  dataDate,
+}: {
+  row: RankingRow;
+  sort: RankingSort;
+  dataDate: string;
+}): ReactElement {
   const { t } = useTranslation();
   const { formatAmount } = useAmountFormat();
   const figures = {
@@ -48,7 +56,7 @@ export function RankingListRow({ row, sort }: { row: RankingRow; sort: RankingSo
       subtitle={row.code}
       badges={hasBadge && <Badge label={describeStreak(t, row.streakDays)} />}
     >
-      <PriceColumn stock={row} />
+      <PriceColumn stock={row} dataDate={dataDate} />
       <NumberColumn
         width={FLOW_COLUMN_WIDTH}
         value={figures[value]}
