@@ -1,8 +1,13 @@
+const { experiments } = require("./app.json").expo;
+
+const PROJECT_SOURCE_PATTERN = "^(?!.*/node_modules/).*\\.tsx?$";
+
 module.exports = {
   // The first test of a file compiles the whole app.
   testTimeout: 300_000,
   projects: ["ios", "android"].map((platform) => {
     const preset = require(`jest-expo/${platform}/jest-preset`);
+    const [transformer, { caller }] = preset.transform["\\.[jt]sx?$"];
     return {
       preset: `jest-expo/${platform}`,
       resolver: "react-native-worklets/jest/resolver",
@@ -12,7 +17,14 @@ module.exports = {
         "^react-native-gesture-handler/ReanimatedSwipeable$":
           "react-native-gesture-handler/src/components/ReanimatedSwipeable",
       },
-      transform: { "\\.mjs$": preset.transform["\\.[jt]sx?$"] },
+      transform: {
+        // Like Metro, run React Compiler on everything outside node_modules.
+        [PROJECT_SOURCE_PATTERN]: [
+          transformer,
+          { caller: { ...caller, supportsReactCompiler: experiments.reactCompiler } },
+        ],
+        "\\.mjs$": [transformer, { caller }],
+      },
       transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
         pattern.replace("(?!(", "(?!(d3-|internmap|"),
       ),
