@@ -23,3 +23,16 @@ export function describeYieldBasis(t: TFunction, { paymentCount, isAdjusted }: Y
   const payments = t("dividends.payments", { count: paymentCount });
   return isAdjusted ? `${payments} · ${t("dividends.adjusted")}` : payments;
 }
+
+/** Chinese has one term for recovering a cash dividend, one for a stock dividend and one for both. */
+export function describeRecovery(
+  t: TFunction,
+  { cashDividend, stockDividend, recovery }: DividendEvent,
+): string | null {
+  if (!recovery) return null;
+  const kindWithStock = cashDividend ? "both" : "stock";
+  const kind = stockDividend > 0 ? kindWithStock : "cash";
+  return recovery.isRecovered
+    ? t(`dividends.recovery.${kind}.recovered`, { count: recovery.dayCount })
+    : t(`dividends.recovery.${kind}.pending`, { day: recovery.dayCount });
+}

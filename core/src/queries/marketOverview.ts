@@ -1,10 +1,12 @@
-import type { Group, Market } from "../schemas/enums";
+import type { FuturesRecord, IndexRecord } from "../datasets/records";
+import { type Group, GROUPS, type Market, MARKETS } from "../schemas/enums";
 import type { MarketTotal } from "../schemas/figures";
 import type { MarketQuery } from "../schemas/requests";
-import type { MarketOverview } from "../schemas/responses";
+import type { MarketOverview, MarketSummary } from "../schemas/responses";
 import type { Snapshot } from "../schemas/snapshot";
 import { listDatedDays } from "../snapshot/snapshotDates";
-import { computeSum, roundToCents } from "../utils/numbers";
+import { buildRecord } from "../utils/collections";
+import { computePercent, computeSum, roundToCents } from "../utils/numbers";
 import { getColumn, sortByValue } from "./listHelpers";
 
 function rankIndustries(snapshot: Snapshot, { group, period }: MarketQuery): MarketOverview["industries"] {
@@ -19,16 +21,60 @@ function rankIndustries(snapshot: Snapshot, { group, period }: MarketQuery): Mar
   return sortByValue(industries, ({ netAmount }) => netAmount, "DESC");
 }
 
-/** `query` selects the industry figures. `totals` always covers every group and both markets. */
+/** From the close before the first of `dates` to the close of the last. */
+function computeIndexChangePct({ indices }: Snapshot, market: Market, dates: readonly string[]): number | null {
+  const first = findIndexRecord(indices, market, dates[0]);
+  const last = findIndexRecord(indices, market, dates.at(-1));
+  if (!first || !last) return null;
+  const baseClose = first.close - first.change;
+  return computePercent(last.close - baseClose, baseClose);
+}
+
+function summarizeMarket(snapshot: Snapshot, market: Market, { period }: MarketQuery): MarketSummary {
+  const dates = snapshot.recentDates.slice(-period);
+  const isPeriodStored = dates.length === period;
+  const changes = snapshot.stocks
+    .filter((stock) => stock.market === market && stock.securityType === "STOCK")
+    .map(({ changePct }) => changePct ?? 0);
+  return {
+    netAmounts: buildRecord(GROUPS, (group) =>
+      isPeriodStored ? sumMarketTotals(snapshot.marketTotals, market, group, dates) : null,
+    ),
+    indexChangePct: isPeriodStored ? computeIndexChangePct(snapshot, market, dates) : null,
+    advancerCount: changes.filter((change) => change > 0).length,
+    declinerCount: changes.filter((change) => change < 0).length,
+  };
+}
+
+/** `query.period` applies to `markets` and `industries`, and `query.group` to `industries` alone. */
 export function queryMarketOverview(snapshot: Snapshot, query: MarketQuery): MarketOverview {
+  const dates = listDatedDays(snapshot);
+  const isCovered = ({ date }: { date: string }): boolean => dates.includes(date);
   return {
     dataDate: snapshot.dataDate,
-    dates: listDatedDays(snapshot),
-    totals: snapshot.marketTotals,
-    indices: snapshot.indices,
-    futures: snapshot.futures,
+    dates,
+    totals: snapshot.marketTotals.filter(isCovered),
+    indices: snapshot.indices.filter(isCovered),
+    futures: snapshot.futures.filter(isCovered),
+    markets: buildRecord(MARKETS, (market) => summarizeMarket(snapshot, market, query)),
     industries: rankIndustries(snapshot, query),
   };
+}
+
+export function findIndexRecord(
+  indices: readonly IndexRecord[],
+  market: Market,
+  date?: string,
+): IndexRecord | undefined {
+  return indices.find((index) => index.market === market && index.date === date);
+}
+
+/** In contracts. Null when the report of `date` is missing. */
+export function sumOpenInterest(futures: readonly FuturesRecord[], group: Group, date: string): number | null {
+  const positions = futures.filter(
+    (position) => position.date === date && (group === "ALL" || position.group === group),
+  );
+  return positions.length > 0 ? computeSum(positions.map(({ netOpenInterest }) => netOpenInterest)) : null;
 }
 
 /** The official net amount over `dates`. Null when the report of one of them is missing. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { futuresRecordSchema, indexRecordSchema } from "../datasets/records";
+import { groupSchema, marketSchema } from "./enums";
 import {
   dividendEventSchema,
   isoDateSchema,
@@ -62,13 +63,25 @@ export const screenResultSchema = z.object({
 });
 export type ScreenResult = z.infer<typeof screenResultSchema>;
 
+const marketSummarySchema = z.object({
+  /** The official net amounts of the period. Null when the report of one of its days is missing. */
+  netAmounts: z.record(groupSchema, nullableNumberSchema),
+  /** Over the period. */
+  indexChangePct: nullableNumberSchema,
+  /** Of the market's stocks on the data date, without ETFs. */
+  advancerCount: z.number(),
+  declinerCount: z.number(),
+});
+export type MarketSummary = z.infer<typeof marketSummarySchema>;
+
 export const marketOverviewSchema = z.object({
   dataDate: isoDateSchema,
-  /** The trading days that `totals` covers, oldest first. A day whose report is missing has no total. */
+  /** The trading days that the next three lists cover, oldest first. A day whose report is missing has no item. */
   dates: z.array(isoDateSchema),
   totals: z.array(marketTotalSchema),
   indices: z.array(indexRecordSchema),
   futures: z.array(futuresRecordSchema),
+  markets: z.record(marketSchema, marketSummarySchema),
   industries: z.array(z.object({ industry: z.string(), netAmount: z.number() })),
 });
 export type MarketOverview = z.infer<typeof marketOverviewSchema>;
