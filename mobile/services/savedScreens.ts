@@ -6,7 +6,11 @@ export const MAX_SCREEN_NAME_LENGTH = 40;
 
 export const screenNameSchema = z.string().trim().min(1).max(MAX_SCREEN_NAME_LENGTH);
 
-const savedScreenSchema = screenSchema.extend({ id: z.string(), name: screenNameSchema, updatedAt: z.iso.datetime() });
+export const savedScreenSchema = screenSchema.extend({
+  id: z.string(),
+  name: screenNameSchema,
+  updatedAt: z.iso.datetime(),
+});
 export type SavedScreen = z.infer<typeof savedScreenSchema>;
 
 export function createSavedScreenStore(): UserDataStore<SavedScreen[]> {

@@ -1,4 +1,4 @@
-import type { Screen } from "@lotwise/core";
+import { listKeys, type Screen } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/Chip";
@@ -9,15 +9,9 @@ export function PresetChips({ onSelect }: { onSelect: (screen: Screen & { name: 
   const { t } = useTranslation();
   return (
     <ChipRow>
-      {SCREEN_PRESETS.map((preset) => {
-        const name = t(`screener.presets.${preset.name}`);
-        return (
-          <Chip
-            key={preset.name}
-            label={name}
-            onPress={() => onSelect({ name, logic: "AND", conditions: preset.conditions })}
-          />
-        );
+      {listKeys(SCREEN_PRESETS).map((id) => {
+        const name = t(`screener.presets.${id}`);
+        return <Chip key={id} label={name} onPress={() => onSelect({ name, ...SCREEN_PRESETS[id] })} />;
       })}
     </ChipRow>
   );
