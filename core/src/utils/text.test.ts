@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { parseTypedNumber } from "./text";
+import { normalizeName, parseTypedNumber } from "./text";
 
 test.each([
   ["３", 3],
@@ -19,4 +19,14 @@ test.each(["1,5", "1e3", "0x10", "abc", ".", "1.2.3"])("parseTypedNumber rejects
 
 test("parseTypedNumber treats blank text as not given", () => {
   expect(parseTypedNumber("　")).toBeUndefined();
+});
+
+test.each([
+  ["矽力*-KY", "矽力KY"],
+  [" 世芯　ｋｙ ", "世芯KY"],
+  ["臺灣恒耀", "台灣恆耀"],
+  ["元大S&P500", "元大SP500"],
+  ["「台積電」、", "台積電"],
+])("normalizeName gives %j as %j", (name, expected) => {
+  expect(normalizeName(name)).toBe(expected);
 });
