@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { editionSchema, marketSchema } from "./enums";
 import { isoDateSchema } from "./figures";
+import { snapshotHeaderSchema } from "./snapshot";
 
 const reportStatusSchema = z.object({
   name: z.string(),
@@ -27,6 +28,8 @@ export const metaSchema = z.object({
   publishedAt: z.iso.datetime().nullable(),
   schemaVersion: z.number(),
   historyDayCount: z.number(),
+  /** Both are empty before the first publication. */
+  ...snapshotHeaderSchema.pick({ recentDates: true, missingReports: true }).shape,
   pipeline: z.object({
     status: pipelineStatusSchema,
     lastRunAt: z.iso.datetime().nullable(),

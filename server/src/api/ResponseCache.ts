@@ -1,62 +1,41 @@
-import { createHash } from "node:crypto";
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
-import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
-import PQueue from "p-queue";
+import { type EncodedJson, encodeJson } from "./encodedJson";
+import { type QueueLimits, RequestQueue } from "./RequestQueue";
 
-const MAX_ENTRY_COUNT = 5000;
-const MAX_TOTAL_BYTES = 96 * 1024 * 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 
-const compress = promisify(gzip);
+export type BodyBuilder = (signal: AbortSignal) => object | Promise<object>;
 
-interface CachedResponse {
-  headers: Record<string, string>;
-  body: Buffer;
+interface ResponseCacheLimits extends QueueLimits {
+  maxMegabytes: number;
 }
 
-interface ResponseSource {
-  buildJson: () => string;
-  isGzipped: boolean;
-}
-
-/** Data changes a few times a day, so each distinct response is serialized, hashed and compressed once. */
+/**
+ * Data changes a few times a day, so each distinct response is built, hashed and compressed once. Each cache has its
+ * own queue and memory, so one kind of request neither delays nor evicts another.
+ */
 export class ResponseCache {
-  private readonly buildQueue = new PQueue({ concurrency: 1 });
-  private readonly responses = new LRUCache<string, CachedResponse, ResponseSource>({
-    max: MAX_ENTRY_COUNT,
-    maxSize: MAX_TOTAL_BYTES,
-    sizeCalculation: ({ body }, key) => body.length + key.length,
-    fetchMethod: (_key, _staleResponse, { context }) => this.buildResponse(context),
-    // A request still gets its response when the entry is evicted while it is being built.
-    ignoreFetchAbort: true,
-  });
+  private readonly queue: RequestQueue;
+  private readonly responses: LRUCache<string, EncodedJson>;
 
-  /** Sets the headers on `reply` and returns the body to send. `key` must determine the result of `buildJson`. */
-  async prepareReply(reply: FastifyReply, key: string, buildJson: () => string): Promise<Buffer> {
-    const encoding = negotiate(reply.request.headers["accept-encoding"] ?? "", ["gzip"]) ?? "identity";
-    const context = { buildJson, isGzipped: encoding === "gzip" };
-    const { headers, body } = await this.responses.forceFetch(`${encoding} ${key}`, { context });
-    reply.headers(headers);
-    return body;
+  constructor({ maxMegabytes, ...queueLimits }: ResponseCacheLimits) {
+    this.queue = new RequestQueue(queueLimits);
+    this.responses = new LRUCache({
+      maxSize: maxMegabytes * BYTES_PER_MEGABYTE,
+      // zlib returns a small body as a view of a 16 KB buffer.
+      sizeCalculation: ({ gzipped }, key) => gzipped.buffer.byteLength + key.length,
+    });
   }
 
-  private async buildResponse({ buildJson, isGzipped }: ResponseSource): Promise<CachedResponse> {
-    // One per event loop iteration, so that a burst of uncached requests does not delay the cached ones.
-    const json = await this.buildQueue.add(async () => {
-      await yieldToEventLoop();
-      return Buffer.from(buildJson());
-    });
-    const headers = {
-      "content-type": "application/json; charset=utf-8",
-      "cache-control": "public, no-cache",
-      vary: "accept-encoding",
-      // Weak, because both encodings share it.
-      etag: `W/"${createHash("sha1").update(json).digest("base64url")}"`,
+  /** `key` must determine the result of `buildBody`. */
+  async getResponse(reply: FastifyReply, key: string, buildBody: BodyBuilder): Promise<EncodedJson> {
+    const buildResponse = async (signal: AbortSignal): Promise<EncodedJson> => {
+      // An equal request may have been ahead in the queue.
+      const response = this.responses.get(key) ?? (await encodeJson(JSON.stringify(await buildBody(signal))));
+      this.responses.set(key, response);
+      return response;
     };
-    if (!isGzipped) return { headers, body: json };
-    return { headers: { ...headers, "content-encoding": "gzip" }, body: await compress(json) };
+    return this.responses.get(key) ?? this.queue.runTask(reply, buildResponse);
   }
 }

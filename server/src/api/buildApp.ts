@@ -9,9 +9,10 @@ import type { Config } from "../config";
 import type { Clock } from "../pipeline/clock";
 import { handleError, HttpError } from "./errors";
 import type { MarketView } from "./MarketState";
-import { ResponseCache } from "./ResponseCache";
 import { addListRoutes } from "./routes/lists";
+import { createRouteContext } from "./routes/routeContext";
 import { addBacktestRoute, addScreenRoute } from "./routes/screener";
+import { addSnapshotRoute } from "./routes/snapshot";
 import { addStatusRoutes } from "./routes/status";
 import { addStockRoutes } from "./routes/stocks";
 
@@ -78,8 +79,9 @@ export async function buildApp({ config, market, clock, logger }: AppOptions): P
     await docs.register(swaggerUi, { routePrefix: "/docs" });
   });
 
-  const context = { app, market, clock, cache: new ResponseCache() };
+  const context = createRouteContext(app, market, clock);
   addStatusRoutes(context);
+  addSnapshotRoute(context);
   addListRoutes(context);
   addStockRoutes(context);
   addScreenRoute(context);

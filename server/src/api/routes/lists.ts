@@ -23,68 +23,79 @@ import {
   yieldQuerySchema,
   yieldRowSchema,
 } from "@lotwise/core";
-import type { z } from "zod";
-import { describeResponses, prepareCachedReply, type RouteContext } from "./routeContext";
+import type { FastifyReply } from "fastify";
+import { describeResponses, requirePublication, type RouteContext, sendCachedResponse } from "./routeContext";
 
-interface ListRoute<Query, Body> {
-  summary: string;
-  querySchema: z.ZodType<Query>;
-  bodySchema: z.ZodType<Body>;
-  runQuery: (snapshot: Snapshot, query: Query) => Body;
-}
+const SCHEMAS = {
+  rankings: {
+    summary: "Net buying or selling of one group over a period",
+    querystring: rankingsQuerySchema,
+    response: describeResponses(createListSchema(rankingRowSchema)),
+  },
+  lending: {
+    summary: "Securities lending and margin figures, sorted by one of 18 keys",
+    querystring: lendingQuerySchema,
+    response: describeResponses(createListSchema(lendingRowSchema)),
+  },
+  market: {
+    summary: "Official totals, indices and futures positions of 20 days, and net amounts by industry",
+    querystring: marketQuerySchema,
+    response: describeResponses(marketOverviewSchema),
+  },
+  yields: {
+    summary: "One year of cash dividends over the close, highest first",
+    querystring: yieldQuerySchema,
+    response: describeResponses(createListSchema(yieldRowSchema)),
+  },
+  schedule: {
+    summary: "Ex-dividend events, from one year before the data date onward",
+    querystring: scheduleQuerySchema,
+    response: describeResponses(createListSchema(scheduleRowSchema)),
+  },
+  search: {
+    summary: "Securities by code, or by short, former, full or English name",
+    querystring: searchQuerySchema,
+    response: describeResponses(createListSchema(searchRowSchema)),
+  },
+  watchSummary: {
+    summary: "Flows, scores and markers of up to 200 comma-separated codes",
+    querystring: watchSummaryQuerySchema,
+    response: describeResponses(createListSchema(watchRowSchema)),
+  },
+};
 
-export function addListRoutes(context: RouteContext): void {
-  function addRoute<Query, Body extends object>(url: string, route: ListRoute<Query, Body>): void {
-    const schema = {
-      summary: route.summary,
-      querystring: route.querySchema,
-      response: describeResponses(route.bodySchema),
-    };
-    context.app.get(url, { schema }, ({ query }, reply) =>
-      prepareCachedReply(context, reply, query, ({ snapshot }) => route.runQuery(snapshot, query as Query)),
+export function addListRoutes({ app, market, cache, datedSnapshots }: RouteContext): void {
+  /** Runs the query on the snapshot of `date`, or on the latest. */
+  async function sendList(reply: FastifyReply, runQuery: (snapshot: Snapshot) => object, date?: string): Promise<void> {
+    const publication = requirePublication(market);
+    if (date === undefined) return sendCachedResponse(reply, cache, publication, () => runQuery(publication.snapshot));
+
+    // Outside the queue of `cache`, so that other lists do not wait while the snapshot is built.
+    const encodedSnapshot = await datedSnapshots.getEncodedSnapshot(reply, publication, date);
+    return sendCachedResponse(reply, cache, publication, async () =>
+      runQuery(await datedSnapshots.parseSnapshot(encodedSnapshot)),
     );
   }
 
-  addRoute("/v1/rankings", {
-    summary: "Net buying or selling of one group over a period",
-    querySchema: rankingsQuerySchema,
-    bodySchema: createListSchema(rankingRowSchema),
-    runQuery: queryRankings,
-  });
-  addRoute("/v1/lending", {
-    summary: "Securities lending and margin figures, sorted by one of 18 keys",
-    querySchema: lendingQuerySchema,
-    bodySchema: createListSchema(lendingRowSchema),
-    runQuery: queryLending,
-  });
-  addRoute("/v1/dividends/yield", {
-    summary: "One year of cash dividends over the close, highest first",
-    querySchema: yieldQuerySchema,
-    bodySchema: createListSchema(yieldRowSchema),
-    runQuery: queryDividendYields,
-  });
-  addRoute("/v1/dividends/schedule", {
-    summary: "Ex-dividend events, from one year before the data date onward",
-    querySchema: scheduleQuerySchema,
-    bodySchema: createListSchema(scheduleRowSchema),
-    runQuery: queryDividendSchedule,
-  });
-  addRoute("/v1/search", {
-    summary: "Securities by code or name",
-    querySchema: searchQuerySchema,
-    bodySchema: createListSchema(searchRowSchema),
-    runQuery: querySearch,
-  });
-  addRoute("/v1/watch-summary", {
-    summary: "Flows, scores and markers of up to 200 comma-separated codes",
-    querySchema: watchSummaryQuerySchema,
-    bodySchema: createListSchema(watchRowSchema),
-    runQuery: queryWatchSummary,
-  });
-  addRoute("/v1/market", {
-    summary: "Official market totals of 20 days, and net amounts by industry",
-    querySchema: marketQuerySchema,
-    bodySchema: marketOverviewSchema,
-    runQuery: queryMarketOverview,
-  });
+  app.get("/v1/rankings", { schema: SCHEMAS.rankings }, ({ query }, reply) =>
+    sendList(reply, (snapshot) => queryRankings(snapshot, query), query.date),
+  );
+  app.get("/v1/lending", { schema: SCHEMAS.lending }, ({ query }, reply) =>
+    sendList(reply, (snapshot) => queryLending(snapshot, query), query.date),
+  );
+  app.get("/v1/market", { schema: SCHEMAS.market }, ({ query }, reply) =>
+    sendList(reply, (snapshot) => queryMarketOverview(snapshot, query), query.date),
+  );
+  app.get("/v1/dividends/yield", { schema: SCHEMAS.yields }, ({ query }, reply) =>
+    sendList(reply, (snapshot) => queryDividendYields(snapshot, query)),
+  );
+  app.get("/v1/dividends/schedule", { schema: SCHEMAS.schedule }, ({ query }, reply) =>
+    sendList(reply, (snapshot) => queryDividendSchedule(snapshot, query)),
+  );
+  app.get("/v1/search", { schema: SCHEMAS.search }, ({ query }, reply) =>
+    sendList(reply, (snapshot) => querySearch(snapshot, query)),
+  );
+  app.get("/v1/watch-summary", { schema: SCHEMAS.watchSummary }, ({ query }, reply) =>
+    sendList(reply, (snapshot) => queryWatchSummary(snapshot, query)),
+  );
 }

@@ -1,10 +1,20 @@
-import { type Meta, metaSchema, publishedSnapshotSchema, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
+import { apiErrorSchema, type Meta, metaSchema, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
 import { z } from "zod";
 import { getExpectedDataDate, getNextRunAt } from "../../pipeline/schedule";
+import { type EncodedJson, encodeJson, sendEncodedJson } from "../encodedJson";
 import type { MarketView } from "../MarketState";
-import { describeResponses, requirePublication, type RouteContext } from "./routeContext";
+import { requirePublication, type RouteContext } from "./routeContext";
 
 const MS_PER_MINUTE = 60_000;
+
+const META_SCHEMA = {
+  summary: "The current publication and the pipeline's health",
+  response: { 200: metaSchema, default: apiErrorSchema },
+};
+const HEALTH_SCHEMA = {
+  summary: "Ready once a publication is loaded, also during a database outage",
+  response: { 200: z.object({ status: z.literal("ok") }), default: apiErrorSchema },
+};
 
 function buildMeta({ publication, pipelineState, calendar }: MarketView, now: Date): Meta {
   return {
@@ -16,6 +26,8 @@ function buildMeta({ publication, pipelineState, calendar }: MarketView, now: Da
     publishedAt: publication?.publishedAt.toISOString() ?? null,
     schemaVersion: SNAPSHOT_SCHEMA_VERSION,
     historyDayCount: publication?.snapshot.historyDayCount ?? 0,
+    recentDates: publication?.snapshot.recentDates ?? [],
+    missingReports: publication?.snapshot.missingReports ?? [],
     pipeline: {
       status: pipelineState.status,
       lastRunAt: pipelineState.lastRunAt?.toISOString() ?? null,
@@ -25,41 +37,20 @@ function buildMeta({ publication, pipelineState, calendar }: MarketView, now: Da
   };
 }
 
-export function addStatusRoutes({ app, market, cache, clock }: RouteContext): void {
-  app.get(
-    "/v1/meta",
-    {
-      schema: { summary: "The current publication and the pipeline's health", response: describeResponses(metaSchema) },
-    },
-    (_request, reply) => {
-      const now = clock();
-      // `nextRunAt` and `expectedDataDate` change only on a whole minute.
-      const key = `meta ${market.revision} ${Math.floor(now.getTime() / MS_PER_MINUTE)}`;
-      return cache.prepareReply(reply, key, () => JSON.stringify(buildMeta(market, now)));
-    },
-  );
+/** Neither route uses a queue. */
+export function addStatusRoutes({ app, market, clock }: RouteContext): void {
+  let cachedMeta: { key: string; response: Promise<EncodedJson> } | undefined;
 
-  app.get(
-    "/v1/snapshot",
-    { schema: { summary: "The data behind every list call", response: describeResponses(publishedSnapshotSchema) } },
-    (_request, reply) => {
-      const { publicationId, snapshotJson } = requirePublication(market);
-      return cache.prepareReply(reply, `snapshot ${publicationId}`, () => snapshotJson);
-    },
-  );
+  app.get("/v1/meta", { schema: META_SCHEMA }, async (_request, reply) => {
+    const now = clock();
+    // `nextRunAt` and `expectedDataDate` change only on a whole minute.
+    const key = `${market.revision} ${Math.floor(now.getTime() / MS_PER_MINUTE)}`;
+    if (cachedMeta?.key !== key) cachedMeta = { key, response: encodeJson(JSON.stringify(buildMeta(market, now))) };
+    await sendEncodedJson(reply, await cachedMeta.response);
+  });
 
-  app.get(
-    "/health",
-    {
-      schema: {
-        summary: "Ready once a publication is loaded, also during a database outage",
-        response: describeResponses(z.object({ status: z.literal("ok") })),
-      },
-      config: { rateLimit: false },
-    },
-    () => {
-      requirePublication(market);
-      return { status: "ok" };
-    },
-  );
+  app.get("/health", { schema: HEALTH_SCHEMA, config: { rateLimit: false } }, () => {
+    requirePublication(market);
+    return { status: "ok" as const };
+  });
 }

@@ -1,0 +1,57 @@
+import {
+  buildSnapshot,
+  buildTradableMarket,
+  getPreviousDataDate,
+  type PublishedSnapshot,
+  publishedSnapshotSchema,
+  type ScoredHistory,
+  type Snapshot,
+  SNAPSHOT_SCHEMA_VERSION,
+  type TradableMarket,
+} from "@lotwise/core";
+import type { Publication } from "../database/publication";
+import { runInSlices } from "../runInSlices";
+import { type EncodedJson, encodeJson } from "./encodedJson";
+
+type PublicationHeader = Pick<Publication, "publicationId" | "publishedAt" | "edition">;
+
+/** What the routes answer from. */
+export interface LoadedPublication extends PublicationHeader {
+  history: ScoredHistory;
+  tradableMarket: TradableMarket;
+  snapshot: Snapshot;
+  /** Null when the history has one day. */
+  previousSnapshot: Snapshot | null;
+  /** Those two snapshots by date. Every phone downloads them, so they are ready before the publication is served. */
+  encodedSnapshots: ReadonlyMap<string, EncodedJson>;
+}
+
+/** Phones do not check a snapshot's cells, so the server checks each snapshot that it serves. */
+function validateSnapshot(snapshot: unknown): PublishedSnapshot {
+  return publishedSnapshotSchema.parse(snapshot);
+}
+
+/** `date` is a day of `history` before its last. */
+export async function buildPastSnapshot(
+  { publicationId, history }: Pick<LoadedPublication, "publicationId" | "history">,
+  date: string,
+  signal?: AbortSignal,
+): Promise<PublishedSnapshot> {
+  const snapshot = await runInSlices(buildSnapshot(history, history.dates.indexOf(date)), signal);
+  return validateSnapshot({ schemaVersion: SNAPSHOT_SCHEMA_VERSION, publicationId, edition: "FINAL", ...snapshot });
+}
+
+export async function preparePublication(
+  { publicationId, publishedAt, edition, snapshotJson }: PublicationHeader & { snapshotJson: string },
+  history: ScoredHistory,
+): Promise<LoadedPublication> {
+  const snapshot = validateSnapshot(JSON.parse(snapshotJson));
+  const previousDate = getPreviousDataDate(snapshot);
+  const previousSnapshot = previousDate ? await buildPastSnapshot({ publicationId, history }, previousDate) : null;
+  const tradableMarket = await runInSlices(buildTradableMarket(history));
+  const encodedSnapshots = new Map([[snapshot.dataDate, await encodeJson(snapshotJson)]]);
+  if (previousSnapshot) {
+    encodedSnapshots.set(previousSnapshot.dataDate, await encodeJson(JSON.stringify(previousSnapshot)));
+  }
+  return { publicationId, publishedAt, edition, history, tradableMarket, snapshot, previousSnapshot, encodedSnapshots };
+}
