@@ -9,6 +9,8 @@ test.each([
   [" 50 ", 50],
   ["50.", 50],
   [".5", 0.5],
+  ["−5", -5],
+  ["—5", -5],
 ])("parseTypedNumber reads %j as %d", (text, expected) => {
   expect(parseTypedNumber(text)).toBe(expected);
 });

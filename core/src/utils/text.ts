@@ -21,12 +21,14 @@ export function splitWords(text: string): string[] {
 }
 
 /**
- * Reads a number as people type it: "３", "1,000", or "1。5" from a Chinese keyboard.
+ * Reads a number as people type it: "３", "1,000", "−5" as the app prints it, or "1。5" from a Chinese keyboard.
  * Returns undefined for blank text and NaN for any other text. A value that is not text passes through.
  */
 export function parseTypedNumber(value: string | number | undefined): number | undefined {
   if (typeof value !== "string") return value;
-  const text = normalizeText(value).replace("。", ".");
+  const text = normalizeText(value)
+    .replace("。", ".")
+    .replace(/^[−–—]/, "-");
   if (text === "") return undefined;
   return DECIMAL_PATTERN.test(text) ? Number(text.replaceAll(",", "")) : NaN;
 }
