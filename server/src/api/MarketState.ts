@@ -1,13 +1,4 @@
-import {
-  buildSnapshot,
-  buildTradableMarket,
-  getLastDayIndex,
-  type ScoredHistory,
-  type TradableMarket,
-  type Snapshot,
-  SNAPSHOT_SCHEMA_VERSION,
-  type TradingCalendar,
-} from "@lotwise/core";
+import { SNAPSHOT_SCHEMA_VERSION, type TradingCalendar } from "@lotwise/core";
 import PQueue from "p-queue";
 import { loadCalendar } from "../database/calendar";
 import type { MarketHistoryLoader } from "../database/MarketHistoryLoader";
@@ -15,14 +6,7 @@ import { INITIAL_PIPELINE_STATE, loadPipelineState, type PipelineState } from ".
 import { loadPublication, loadPublicationHeader, type Publication } from "../database/publication";
 import type { Database } from "../database/schema";
 import type { PublishedHistory } from "../pipeline/dependencies";
-import { runInSlices } from "../runInSlices";
-
-export interface LoadedPublication extends Publication {
-  snapshot: Snapshot;
-  previousSnapshot: Snapshot | null;
-  history: ScoredHistory;
-  tradableMarket: TradableMarket;
-}
+import { type LoadedPublication, preparePublication } from "./preparePublication";
 
 /** Everything that the API serves. It is in memory, so no request touches the database. */
 export interface MarketView {
@@ -75,10 +59,6 @@ export class MarketState implements MarketView {
       published?.publicationId === publication.publicationId
         ? published.history
         : await this.historyLoader.loadHistory(publication.dates);
-    const snapshot = JSON.parse(publication.snapshotJson) as Snapshot;
-    const previousIndex = getLastDayIndex(history) - 1;
-    const previousSnapshot = previousIndex < 0 ? null : await runInSlices(buildSnapshot(history, previousIndex));
-    const tradableMarket = await runInSlices(buildTradableMarket(history));
-    return { ...publication, snapshot, previousSnapshot, history, tradableMarket };
+    return preparePublication(publication, history);
   }
 }
