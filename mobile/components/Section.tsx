@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "@/constants/layout";
 import { AppText, ColumnText } from "./AppText";
 
-interface SectionProps extends PropsWithChildren {
+interface SectionHeaderProps {
   title: string;
   /** A unit or a date, shown opposite the title. */
   note?: string;
@@ -11,16 +11,22 @@ interface SectionProps extends PropsWithChildren {
   action?: ReactNode;
 }
 
-export function Section({ title, note, action, children }: SectionProps): ReactElement {
+export function SectionHeader({ title, note, action }: SectionHeaderProps): ReactElement {
+  return (
+    <View style={layout.row}>
+      <AppText role="heading" variant="section" style={layout.fill}>
+        {title}
+      </AppText>
+      {note !== undefined && <ColumnText variant="caption">{note}</ColumnText>}
+      {action}
+    </View>
+  );
+}
+
+export function Section({ children, ...headerProps }: PropsWithChildren<SectionHeaderProps>): ReactElement {
   return (
     <View style={styles.section}>
-      <View style={layout.row}>
-        <AppText role="heading" variant="section" style={layout.fill}>
-          {title}
-        </AppText>
-        {note !== undefined && <ColumnText variant="caption">{note}</ColumnText>}
-        {action}
-      </View>
+      <SectionHeader {...headerProps} />
       {children}
     </View>
   );

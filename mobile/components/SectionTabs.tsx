@@ -27,7 +27,7 @@ export function SectionTabs<Value extends string>(props: ChoiceProps<Value>): Re
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: 1 },
-  tabs: { flexGrow: 1, justifyContent: "space-between", gap: 10 },
+  tabs: { flexGrow: 1, justifyContent: "space-between", gap: 2 },
   label: { textAlign: "center" },
   underline: { position: "absolute", left: 0, right: 0, bottom: 0, height: 2 },
 });

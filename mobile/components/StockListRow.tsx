@@ -10,11 +10,8 @@ import { ColumnText } from "./AppText";
 import { RestrictionBadge } from "./Badge";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-interface StockListRowProps extends PropsWithChildren, Omit<TouchableProps, "children"> {
+interface StockLabelProps {
   stock: Pick<StockRow, "code" | "name"> & Partial<StockRow>;
-  /** The list that Stock Detail steps through. Unused when `onPress` replaces opening Stock Detail. */
-  sequence?: StockSequence;
-  rank?: number;
   /** Follows the name. */
   nameAdornment?: ReactNode;
   /** Defaults to the code and the market. */
@@ -23,40 +20,62 @@ interface StockListRowProps extends PropsWithChildren, Omit<TouchableProps, "chi
   badges?: ReactNode;
 }
 
+function StockLabel({ stock, nameAdornment, subtitle, badges }: StockLabelProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.fill}>
+      <View style={[layout.wrappingRow, styles.line]}>
+        <ColumnText variant="row" style={layout.shrink}>
+          {stock.name}
+        </ColumnText>
+        {nameAdornment}
+      </View>
+      <View style={[layout.wrappingRow, styles.line]}>
+        <ColumnText variant="caption" style={layout.shrink}>
+          {subtitle ?? describeListing(t, stock)}
+        </ColumnText>
+        <RestrictionBadge restriction={stock.restriction ?? null} />
+        {badges}
+      </View>
+    </View>
+  );
+}
+
+interface StockListRowProps extends PropsWithChildren<StockLabelProps>, Omit<TouchableProps, "children"> {
+  /** The list that Stock Detail steps through. Unused when `onPress` replaces opening Stock Detail. */
+  sequence?: StockSequence;
+  rank?: number;
+  /** A full-width line under the name and the columns. */
+  footer?: ReactNode;
+  /** A control beside the row. Screen readers cannot reach one that is nested in it. */
+  accessory?: ReactNode;
+}
+
 /** A two-line row. `children` are its number columns, and the name wraps in the width that they leave. */
 export function StockListRow(props: StockListRowProps): ReactElement {
-  const { stock, sequence, rank, nameAdornment, subtitle, badges, style, children, ...touchableProps } = props;
-  const { t } = useTranslation();
+  const { stock, sequence, rank, nameAdornment, subtitle, badges, footer, accessory, children, ...touchable } = props;
   const colors = useColors();
   return (
-    <Touchable
-      testID={`stock-row-${stock.code}`}
-      {...touchableProps}
-      onPress={props.onPress ?? (() => openStockDetail(stock.code, sequence))}
-      style={[styles.row, { borderColor: colors.border }, style]}
-    >
-      {rank !== undefined && (
-        <ColumnText variant="caption" style={styles.rank}>
-          {rank}
-        </ColumnText>
-      )}
-      <View style={layout.fill}>
-        <View style={[layout.wrappingRow, styles.line]}>
-          <ColumnText variant="row" style={layout.shrink}>
-            {stock.name}
-          </ColumnText>
-          {nameAdornment}
+    <View style={[styles.row, { borderColor: colors.border }]}>
+      <Touchable
+        testID={`stock-row-${stock.code}`}
+        {...touchable}
+        onPress={touchable.onPress ?? (() => openStockDetail(stock.code, sequence))}
+        style={[styles.target, touchable.style]}
+      >
+        <View style={styles.columns}>
+          {rank !== undefined && (
+            <ColumnText variant="caption" style={styles.rank}>
+              {rank}
+            </ColumnText>
+          )}
+          <StockLabel stock={stock} nameAdornment={nameAdornment} subtitle={subtitle} badges={badges} />
+          {children}
         </View>
-        <View style={[layout.wrappingRow, styles.line]}>
-          <ColumnText variant="caption" style={layout.shrink}>
-            {subtitle ?? describeListing(t, stock)}
-          </ColumnText>
-          <RestrictionBadge restriction={stock.restriction ?? null} />
-          {badges}
-        </View>
-      </View>
-      {children}
-    </Touchable>
+        {footer}
+      </Touchable>
+      {accessory}
+    </View>
   );
 }
 
@@ -65,7 +84,7 @@ export function StockListHeader({ title, children }: PropsWithChildren<{ title?:
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <View style={[styles.row, styles.header, { borderColor: colors.border }]}>
+    <View style={[styles.columns, styles.header, { borderColor: colors.border }]}>
       <View style={layout.fill}>{title ?? <ColumnText variant="caption">{t("columns.stock")}</ColumnText>}</View>
       {children}
     </View>
@@ -73,8 +92,10 @@ export function StockListHeader({ title, children }: PropsWithChildren<{ title?:
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 6, paddingVertical: 10, borderBottomWidth: 1 },
-  header: { alignItems: "flex-end", paddingVertical: 6 },
+  row: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 },
+  target: { flex: 1, gap: 2, paddingVertical: 10 },
+  columns: { flexDirection: "row", alignItems: "center", gap: 6 },
+  header: { alignItems: "flex-end", paddingVertical: 6, borderBottomWidth: 1 },
   rank: { minWidth: 18 },
   line: { columnGap: 4 },
 });

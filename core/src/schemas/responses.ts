@@ -60,6 +60,8 @@ export const screenResultSchema = z.object({
   rows: z.array(screenRowSchema),
   /** The previous day's matches that no longer match, with the figures of `dataDate`. Null like `isNew`. */
   departedRows: z.array(screenRowSchema).nullable(),
+  /** For each condition, the markets in which no security has a value for it, so that it cannot match there. */
+  uncoveredMarkets: z.array(z.array(marketSchema)),
 });
 export type ScreenResult = z.infer<typeof screenResultSchema>;
 

@@ -14,17 +14,19 @@ interface AreaLineProps {
   width: number;
   height: number;
   color?: ColorName;
+  /** The values at the bottom and the top. Defaults to the lowest and the highest of `values`. */
+  domain?: [number, number];
 }
 
-/** A line over a tinted area, with one point per slot, scaled from its lowest value to its highest. */
-export function AreaLine({ values, width, height, color = "primary" }: AreaLineProps): ReactElement {
+/** A line over a tinted area, with one point per slot. */
+export function AreaLine({ values, width, height, color = "primary", domain }: AreaLineProps): ReactElement {
   const colors = useColors();
   const knownValues = values.filter((value) => value !== null);
   const { getCenter } = createDayScale(values.length, width);
-  const getY = scaleLinear(
-    [Math.min(...knownValues), Math.max(...knownValues)],
-    [height - VERTICAL_PADDING, VERTICAL_PADDING],
-  );
+  const getY = scaleLinear(domain ?? [Math.min(...knownValues), Math.max(...knownValues)], [
+    height - VERTICAL_PADDING,
+    VERTICAL_PADDING,
+  ]);
   const shape = area<number | null>()
     .defined((value) => value !== null)
     .x((_, index) => getCenter(index))
