@@ -1,94 +1,96 @@
 import {
-  buildDailyFigures,
-  buildMarketHistory,
-  buildSnapshot,
   buildTradableMarket,
   createSnapshotApi,
-  type DailyColumns,
-  getLastDayIndex,
+  getPreviousDataDate,
   type MarketApi,
   MarketApiError,
   type Meta,
+  type Published,
+  type PublishedSnapshot,
   queryStockDetail,
-  type ReferenceRecords,
   runBacktest,
   runToCompletion,
-  type ScoredHistory,
-  scoreHistory,
-  type SecurityIndexes,
-  SNAPSHOT_SCHEMA_VERSION,
   toTaipeiInstant,
 } from "@lotwise/core";
-import fixture from "./fixture.json";
+import { type FakePublicationOptions, getFakePublication } from "./fakePublication";
 
-export const FAILURE_MODES = ["none", "delay", "network-error", "http-500"] as const;
+export const FAILURE_MODES = ["none", "delay", "network-error", "http-500", "http-429"] as const;
 export type FailureMode = (typeof FAILURE_MODES)[number];
 
 export const DELAY_MS = 3000;
-const PUBLICATION_ID = "lotwise-dev-fixture";
 
 export interface FakeApi extends MarketApi {
   setFailureMode(mode: FailureMode): void;
+  /** Replaces the publication that every call answers from. */
+  publish(options?: FakePublicationOptions): void;
 }
 
-function buildFixtureHistory(): ScoredHistory {
-  const securityIndexes: SecurityIndexes = new Map();
-  const days = fixture.dates.map((date, dayIndex) =>
-    buildDailyFigures(date, fixture.days[dayIndex] as DailyColumns, securityIndexes),
-  );
-  const reference = { ...(fixture.reference as ReferenceRecords), tradingDays: days.map(({ date }) => ({ date })) };
-  const history = runToCompletion(buildMarketHistory({ days, securityIndexes, reference, gaps: [] }));
-  return runToCompletion(scoreHistory(history));
-}
-
-/** The whole API over fixture.json, computed by the same `core` functions as on the server. */
-export function createFakeApi(): FakeApi {
-  const history = buildFixtureHistory();
-  const snapshot = runToCompletion(buildSnapshot(history, getLastDayIndex(history)));
-  const { dataDate, lendingDate, historyDayCount } = snapshot;
-  const publishedAt = toTaipeiInstant(dataDate, "21:00").toISOString();
-  const meta: Meta = {
-    lastDataDate: dataDate,
-    lendingDate,
-    expectedDataDate: dataDate,
-    edition: "FINAL",
-    publicationId: PUBLICATION_ID,
+function buildMeta(snapshot: PublishedSnapshot): Meta {
+  const publishedAt = toTaipeiInstant(snapshot.dataDate, "21:00").toISOString();
+  return {
+    lastDataDate: snapshot.dataDate,
+    lendingDate: snapshot.lendingDate,
+    expectedDataDate: snapshot.dataDate,
+    edition: snapshot.edition,
+    publicationId: snapshot.publicationId,
     publishedAt,
-    schemaVersion: SNAPSHOT_SCHEMA_VERSION,
-    historyDayCount,
+    schemaVersion: snapshot.schemaVersion,
+    historyDayCount: snapshot.historyDayCount,
+    recentDates: snapshot.recentDates,
+    missingReports: snapshot.missingReports,
     pipeline: { status: "OK", lastRunAt: publishedAt, nextRunAt: null, reports: [] },
   };
+}
+
+/** The whole API over fixture.json. */
+export function createFakeApi(initialOptions: FakePublicationOptions = {}): FakeApi {
+  let publication = getFakePublication(initialOptions);
   let failureMode: FailureMode = "none";
+  const lists = createSnapshotApi({
+    getSnapshot: (date) => publication.getSnapshot(date),
+    getPreviousSnapshot() {
+      const date = getPreviousDataDate(publication.getSnapshot());
+      return date === null ? null : publication.getSnapshot(date);
+    },
+  });
 
   async function simulateResponse<Body>(body: Body): Promise<Body> {
     if (failureMode === "delay") await new Promise((resolve) => setTimeout(resolve, DELAY_MS));
     if (failureMode === "network-error") throw new MarketApiError("NETWORK", "Simulated network error");
     if (failureMode === "http-500") throw new MarketApiError("SERVER", "Simulated status 500");
+    if (failureMode === "http-429") throw new MarketApiError("BUSY", "Simulated status 429");
     return body;
   }
 
+  async function sendPublished<Body>(body: Body | Promise<Body>): Promise<Published<Body>> {
+    const { publicationId } = publication.getSnapshot();
+    return simulateResponse({ ...(await body), publicationId });
+  }
+
   return {
-    ...createSnapshotApi({
-      getSnapshot: () => simulateResponse(snapshot),
-      getPreviousSnapshot: () => runToCompletion(buildSnapshot(history, getLastDayIndex(history) - 1)),
-    }),
-    getMeta: () => simulateResponse(meta),
-    getSnapshot: () =>
-      simulateResponse({
-        ...snapshot,
-        schemaVersion: SNAPSHOT_SCHEMA_VERSION,
-        publicationId: PUBLICATION_ID,
-        edition: "FINAL",
-      }),
+    getMeta: () => simulateResponse(buildMeta(publication.getSnapshot())),
+    getSnapshotJson: ({ date }) => simulateResponse(JSON.stringify(publication.getSnapshot(date))),
+    getRankings: (query) => sendPublished(lists.getRankings(query)),
+    getLending: (query) => sendPublished(lists.getLending(query)),
+    getDividendYields: (query) => sendPublished(lists.getDividendYields(query)),
+    getDividendSchedule: (query) => sendPublished(lists.getDividendSchedule(query)),
+    searchStocks: (query) => sendPublished(lists.searchStocks(query)),
+    getWatchSummary: (query) => sendPublished(lists.getWatchSummary(query)),
+    runScreen: (screen) => sendPublished(lists.runScreen(screen)),
+    getMarketOverview: (query) => sendPublished(lists.getMarketOverview(query)),
     runBacktest: (screen) =>
-      simulateResponse(runToCompletion(runBacktest(runToCompletion(buildTradableMarket(history)), screen))),
-    async getStockDetail(code) {
-      const detail = await simulateResponse(queryStockDetail(snapshot, history, code));
+      sendPublished(runToCompletion(runBacktest(runToCompletion(buildTradableMarket(publication.history)), screen))),
+    async getStockDetail(code, query) {
+      const snapshot = publication.getSnapshot();
+      const detail = await simulateResponse(queryStockDetail(snapshot, publication.history, code, query));
       if (!detail) throw new MarketApiError("NOT_FOUND", `The fixture has no code ${code}`);
-      return detail;
+      return { ...detail, publicationId: snapshot.publicationId, edition: snapshot.edition };
     },
     setFailureMode(mode) {
       failureMode = mode;
+    },
+    publish(options = {}) {
+      publication = getFakePublication(options);
     },
   };
 }

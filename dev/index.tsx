@@ -1,16 +1,19 @@
 // The development entry. EXPO_PUBLIC_DEV_MODE and EXPO_PUBLIC_DEV_API_PORT come from server/startDevelopment.ts.
 import { registerApp } from "@/registerApp";
 import { nativeDevice } from "@/services/device";
+import { nativeFileStore } from "@/services/fileStore";
 import { createHttpApi } from "@/services/httpApi";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { browserDevice } from "./browserDevice";
+import { browserFileStore } from "./browserFileStore";
 import { keepLayoutOfCoveredScreens, preventScrollAfterLongPress } from "./browserWorkarounds";
 import { createFakeApi } from "./fakeApi";
 import { FailureModeSwitch, SampleDataLabel } from "./overlays";
 
 const isBrowser = Platform.OS === "web";
 const device = isBrowser ? browserDevice : nativeDevice;
+const fileStore = isBrowser ? browserFileStore : nativeFileStore;
 if (isBrowser) {
   preventScrollAfterLongPress();
   keepLayoutOfCoveredScreens();
@@ -24,8 +27,8 @@ function getApiUrl(): string {
 
 if (process.env.EXPO_PUBLIC_DEV_MODE === "fake") {
   const api = createFakeApi();
-  registerApp({ api, device }, <FailureModeSwitch api={api} />);
+  registerApp({ api, device, fileStore }, <FailureModeSwitch api={api} />);
 } else {
   const isLive = process.env.EXPO_PUBLIC_DEV_MODE === "live";
-  registerApp({ api: createHttpApi(getApiUrl()), device }, !isLive && <SampleDataLabel />);
+  registerApp({ api: createHttpApi(getApiUrl()), device, fileStore }, !isLive && <SampleDataLabel />);
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { layout, RADIUS } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
 import { AppText, ColumnText } from "./AppText";
@@ -10,12 +10,13 @@ interface BannerProps {
   icon: IconName;
   message: string;
   action?: { label: string; onPress: () => void; isDisabled?: boolean };
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ icon, message, action }: BannerProps): ReactElement {
+export function Banner({ icon, message, action, style }: BannerProps): ReactElement {
   const colors = useColors();
   return (
-    <View style={[layout.row, styles.banner, { backgroundColor: colors.warningSurface }]}>
+    <View style={[layout.row, styles.banner, { backgroundColor: colors.warningSurface }, style]}>
       <Icon name={icon} size={18} color="warningText" />
       <AppText aria-live="polite" variant="caption" color="warningText" style={styles.message}>
         {message}

@@ -1,20 +1,23 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { layout } from "@/constants/layout";
 import { useShownPublication } from "@/hooks/useSync";
 import { formatWithWeekday } from "@/utils/formatDate";
 import { MISSING_VALUE } from "@/utils/formatNumber";
+import { getCompleteness } from "@/utils/missingReports";
 import { ColumnText } from "./AppText";
 
-/** The data date, followed by the edition when the date is the publication's own. */
+/** The date of a screen's figures, and whether that day is past, preliminary, incomplete or complete. */
 export function DataDateLabel({ dataDate }: { dataDate?: string }): ReactElement {
   const { t } = useTranslation();
   const publication = useShownPublication();
   const date = dataDate ?? publication.dataDate;
-  const dateText = date === null ? MISSING_VALUE : formatWithWeekday(t, date);
-  const edition = date === publication.dataDate ? publication.edition : null;
+  if (date === null || publication.edition === null) return <ColumnText variant="caption">{MISSING_VALUE}</ColumnText>;
+
+  const state = date === publication.dataDate ? getCompleteness(publication, publication.edition) : "PAST";
   return (
-    <ColumnText variant="caption" color={edition === "PRELIMINARY" ? "warningText" : "secondaryText"}>
-      {edition ? `${dateText} · ${t(`editions.${edition}`)}` : dateText}
+    <ColumnText variant="caption" color={state === "FINAL" ? "secondaryText" : "warningText"} style={layout.shrink}>
+      {`${formatWithWeekday(t, date)} · ${t(`editions.${state}`)}`}
     </ColumnText>
   );
 }

@@ -13,6 +13,8 @@ import { SyncBanner } from "./SyncBanner";
 interface StackScreenProps extends PropsWithChildren {
   /** Text is shown above the data date. An element takes the whole header after the back button. */
   title: string | ReactElement;
+  /** The date of the screen's own figures, where it can differ from the publication's. */
+  dataDate?: string;
   /** Buttons fixed to the bottom of the screen. */
   actions?: ReactNode;
 }
@@ -23,7 +25,7 @@ function navigateBack(): void {
   else router.replace("/");
 }
 
-export function StackScreen({ title, actions, children }: StackScreenProps): ReactElement {
+export function StackScreen({ title, dataDate, actions, children }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
@@ -37,7 +39,7 @@ export function StackScreen({ title, actions, children }: StackScreenProps): Rea
               <ColumnText role="heading" variant="section">
                 {title}
               </ColumnText>
-              <DataDateLabel />
+              <DataDateLabel dataDate={dataDate} />
             </View>
           ) : (
             title

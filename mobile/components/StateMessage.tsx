@@ -1,8 +1,8 @@
-import { MarketApiError } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "@/contexts/services-context";
+import { convertToFailure, describeFailure, isOfflineFailure } from "@/utils/failureText";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
@@ -36,19 +36,13 @@ export function LoadError({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation();
   const { refreshMarketData } = useServices();
   const action = { label: t("common.retry"), onPress: () => void refreshMarketData() };
-  if (error instanceof MarketApiError && error.kind === "NOT_PUBLISHED") {
-    return (
-      <StateMessage
-        icon="hourglass-outline"
-        title={t("states.notPublished")}
-        hint={t("states.notPublishedHint")}
-        action={action}
-      />
-    );
+  const failure = convertToFailure(error);
+  const hint = describeFailure(t, error);
+  if (failure.kind === "NOT_PUBLISHED") {
+    return <StateMessage icon="hourglass-outline" title={t("states.notPublished")} hint={hint} action={action} />;
   }
-  return (
-    <StateMessage icon="cloud-offline-outline" title={t("states.error")} hint={t("states.errorHint")} action={action} />
-  );
+  const icon = isOfflineFailure(failure) ? "cloud-offline-outline" : "warning-outline";
+  return <StateMessage icon={icon} title={t("states.error")} hint={hint} action={action} />;
 }
 
 const styles = StyleSheet.create({

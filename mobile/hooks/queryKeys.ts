@@ -1,10 +1,12 @@
-import type { Screen } from "@lotwise/core";
+import type { Screen, StockDetailQuery } from "@lotwise/core";
 
-/** `publicationId` is undefined while the device has no snapshot. */
+/** `publicationId` is null until the server has answered once. */
 export const queryKeys = {
-  list: (publicationId: string | undefined, name: string, query: object) =>
-    ["list", name, query, publicationId] as const,
-  stockDetail: (publicationId: string | undefined, code: string) => ["stockDetail", code, publicationId] as const,
-  backtest: (publicationId: string | undefined, screen: Screen) => ["backtest", screen, publicationId] as const,
+  /** A result can compare the latest day with the previous one, so it changes when `prefetchedDate` does. */
+  list: (publicationId: string | null, prefetchedDate: string | null, name: string, query: object) =>
+    ["list", name, query, publicationId, prefetchedDate] as const,
+  stockDetail: (publicationId: string | null, code: string, query?: StockDetailQuery) =>
+    ["stockDetail", code, query, publicationId] as const,
+  backtest: (publicationId: string | null, screen: Screen) => ["backtest", screen, publicationId] as const,
   cacheSize: (lastSyncAt: string | null, isSyncing: boolean) => ["cacheSize", lastSyncAt, isSyncing] as const,
 };

@@ -1,9 +1,11 @@
-import { createSnapshotApi, type List, type ListApi } from "@lotwise/core";
-import { keepPreviousData, useQuery, type UseQueryResult } from "@tanstack/react-query";
+import type { List, ListApi } from "@lotwise/core";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 import { useServices } from "@/contexts/services-context";
+import { createDeviceListApi, createServerListApi } from "@/services/listApi";
 import type { LocalPublication } from "@/services/MarketSync";
 import { queryKeys } from "./queryKeys";
 import { useStore } from "./useStore";
+import { useShownPublication } from "./useSync";
 
 export type ListQuery<Row> = UseQueryResult<List<Row>>;
 
@@ -13,23 +15,28 @@ export function usePublication(): LocalPublication | null {
 
 /** Answers on the device when it has a snapshot, and from the server otherwise. */
 export function useListApi(): ListApi {
-  const { api } = useServices();
+  const { api, marketSync } = useServices();
   const publication = usePublication();
-  return publication
-    ? createSnapshotApi({ getSnapshot: () => publication.snapshot, getPreviousSnapshot: () => null })
-    : api;
+  return publication ? createDeviceListApi(marketSync, publication.snapshot) : createServerListApi(marketSync, api);
 }
 
+/** The previous result stays as a placeholder only while the next one is of the same day. */
 export function useListCall<Result>(
   name: string,
   query: object,
   call: (api: ListApi) => Promise<Result>,
+  { enabled = true }: { enabled?: boolean } = {},
 ): UseQueryResult<Result> {
   const listApi = useListApi();
-  const publication = usePublication();
+  const { publicationId, dataDate } = useShownPublication();
+  const prefetchedDate = useStore(useServices().marketSync, (state) => state.prefetchedDate);
+  const date = ("date" in query ? query.date : undefined) ?? dataDate;
   return useQuery({
-    queryKey: queryKeys.list(publication?.publicationId, name, query),
+    queryKey: queryKeys.list(publicationId, prefetchedDate, name, query),
     queryFn: () => call(listApi),
-    placeholderData: keepPreviousData,
+    enabled,
+    meta: { date },
+    placeholderData: (previousResult, previousQuery) =>
+      previousQuery?.meta?.date === date ? previousResult : undefined,
   });
 }

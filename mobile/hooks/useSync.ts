@@ -1,48 +1,46 @@
-import type { Edition } from "@lotwise/core";
-import { addNetworkStateListener } from "expo-network";
+import type { Edition, MissingReport } from "@lotwise/core";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useServices } from "@/contexts/services-context";
-import type { SyncState } from "@/services/MarketSync";
+import { startAutomaticSync } from "@/services/automaticSync";
+import { getShownPublicationId, type SyncState } from "@/services/MarketSync";
 import { useStore } from "./useStore";
 
 export function useSyncState(): SyncState {
   return useStore(useServices().marketSync, (state) => state);
 }
 
-interface ShownPublication {
+export function usePublicationId(): string | null {
+  return useStore(useServices().marketSync, getShownPublicationId);
+}
+
+export interface ShownPublication {
+  publicationId: string | null;
   dataDate: string | null;
   lendingDate: string | null;
   edition: Edition | null;
   historyDayCount: number | null;
+  recentDates: string[];
+  missingReports: MissingReport[];
 }
 
-/** Describes the data that lists show: the device's snapshot or, without one, the server's. */
+const NO_PUBLICATION: ShownPublication = {
+  publicationId: null,
+  dataDate: null,
+  lendingDate: null,
+  edition: null,
+  historyDayCount: null,
+  recentDates: [],
+  missingReports: [],
+};
+
+/** Describes the data that screens show: the device's snapshot or, without one, the server's. */
 export function useShownPublication(): ShownPublication {
-  const { publication, meta } = useSyncState();
-  const figures = publication?.snapshot ?? meta;
-  return {
-    dataDate: publication?.snapshot.dataDate ?? meta?.lastDataDate ?? null,
-    lendingDate: figures?.lendingDate ?? null,
-    edition: (publication ?? meta)?.edition ?? null,
-    historyDayCount: figures?.historyDayCount ?? null,
-  };
+  const source = useStore(useServices().marketSync, ({ publication, meta }) => publication?.snapshot ?? meta);
+  if (!source) return NO_PUBLICATION;
+  return "lastDataDate" in source ? { ...source, dataDate: source.lastDataDate } : source;
 }
 
-/** Syncs at launch, on returning to the foreground and on reconnecting. */
 export function useAutomaticSync(): void {
-  const { marketSync, refreshMarketData } = useServices();
-  useEffect(() => {
-    void marketSync.sync();
-    const subscriptions = [
-      AppState.addEventListener("change", (state) => {
-        if (state === "active") void refreshMarketData();
-      }),
-      addNetworkStateListener(({ isConnected }) => {
-        if (isConnected === false) marketSync.reportFailure();
-        else if (marketSync.getState().status === "ERROR") void refreshMarketData();
-      }),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, [marketSync, refreshMarketData]);
+  const services = useServices();
+  useEffect(() => startAutomaticSync(services), [services]);
 }

@@ -1,96 +1,131 @@
 import {
-  type Edition,
+  getPreviousDataDate,
   type MarketApi,
+  MarketApiError,
   type Meta,
-  metaSchema,
+  parseSnapshotJson,
+  type Published,
   type PublishedSnapshot,
   type Snapshot,
   SNAPSHOT_SCHEMA_VERSION,
 } from "@lotwise/core";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
-import { CACHE_PREFIX, readCacheEntry, removeCacheEntries } from "./cache";
-import { loadStoredSnapshot, removeStoredSnapshot, storeSnapshot } from "./snapshotStorage";
+import { convertToFailure, isOfflineFailure } from "@/utils/failureText";
+import type { FileStore } from "./fileStore";
+import { SnapshotCache } from "./SnapshotCache";
 import { Store } from "./Store";
+import { loadSyncMeta, removeLegacyCacheKeys, removeSyncMeta, storeSyncMeta, type SyncMeta } from "./syncMeta";
 
-const SYNC_META_KEY = `${CACHE_PREFIX}sync-meta`;
-
-const syncMetaSchema = z.object({
-  status: z.enum(["OK", "STALE", "ERROR"]),
-  /** The time of the last sync that succeeded. */
-  lastSyncAt: z.iso.datetime().nullable(),
-  /** The server's last answer to `/v1/meta`, which includes `lastDataDate`. */
-  meta: metaSchema.nullable(),
-});
-type SyncMeta = z.infer<typeof syncMetaSchema>;
-
-export interface LocalPublication {
-  publicationId: string;
-  edition: Edition;
-  snapshot: Snapshot;
+export interface LocalPublication extends Pick<PublishedSnapshot, "publicationId" | "edition"> {
+  snapshot: PublishedSnapshot;
 }
 
 export interface SyncState extends SyncMeta {
   /** Null on the first launch, after Clear cache, and while the server has another `schemaVersion`. */
   publication: LocalPublication | null;
-  /** A downloaded snapshot that is in use but not on disk. Each sync tries the write again. */
-  unstoredSnapshot: PublishedSnapshot | null;
+  /** The body of `publication` while it is not on disk. Each sync tries the write again. */
+  unstoredJson: string | null;
+  /** The previous trading day, once a sync has made sure that the device has it. */
+  prefetchedDate: string | null;
   isSyncing: boolean;
 }
 
 const INITIAL_STATE: SyncState = {
   status: "OK",
+  failure: null,
   lastSyncAt: null,
   meta: null,
   publication: null,
-  unstoredSnapshot: null,
+  unstoredJson: null,
+  prefetchedDate: null,
   isSyncing: false,
 };
 
-function toLocalPublication(serialized: PublishedSnapshot): LocalPublication {
-  const { publicationId, edition } = serialized;
-  return { publicationId, edition, snapshot: serialized };
+function createLocalPublication(snapshot: PublishedSnapshot): LocalPublication {
+  return { publicationId: snapshot.publicationId, edition: snapshot.edition, snapshot };
 }
 
 function isStale({ lastDataDate, expectedDataDate }: Meta, publication: LocalPublication | null): boolean {
   return (publication?.snapshot.dataDate ?? lastDataDate ?? "") < (expectedDataDate ?? "");
 }
 
-/** Keeps the device's copy of the market snapshot current. */
+/** The publication that every screen shows: the device's or, without one, the server's. */
+export function getShownPublicationId({ publication, meta }: SyncState): string | null {
+  return (publication ?? meta)?.publicationId ?? null;
+}
+
+/** Keeps the device's copy of the market current, and keeps responses from other publications off the screen. */
 export class MarketSync extends Store<SyncState> {
   private readonly api: MarketApi;
-  private runningSync: Promise<void> | null = null;
+  private readonly fileStore: FileStore;
+  private readonly snapshots: SnapshotCache;
+  private lastSync: Promise<void> = Promise.resolve();
+  private isSyncQueued = false;
 
-  constructor(api: MarketApi) {
+  constructor(api: MarketApi, fileStore: FileStore) {
     super(INITIAL_STATE);
     this.api = api;
+    this.fileStore = fileStore;
+    this.snapshots = new SnapshotCache(api, fileStore);
   }
 
   async load(): Promise<void> {
-    const [syncMeta, serialized] = await Promise.all([
-      readCacheEntry(SYNC_META_KEY, syncMetaSchema),
-      loadStoredSnapshot(),
-    ]);
-    this.setState({ ...syncMeta, publication: serialized && toLocalPublication(serialized) });
+    void Promise.allSettled([removeLegacyCacheKeys()]);
+    const [syncMeta, snapshot] = await Promise.all([loadSyncMeta(), this.snapshots.readLatest()]);
+    this.setState({ ...syncMeta, publication: snapshot && createLocalPublication(snapshot) });
   }
 
   /**
-   * Never rejects: a failure sets `status` to ERROR and keeps the current snapshot. Concurrent calls
-   * share one sync.
+   * Never rejects: a failure sets `status` to ERROR and keeps the current snapshot. Calls during a sync share one
+   * further sync, because the running one may have started before the event that they react to.
    */
   sync(): Promise<void> {
-    this.runningSync ??= this.runSync().finally(() => (this.runningSync = null));
-    return this.runningSync;
+    if (!this.isSyncQueued) {
+      this.isSyncQueued = true;
+      this.lastSync = this.lastSync.then(() => {
+        this.isSyncQueued = false;
+        return this.runSync();
+      });
+    }
+    return this.lastSync;
   }
 
-  /** For a lost connection, or a failed request outside a sync. */
-  reportFailure(): void {
-    this.setState({ status: "ERROR" });
+  /** Resolves only with a body of the publication that was shown at the call. Any other body starts a sync. */
+  async requestPublished<Body extends Published<object>>(sendRequest: () => Promise<Body>): Promise<Body> {
+    const expectedId = getShownPublicationId(this.getState());
+    const body = await sendRequest().catch((error: unknown) => {
+      if (isOfflineFailure(convertToFailure(error))) this.reportFailure(error);
+      throw error;
+    });
+    if (expectedId !== null && body.publicationId !== expectedId) {
+      await this.sync();
+      throw new MarketApiError("OTHER_PUBLICATION", `publicationId is ${body.publicationId}, expected ${expectedId}`);
+    }
+    // The server is reachable again, and only a sync can tell whether the snapshot is current.
+    if (this.getState().status === "ERROR") void this.sync();
+    return body;
+  }
+
+  /** From the device, or else downloaded. */
+  async loadPastDay(latest: PublishedSnapshot, date: string): Promise<Snapshot> {
+    const stored = await this.snapshots.readPastDay(latest, date);
+    return stored ?? this.requestPublished(() => this.snapshots.downloadPastDay(latest, date));
+  }
+
+  /** Null until a sync has downloaded it. */
+  async readPreviousDay(latest: PublishedSnapshot): Promise<Snapshot | null> {
+    const date = getPreviousDataDate(latest);
+    return date === null ? null : this.snapshots.readPastDay(latest, date);
+  }
+
+  reportFailure(error: unknown): void {
+    this.setState({ status: "ERROR", failure: convertToFailure(error) });
   }
 
   async clearCache(): Promise<void> {
-    await this.runningSync;
-    await removeCacheEntries();
+    await this.lastSync;
+    for (const { name } of await this.fileStore.listFiles()) await this.fileStore.removeFile(name);
+    await removeSyncMeta();
+    this.snapshots.clearMemory();
     this.setState(INITIAL_STATE);
   }
 
@@ -101,31 +136,33 @@ export class MarketSync extends Store<SyncState> {
       this.setState({ meta });
       await this.updatePublication(meta);
       const status = isStale(meta, this.getState().publication) ? "STALE" : "OK";
-      this.setState({ status, lastSyncAt: new Date().toISOString() });
-    } catch {
-      this.reportFailure();
+      this.setState({ status, failure: null, lastSyncAt: new Date().toISOString() });
+    } catch (error) {
+      this.reportFailure(error);
     }
-    // A failed write leaves `unstoredSnapshot` set, which Data Status reports.
-    await Promise.allSettled([this.storeState()]);
+    // The latest day stays usable when either fails, and the next sync repeats both.
+    await Promise.allSettled([storeSyncMeta(this.getState()), this.storeOfflineDays()]);
     this.setState({ isSyncing: false });
   }
 
   private async updatePublication({ schemaVersion, publicationId }: Meta): Promise<void> {
     if (schemaVersion !== SNAPSHOT_SCHEMA_VERSION) {
-      this.setState({ publication: null, unstoredSnapshot: null });
-      await removeStoredSnapshot();
+      this.setState({ publication: null, unstoredJson: null });
     } else if (publicationId !== null && publicationId !== this.getState().publication?.publicationId) {
-      const serialized = await this.api.getSnapshot();
-      this.setState({ publication: toLocalPublication(serialized), unstoredSnapshot: serialized });
+      const json = await this.api.getSnapshotJson({});
+      this.setState({ publication: createLocalPublication(parseSnapshotJson(json)), unstoredJson: json });
     }
   }
 
-  private async storeState(): Promise<void> {
-    const { status, lastSyncAt, meta, unstoredSnapshot } = this.getState();
-    if (unstoredSnapshot) {
-      await storeSnapshot(unstoredSnapshot);
-      this.setState({ unstoredSnapshot: null });
+  private async storeOfflineDays(): Promise<void> {
+    const { status, publication, unstoredJson } = this.getState();
+    if (!publication) return;
+    if (unstoredJson !== null && (await this.snapshots.storeLatest(publication.snapshot, unstoredJson))) {
+      this.setState({ unstoredJson: null });
     }
-    await AsyncStorage.setItem(SYNC_META_KEY, JSON.stringify({ status, lastSyncAt, meta }));
+    if (status !== "ERROR") {
+      await this.snapshots.prefetchPreviousDay(publication.snapshot);
+      this.setState({ prefetchedDate: getPreviousDataDate(publication.snapshot) });
+    }
   }
 }

@@ -1,6 +1,8 @@
 import type { MarketApi } from "@lotwise/core";
 import { QueryClient } from "@tanstack/react-query";
 import type { Device } from "./device";
+import { FileCache } from "./FileCache";
+import type { FileStore } from "./fileStore";
 import { MarketSync } from "./MarketSync";
 import { createPreferenceStore, type Preferences } from "./preferences";
 import { createSavedScreenStore, type SavedScreen } from "./savedScreens";
@@ -9,15 +11,18 @@ import type { UserDataStore } from "./UserDataStore";
 import { createWatchlistStore, type Watchlist } from "./watchlist";
 
 const UNUSED_RESULT_LIFETIME_MS = 60_000;
+const MAX_STOCK_FILES_BYTE_COUNT = 8_000_000;
 
 export interface AppDependencies {
   api: MarketApi;
   device: Device;
+  fileStore: FileStore;
 }
 
 export interface AppServices extends AppDependencies {
   queryClient: QueryClient;
   marketSync: MarketSync;
+  stockFiles: FileCache;
   settings: UserDataStore<Settings>;
   preferences: UserDataStore<Preferences>;
   watchlist: UserDataStore<Watchlist>;
@@ -47,7 +52,7 @@ function createQueryClient(): QueryClient {
 export function createAppServices(dependencies: AppDependencies): AppServices {
   const queryClient = createQueryClient();
   const stores = {
-    marketSync: new MarketSync(dependencies.api),
+    marketSync: new MarketSync(dependencies.api, dependencies.fileStore),
     settings: createSettingsStore(),
     preferences: createPreferenceStore(),
     watchlist: createWatchlistStore(),
@@ -57,13 +62,14 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
     ...dependencies,
     ...stores,
     queryClient,
+    stockFiles: new FileCache(dependencies.fileStore, "stock-", MAX_STOCK_FILES_BYTE_COUNT),
     async loadStoredData() {
       await Promise.all(Object.values(stores).map((store) => store.load()));
     },
     async refreshMarketData() {
-      // With a snapshot, a new publication changes every key, so only failed and incomplete results need repeating.
-      const filters = stores.marketSync.getState().publication ? { stale: true } : {};
-      await Promise.all([stores.marketSync.sync(), queryClient.invalidateQueries(filters)]);
+      await stores.marketSync.sync();
+      // A new publication changes every key, so only failed and incomplete results need repeating.
+      await queryClient.invalidateQueries({ stale: true }, { cancelRefetch: false });
     },
   };
 }

@@ -3,83 +3,85 @@ import {
   backtestSchema,
   createListSchema,
   lendingRowSchema,
+  type List,
   type MarketApi,
   MarketApiError,
   type MarketApiErrorKind,
   marketOverviewSchema,
   metaSchema,
+  type Published,
+  publishedStockDetailSchema,
   rankingRowSchema,
   scheduleRowSchema,
   screenResultSchema,
   searchRowSchema,
-  publishedSnapshotSchema,
-  stockDetailSchema,
   watchRowSchema,
   yieldRowSchema,
 } from "@lotwise/core";
-import type { z } from "zod";
+import { z } from "zod";
 import { parseJson } from "@/utils/parseJson";
-
-const TIMEOUT_MS = 10_000;
+import { fetchText, type TextResponse } from "./fetchText";
 
 type Query = Record<string, string | number | string[] | undefined>;
 
 function buildPath(path: string, query: Query): string {
   const entries = Object.entries(query).filter(([, value]) => value !== undefined);
-  return `${path}?${new URLSearchParams(entries.map(([name, value]) => [name, String(value)])).toString()}`;
+  const queryString = new URLSearchParams(entries.map(([name, value]) => [name, String(value)])).toString();
+  return queryString === "" ? path : `${path}?${queryString}`;
 }
 
-/** The timeout covers the body too, because a connection can stall after its headers. */
-async function fetchText(url: string, body: object | undefined): Promise<{ status: number; text: string }> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), TIMEOUT_MS);
-  const postOptions = body && {
-    method: "POST",
-    headers: { "content-type": "application/json" },
-    body: JSON.stringify(body),
-  };
-  try {
-    const response = await fetch(url, { ...postOptions, signal: controller.signal });
-    return { status: response.status, text: await response.text() };
-  } catch (error) {
-    throw new MarketApiError(controller.signal.aborted ? "TIMEOUT" : "NETWORK", `No response from ${url}`, {
-      cause: error,
-    });
-  } finally {
-    clearTimeout(timer);
-  }
+function buildPostOptions(body: object, signal?: AbortSignal): RequestInit {
+  return { method: "POST", headers: { "content-type": "application/json" }, body: JSON.stringify(body), signal };
 }
 
-/** A proxy also answers 404 and 503, so they have their API meaning only with the API's error body. */
-function getErrorKind(status: number, text: string): MarketApiErrorKind {
+function addPublicationId<Body>(schema: z.ZodType<Body>): z.ZodType<Published<Body>> {
+  return schema.and(z.object({ publicationId: z.string() }));
+}
+
+/** A proxy also answers 400, 404 and 503, so they have their API meaning only with the API's error body. */
+function getErrorKind({ status, headers, text }: TextResponse): MarketApiErrorKind {
+  if (status === 429 || headers.has("retry-after")) return "BUSY";
   if (!parseJson(text, apiErrorSchema)) return "SERVER";
+  if (status === 400) return "BAD_REQUEST";
   if (status === 404) return "NOT_FOUND";
   return status === 503 ? "NOT_PUBLISHED" : "SERVER";
 }
 
 export function createHttpApi(baseUrl: string): MarketApi {
-  async function requestJson<Body>(path: string, schema: z.ZodType<Body>, requestBody?: object): Promise<Body> {
-    const { status, text } = await fetchText(baseUrl.replace(/\/$/, "") + path, requestBody);
-    if (status !== 200) throw new MarketApiError(getErrorKind(status, text), `${path} answered with status ${status}`);
-    const body = parseJson(text, schema);
-    if (body === null) throw new MarketApiError("MALFORMED", `The body of ${path} does not match its schema`);
-    return body;
+  async function requestText(path: string, options?: RequestInit): Promise<string> {
+    const response = await fetchText(baseUrl.replace(/\/$/, "") + path, options);
+    if (response.status === 200) return response.text;
+    throw new MarketApiError(getErrorKind(response), `${path} answered with status ${response.status}`);
+  }
+
+  async function requestJson<Body>(path: string, schema: z.ZodType<Body>, options?: RequestInit): Promise<Body> {
+    const text = await requestText(path, options);
+    try {
+      return schema.parse(JSON.parse(text));
+    } catch (cause) {
+      const field = cause instanceof z.ZodError && cause.issues[0]?.path.join(".");
+      throw new MarketApiError("MALFORMED", `${path} answered with an invalid ${field || "body"}`, { cause });
+    }
+  }
+
+  function requestList<Row>(path: string, query: Query, rowSchema: z.ZodType<Row>): Promise<Published<List<Row>>> {
+    return requestJson(buildPath(path, query), addPublicationId(createListSchema(rowSchema)));
   }
 
   return {
     getMeta: () => requestJson("/v1/meta", metaSchema),
-    getSnapshot: () => requestJson("/v1/snapshot", publishedSnapshotSchema),
-    getRankings: (query) => requestJson(buildPath("/v1/rankings", query), createListSchema(rankingRowSchema)),
-    getLending: (query) => requestJson(buildPath("/v1/lending", query), createListSchema(lendingRowSchema)),
-    getDividendYields: (query) =>
-      requestJson(buildPath("/v1/dividends/yield", query), createListSchema(yieldRowSchema)),
-    getDividendSchedule: (query) =>
-      requestJson(buildPath("/v1/dividends/schedule", query), createListSchema(scheduleRowSchema)),
-    searchStocks: (query) => requestJson(buildPath("/v1/search", query), createListSchema(searchRowSchema)),
-    getWatchSummary: (query) => requestJson(buildPath("/v1/watch-summary", query), createListSchema(watchRowSchema)),
-    getMarketOverview: (query) => requestJson(buildPath("/v1/market", query), marketOverviewSchema),
-    getStockDetail: (code) => requestJson(`/v1/stocks/${encodeURIComponent(code)}`, stockDetailSchema),
-    runScreen: (screen) => requestJson("/v1/screen", screenResultSchema, screen),
-    runBacktest: (screen) => requestJson("/v1/screen/backtest", backtestSchema, screen),
+    getSnapshotJson: (query) => requestText(buildPath("/v1/snapshot", query)),
+    getRankings: (query) => requestList("/v1/rankings", query, rankingRowSchema),
+    getLending: (query) => requestList("/v1/lending", query, lendingRowSchema),
+    getDividendYields: (query) => requestList("/v1/dividends/yield", query, yieldRowSchema),
+    getDividendSchedule: (query) => requestList("/v1/dividends/schedule", query, scheduleRowSchema),
+    searchStocks: (query) => requestList("/v1/search", query, searchRowSchema),
+    getWatchSummary: (query) => requestList("/v1/watch-summary", query, watchRowSchema),
+    getMarketOverview: (query) => requestJson(buildPath("/v1/market", query), addPublicationId(marketOverviewSchema)),
+    getStockDetail: (code, query = {}) =>
+      requestJson(buildPath(`/v1/stocks/${encodeURIComponent(code)}`, query), publishedStockDetailSchema),
+    runScreen: (screen) => requestJson("/v1/screen", addPublicationId(screenResultSchema), buildPostOptions(screen)),
+    runBacktest: (screen, signal) =>
+      requestJson("/v1/screen/backtest", addPublicationId(backtestSchema), buildPostOptions(screen, signal)),
   };
 }

@@ -1,5 +1,10 @@
-import type { ListApi } from "../schemas/marketApi";
-import type { Snapshot } from "../schemas/snapshot";
+import { type ListApi, MarketApiError } from "../schemas/marketApi";
+import {
+  type PublishedSnapshot,
+  publishedSnapshotSchema,
+  type Snapshot,
+  snapshotHeaderSchema,
+} from "../schemas/snapshot";
 import { queryDividendSchedule, queryDividendYields } from "./dividends";
 import { queryLending } from "./lending";
 import { queryMarketOverview } from "./marketOverview";
@@ -7,6 +12,21 @@ import { queryRankings } from "./rankings";
 import { queryScreen } from "./screen";
 import { querySearch } from "./search";
 import { queryWatchSummary } from "./watchSummary";
+
+const publishedHeaderSchema = publishedSnapshotSchema
+  .pick({ schemaVersion: true, publicationId: true, edition: true })
+  .extend(snapshotHeaderSchema.shape);
+
+/** Validates the header only. The server has validated the cells, and a truncated body is not JSON. */
+export function parseSnapshotJson(json: string): PublishedSnapshot {
+  try {
+    const snapshot: unknown = JSON.parse(json);
+    publishedHeaderSchema.parse(snapshot);
+    return snapshot as PublishedSnapshot;
+  } catch (error) {
+    throw new MarketApiError("MALFORMED", `The ${json.length} characters of json are not a snapshot`, { cause: error });
+  }
+}
 
 export interface SnapshotSource {
   /** Without `date`, the latest. */

@@ -1,6 +1,7 @@
 import type { Backtest } from "./backtest";
 import type { Meta } from "./meta";
 import type {
+  DateQuery,
   LendingQuery,
   MarketQuery,
   RankingsQuery,
@@ -20,8 +21,7 @@ import type {
   YieldRow,
 } from "./responses";
 import type { Screen } from "./screen";
-import type { PublishedSnapshot } from "./snapshot";
-import type { StockDetail } from "./stockDetail";
+import type { PublishedStockDetail, StockDetailQuery } from "./stockDetail";
 import type { WatchRow } from "./watchSummary";
 
 /** The calls that a snapshot can answer. */
@@ -36,15 +36,37 @@ export interface ListApi {
   getMarketOverview(query: MarketQuery): Promise<MarketOverview>;
 }
 
+/** A response body with the publication that it was computed from. */
+export type Published<Body> = Body & { publicationId: string };
+
+export type PublishedListApi = {
+  [Call in keyof ListApi]: (
+    ...parameters: Parameters<ListApi[Call]>
+  ) => Promise<Published<Awaited<ReturnType<ListApi[Call]>>>>;
+};
+
 /** Every call rejects with a `MarketApiError`. */
-export interface MarketApi extends ListApi {
+export interface MarketApi extends PublishedListApi {
   getMeta(): Promise<Meta>;
-  getSnapshot(): Promise<PublishedSnapshot>;
-  getStockDetail(code: string): Promise<StockDetail>;
-  runBacktest(screen: Screen): Promise<Backtest>;
+  /** The body as text, so that it can be stored without serializing it. `parseSnapshotJson` reads it. */
+  getSnapshotJson(query: DateQuery): Promise<string>;
+  getStockDetail(code: string, query?: StockDetailQuery): Promise<PublishedStockDetail>;
+  runBacktest(screen: Screen, signal?: AbortSignal): Promise<Published<Backtest>>;
 }
 
-export type MarketApiErrorKind = "NETWORK" | "TIMEOUT" | "SERVER" | "MALFORMED" | "NOT_FOUND" | "NOT_PUBLISHED";
+export const MARKET_API_ERROR_KINDS = [
+  "NETWORK",
+  "TIMEOUT",
+  "SERVER",
+  "BUSY",
+  "MALFORMED",
+  "BAD_REQUEST",
+  "NOT_FOUND",
+  "NOT_PUBLISHED",
+  "OTHER_PUBLICATION",
+  "CANCELED",
+] as const;
+export type MarketApiErrorKind = (typeof MARKET_API_ERROR_KINDS)[number];
 
 export class MarketApiError extends Error {
   override readonly name = "MarketApiError";

@@ -1,3 +1,4 @@
+import { computeSum } from "@lotwise/core";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,20 +9,19 @@ import { useShowToast } from "@/contexts/toast-context";
 import { queryKeys } from "@/hooks/queryKeys";
 import { useReportedWrite } from "@/hooks/useReportedWrite";
 import { useSyncState } from "@/hooks/useSync";
-import { measureCacheBytes } from "@/services/cache";
 import { formatBytes, MISSING_VALUE } from "@/utils/formatNumber";
 import { MenuGroup, MenuRow } from "@/components/MenuRow";
 
 export function CacheSettings(): ReactElement {
   const { t } = useTranslation();
-  const { marketSync } = useServices();
+  const { marketSync, fileStore } = useServices();
   const { openSheet } = useSheet();
   const showToast = useShowToast();
   const awaitWrite = useReportedWrite();
   const { lastSyncAt, isSyncing } = useSyncState();
   const { data: byteCount } = useQuery({
     queryKey: queryKeys.cacheSize(lastSyncAt, isSyncing),
-    queryFn: measureCacheBytes,
+    queryFn: async () => computeSum((await fileStore.listFiles()).map((file) => file.byteCount)),
     staleTime: 0,
     placeholderData: keepPreviousData,
   });

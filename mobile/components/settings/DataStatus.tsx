@@ -2,27 +2,30 @@ import { type Meta, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { MenuGroup, MenuRow } from "@/components/MenuRow";
 import { useServices } from "@/contexts/services-context";
+import { useMissingReports } from "@/hooks/useMissingReports";
 import { useShownPublication, useSyncState } from "@/hooks/useSync";
 import type { SyncState } from "@/services/MarketSync";
 import { formatDate, formatTimestamp } from "@/utils/formatDate";
-import { MenuGroup, MenuRow } from "@/components/MenuRow";
+import { ALL_SHOWN_REPORTS, describeMissingReports, getCompleteness } from "@/utils/missingReports";
+import { joinDatasetNames, listBlockingReports } from "@/utils/pipelineReports";
 
-function describeSync(t: TFunction, { isSyncing, status, meta, unstoredSnapshot }: SyncState): string {
+function describeSync(t: TFunction, { isSyncing, status, meta, unstoredJson }: SyncState): string {
   if (isSyncing) return t("settings.syncing");
   if (status === "ERROR") return t("settings.syncStatuses.ERROR");
   if (!meta) return t("settings.notSynced");
+  if (meta.pipeline.status === "ERROR" || listBlockingReports(meta).length > 0) return t("settings.exchangeFailed");
   if (meta.publicationId === null) return t("states.notPublished");
-  if (meta.schemaVersion > SNAPSHOT_SCHEMA_VERSION) return t("settings.appOutdated");
-  return unstoredSnapshot ? t("settings.notStored") : t(`settings.syncStatuses.${status}`);
+  if (meta.schemaVersion > SNAPSHOT_SCHEMA_VERSION) return t("banners.updateAvailable");
+  return unstoredJson === null ? t(`settings.syncStatuses.${status}`) : t("settings.notStored");
 }
 
-/** Names the kinds of data that are affected, not the exchanges' report codes. */
 function describePipeline(t: TFunction, { status, reports }: Meta["pipeline"]): string {
   const reportLines = (["ERROR", "PENDING"] as const).flatMap((reportStatus) => {
-    const kinds = new Set(reports.filter((report) => report.status === reportStatus).map(({ kind }) => kind));
-    const names = [...kinds].map((kind) => t(`settings.reportKinds.${kind}`)).join(t("settings.reportSeparator"));
-    return kinds.size === 0 ? [] : [t(`settings.reportStatuses.${reportStatus}`, { reports: names })];
+    const statusReports = reports.filter((report) => report.status === reportStatus);
+    if (statusReports.length === 0) return [];
+    return [t(`settings.reportStatuses.${reportStatus}`, { reports: joinDatasetNames(t, statusReports) })];
   });
   return [t(`settings.pipeline.${status}`), ...reportLines].join("\n");
 }
@@ -31,31 +34,51 @@ export function DataStatus(): ReactElement {
   const { t, i18n } = useTranslation();
   const { refreshMarketData } = useServices();
   const syncState = useSyncState();
-  const { dataDate, lendingDate, edition } = useShownPublication();
-  const pipeline = syncState.meta?.pipeline;
+  const publication = useShownPublication();
+  const missingReports = useMissingReports(ALL_SHOWN_REPORTS);
+  const { failure, lastSyncAt, meta } = syncState;
+  const { dataDate, lendingDate, edition } = publication;
   return (
     <MenuGroup title={t("settings.dataStatus")}>
       <MenuRow
         icon="calendar-outline"
         title={t("settings.dataDate")}
-        subtitle={edition ? t(`editions.${edition}`) : undefined}
+        subtitle={edition ? t(`editions.${getCompleteness(publication, edition)}`) : undefined}
         value={formatDate(dataDate)}
       />
       <MenuRow icon="swap-horizontal-outline" title={t("settings.lendingDate")} value={formatDate(lendingDate)} />
+      {missingReports.length > 0 && (
+        <MenuRow
+          icon="alert-circle-outline"
+          title={t("settings.missingData")}
+          subtitle={describeMissingReports(t, missingReports)}
+        />
+      )}
       <MenuRow
         icon="sync-outline"
         title={t("settings.lastSync")}
         subtitle={describeSync(t, syncState)}
-        value={formatTimestamp(syncState.lastSyncAt, i18n.language)}
+        value={formatTimestamp(lastSyncAt, i18n.language)}
         onPress={() => void refreshMarketData()}
       />
-      {pipeline && (
+      {failure && (
+        <MenuRow
+          icon="warning-outline"
+          title={t("settings.failureCause")}
+          subtitle={`${t(`failures.${failure.kind}`)}\n${t("settings.failureDetail", { detail: failure.message })}`}
+        />
+      )}
+      {meta && (
         <>
-          <MenuRow icon="pulse-outline" title={t("settings.exchangeData")} subtitle={describePipeline(t, pipeline)} />
+          <MenuRow
+            icon="pulse-outline"
+            title={t("settings.exchangeData")}
+            subtitle={describePipeline(t, meta.pipeline)}
+          />
           <MenuRow
             icon="time-outline"
             title={t("settings.nextCheck")}
-            value={formatTimestamp(pipeline.nextRunAt, i18n.language)}
+            value={formatTimestamp(meta.pipeline.nextRunAt, i18n.language)}
           />
         </>
       )}

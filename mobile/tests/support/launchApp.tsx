@@ -1,8 +1,10 @@
 import { createFakeApi } from "@lotwise/dev/fakeApi";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { AppState } from "react-native";
 import { ServicesContext } from "@/contexts/services-context";
 import { createAppServices } from "@/services/appServices";
 import { nativeDevice } from "@/services/device";
+import { nativeFileStore } from "@/services/fileStore";
 import { androidStorage } from "./androidStorage";
 
 export const WATCHLIST_KEY = "user/watchlist/v1";
@@ -14,7 +16,7 @@ export async function flushUpdates(durationMs = 20) {
 
 /** Renders the real routes with new services, as after a launch. Storage persists within a test. */
 export async function launchApp(initialUrl = "/", api = createFakeApi()) {
-  const services = createAppServices({ api, device: nativeDevice });
+  const services = createAppServices({ api, device: nativeDevice, fileStore: nativeFileStore });
   renderRouter("./app", {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
@@ -32,6 +34,11 @@ export function createFailingApi(failureMode = "network-error") {
 export async function relaunchApp(initialUrl = "/", api = createFakeApi()) {
   screen.unmount();
   return launchApp(initialUrl, api);
+}
+
+export async function returnToForeground() {
+  act(() => AppState.addEventListener.mock.lastCall[1]("active"));
+  await flushUpdates();
 }
 
 export async function pressElement(element) {

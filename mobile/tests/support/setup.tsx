@@ -1,4 +1,5 @@
 // Stand-ins for the native modules.
+import { Paths } from "expo-file-system";
 import { androidStorage } from "./androidStorage";
 
 jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual("./androidStorage").androidStorage);
@@ -22,4 +23,5 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 beforeEach(() => {
   jest.clearAllMocks();
   androidStorage.reset();
+  for (const entry of Paths.cache.list()) entry.delete();
 });

@@ -1,0 +1,84 @@
+import {
+  DATED_DAY_COUNT,
+  type Edition,
+  type GapStatus,
+  groupBy,
+  isDailyKind,
+  type Market,
+  type MissingReport,
+  REPORT_KINDS,
+  type ReportKind,
+  type SnapshotHeader,
+} from "@lotwise/core";
+import type { TFunction } from "i18next";
+import { formatMonthDay } from "./formatDate";
+
+const MAX_LISTED_DATE_COUNT = 3;
+
+type ReportCoverage = Pick<SnapshotHeader, "recentDates" | "missingReports">;
+
+export interface MissingReportFilter {
+  kinds: readonly ReportKind[];
+  /** The count of trading days that the figures span, ending on `date`. Defaults to 1. */
+  dayCount?: number;
+  /** Defaults to both. */
+  market?: Market | null;
+  /** Defaults to the data date. */
+  date?: string | null;
+}
+
+/** The reports that the figures of `filter` lack, each with its dates inside the filter's days. */
+export function selectMissingReports(
+  { recentDates, missingReports }: ReportCoverage,
+  { kinds, dayCount = 1, market, date }: MissingReportFilter,
+): MissingReport[] {
+  const windowDates = recentDates.filter((recentDate) => !date || recentDate <= date).slice(-dayCount);
+  return missingReports
+    .filter((report) => kinds.some((kind) => kind === report.kind) && (!market || report.market === market))
+    .map((report) => ({ ...report, dates: report.dates.filter((missingDate) => windowDates.includes(missingDate)) }))
+    .filter(({ dates }) => dates.length > 0);
+}
+
+/** FINAL only when no data set that the app shows lacks one of the last 20 trading days. */
+export function getCompleteness(coverage: ReportCoverage, edition: Edition): Edition | GapStatus {
+  if (edition === "PRELIMINARY") return edition;
+  const reports = selectMissingReports(coverage, { kinds: REPORT_KINDS, dayCount: DATED_DAY_COUNT });
+  if (reports.length === 0) return "FINAL";
+  return reports.some(({ status }) => status === "MISSING") ? "MISSING" : "LATE";
+}
+
+function findKnownKind(kind: string): ReportKind | undefined {
+  return REPORT_KINDS.find((knownKind) => knownKind === kind);
+}
+
+/** `kind` may be one that a newer server added. */
+export function getDatasetName(t: TFunction, kind: string): string {
+  return t(`datasets.${findKnownKind(kind) ?? "other"}`);
+}
+
+function describeDates(t: TFunction, dates: readonly string[]): string {
+  if (dates.length <= MAX_LISTED_DATE_COUNT) return dates.map(formatMonthDay).join(t("missingData.listSeparator"));
+  return t("missingData.manyDates", { dayCount: dates.length, date: formatMonthDay(dates.at(-1) ?? null) });
+}
+
+/** Names the market unless `reports` has the same gap for the other one. Only a daily report has dates of its own. */
+function describeReport(t: TFunction, report: MissingReport, reports: readonly MissingReport[]): string {
+  const { kind, market, dates } = report;
+  const coversBothMarkets = reports.some(
+    (other) => other.market !== market && other.kind === kind && other.dates.join() === dates.join(),
+  );
+  const dataset = getDatasetName(t, kind);
+  const name = coversBothMarkets ? dataset : t(`missingData.markets.${market}`, { dataset });
+  const knownKind = findKnownKind(kind);
+  return knownKind && isDailyKind(knownKind) ? t("missingData.dated", { name, dates: describeDates(t, dates) }) : name;
+}
+
+/** One sentence for the missing reports and one for the late ones. Empty without reports. */
+export function describeMissingReports(t: TFunction, reports: readonly MissingReport[]): string {
+  return [...groupBy(reports, ({ status }) => status)]
+    .map(([status, statusReports]) => {
+      const names = new Set(statusReports.map((report) => describeReport(t, report, statusReports)));
+      return t(`missingData.statuses.${status}`, { reports: [...names].join(t("missingData.listSeparator")) });
+    })
+    .join(t("missingData.sentenceSeparator"));
+}
