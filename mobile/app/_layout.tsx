@@ -12,6 +12,9 @@ import { useAutomaticSync } from "@/hooks/useSync";
 
 export { ErrorBoundary } from "@/components/ErrorBoundary";
 
+/** Puts the tabs under a screen that a deep link opens, so that Back does not exit the app. */
+export const unstable_settings = { anchor: "(tabs)" };
+
 function RootStack(): ReactElement {
   const colors = useColors();
   useAutomaticSync();

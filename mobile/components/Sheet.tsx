@@ -1,5 +1,5 @@
-import { BottomSheet } from "@expo/ui/community/bottom-sheet";
-import type { PropsWithChildren, ReactElement } from "react";
+import { BottomSheet, type BottomSheetMethods } from "@expo/ui/community/bottom-sheet";
+import { type PropsWithChildren, type ReactElement, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { layout, SCREEN_MARGIN } from "@/constants/layout";
@@ -11,6 +11,7 @@ const MAX_CONTENT_HEIGHT_RATIO = 0.7;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
+  /** True at mount. A closed sheet does not open again. */
   isOpen: boolean;
   onClose: () => void;
 }
@@ -20,14 +21,20 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
   const { t } = useTranslation();
   const colors = useColors();
   const { height } = useWindowDimensions();
+  const sheetRef = useRef<BottomSheetMethods>(null);
+  // On Android, `close` animates the sheet out, whereas an `index` of -1 removes it at once.
+  useEffect(() => {
+    if (!isOpen) sheetRef.current?.close();
+  }, [isOpen]);
+
   return (
     <BottomSheet
-      index={isOpen ? 0 : -1}
+      ref={sheetRef}
       onClose={onClose}
       enablePanDownToClose
       backgroundStyle={{ backgroundColor: colors.background }}
     >
-      <View aria-hidden={!isOpen}>
+      <View aria-hidden={!isOpen} style={!isOpen && styles.closing}>
         <View style={[layout.spreadRow, styles.header]}>
           <AppText role="heading" variant="section" style={layout.shrink}>
             {title}
@@ -48,6 +55,7 @@ export function Sheet({ title, isOpen, onClose, children }: SheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  closing: { pointerEvents: "none" },
   header: { paddingLeft: SCREEN_MARGIN, paddingRight: 8 },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
 });

@@ -15,6 +15,8 @@ interface StackScreenProps extends PropsWithChildren {
   title: string | ReactElement;
   /** The date of the screen's own figures, where it can differ from the publication's. */
   dataDate?: string;
+  /** Replaces the data date. */
+  subtitle?: string;
   /** Buttons fixed to the bottom of the screen. */
   actions?: ReactNode;
 }
@@ -25,7 +27,7 @@ function navigateBack(): void {
   else router.replace("/");
 }
 
-export function StackScreen({ title, dataDate, actions, children }: StackScreenProps): ReactElement {
+export function StackScreen({ title, dataDate, subtitle, actions, children }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
@@ -39,7 +41,11 @@ export function StackScreen({ title, dataDate, actions, children }: StackScreenP
               <ColumnText role="heading" variant="section">
                 {title}
               </ColumnText>
-              <DataDateLabel dataDate={dataDate} />
+              {subtitle === undefined ? (
+                <DataDateLabel dataDate={dataDate} />
+              ) : (
+                <ColumnText variant="caption">{subtitle}</ColumnText>
+              )}
             </View>
           ) : (
             title

@@ -4,7 +4,7 @@ import type { Device } from "./device";
 import { FileCache } from "./FileCache";
 import type { FileStore } from "./fileStore";
 import { MarketSync } from "./MarketSync";
-import { createPreferenceStore, type Preferences } from "./preferences";
+import { createPreferenceStore, type PreferenceStore } from "./preferences";
 import { createSavedScreenStore, type SavedScreen } from "./savedScreens";
 import { createSettingsStore, type Settings } from "./settings";
 import type { UserDataStore } from "./UserDataStore";
@@ -24,7 +24,7 @@ export interface AppServices extends AppDependencies {
   marketSync: MarketSync;
   stockFiles: FileCache;
   settings: UserDataStore<Settings>;
-  preferences: UserDataStore<Preferences>;
+  preferences: PreferenceStore;
   watchlist: UserDataStore<Watchlist>;
   savedScreens: UserDataStore<SavedScreen[]>;
   /** Reads everything stored on the device. Never rejects. */

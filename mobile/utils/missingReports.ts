@@ -27,6 +27,9 @@ export interface MissingReportFilter {
   date?: string | null;
 }
 
+/** Every data set that this app knows, over the longest window that a figure of an optional report has. */
+export const ALL_SHOWN_REPORTS: MissingReportFilter = { kinds: REPORT_KINDS, dayCount: DATED_DAY_COUNT };
+
 /** The reports that the figures of `filter` lack, each with its dates inside the filter's days. */
 export function selectMissingReports(
   { recentDates, missingReports }: ReportCoverage,
@@ -39,10 +42,10 @@ export function selectMissingReports(
     .filter(({ dates }) => dates.length > 0);
 }
 
-/** FINAL only when no data set that the app shows lacks one of the last 20 trading days. */
+/** FINAL only when none of `ALL_SHOWN_REPORTS` is missing or late. */
 export function getCompleteness(coverage: ReportCoverage, edition: Edition): Edition | GapStatus {
   if (edition === "PRELIMINARY") return edition;
-  const reports = selectMissingReports(coverage, { kinds: REPORT_KINDS, dayCount: DATED_DAY_COUNT });
+  const reports = selectMissingReports(coverage, ALL_SHOWN_REPORTS);
   if (reports.length === 0) return "FINAL";
   return reports.some(({ status }) => status === "MISSING") ? "MISSING" : "LATE";
 }

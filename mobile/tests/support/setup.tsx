@@ -6,7 +6,7 @@ jest.mock("@react-native-async-storage/async-storage", () => jest.requireActual(
 // expo-router/testing-library replaces Reanimated with its mock, which lacks exports.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
 jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-native-keyboard-controller/jest"));
-jest.mock("@expo/ui/community/bottom-sheet", () => ({ BottomSheet: ({ index, children }) => index === 0 && children }));
+jest.mock("@expo/ui/community/bottom-sheet", () => jest.requireActual("./bottomSheet"));
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
 jest.mock("expo-localization", () => ({ useLocales: () => [{ languageCode: "en" }] }));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
