@@ -2,16 +2,18 @@ import { COLORS } from "@/constants/colors";
 import { useServices } from "@/contexts/services-context";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, Text } from "react-native";
-import { initialWindowMetrics } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FAILURE_MODES, type FakeApi } from "./fakeApi";
 
 export function SampleDataLabel(): ReactElement {
-  return <Text style={styles.label}>Sample data</Text>;
+  const { top } = useSafeAreaInsets();
+  return <Text style={[styles.label, { top }]}>Sample data</Text>;
 }
 
 /** Each press selects the next failure mode and syncs. */
 export function FailureModeSwitch({ api }: { api: FakeApi }): ReactElement {
   const { refreshMarketData } = useServices();
+  const { top } = useSafeAreaInsets();
   const [modeIndex, setModeIndex] = useState(0);
 
   function selectNextMode(): void {
@@ -25,7 +27,7 @@ export function FailureModeSwitch({ api }: { api: FakeApi }): ReactElement {
     <Text
       role="button"
       onPress={selectNextMode}
-      style={[styles.label, styles.switch]}
+      style={[styles.label, styles.switch, { top }]}
     >{`Sample data\nFailure: ${FAILURE_MODES[modeIndex] ?? ""}`}</Text>
   );
 }
@@ -33,7 +35,6 @@ export function FailureModeSwitch({ api }: { api: FakeApi }): ReactElement {
 const styles = StyleSheet.create({
   label: {
     position: "absolute",
-    top: initialWindowMetrics?.insets.top ?? 0,
     alignSelf: "center",
     paddingHorizontal: 8,
     borderRadius: 6,
