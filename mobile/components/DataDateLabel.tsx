@@ -12,12 +12,13 @@ export function DataDateLabel({ dataDate }: { dataDate?: string }): ReactElement
   const { t } = useTranslation();
   const publication = useShownPublication();
   const date = dataDate ?? publication.dataDate;
-  if (date === null || publication.edition === null) return <ColumnText variant="caption">{MISSING_VALUE}</ColumnText>;
+  const dateText = date === null ? MISSING_VALUE : formatWithWeekday(t, date);
+  if (publication.edition === null) return <ColumnText variant="caption">{dateText}</ColumnText>;
 
   const state = date === publication.dataDate ? getCompleteness(publication, publication.edition) : "PAST";
   return (
     <ColumnText variant="caption" color={state === "FINAL" ? "secondaryText" : "warningText"} style={layout.shrink}>
-      {`${formatWithWeekday(t, date)} · ${t(`editions.${state}`)}`}
+      {`${dateText} · ${t(`editions.${state}`)}`}
     </ColumnText>
   );
 }

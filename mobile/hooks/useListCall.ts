@@ -29,10 +29,11 @@ export function useListCall<Result>(
 ): UseQueryResult<Result> {
   const listApi = useListApi();
   const { publicationId, dataDate } = useShownPublication();
-  const prefetchedDate = useStore(useServices().marketSync, (state) => state.prefetchedDate);
+  const downloadCount = useStore(useServices().marketSync.snapshots, (state) => state.pastDayDownloadCount);
+  const deviceRevision = usePublication() && downloadCount;
   const date = ("date" in query ? query.date : undefined) ?? dataDate;
   return useQuery({
-    queryKey: queryKeys.list(publicationId, prefetchedDate, name, query),
+    queryKey: queryKeys.list(publicationId, deviceRevision, name, query),
     queryFn: () => call(listApi),
     enabled,
     meta: { date },

@@ -1,12 +1,10 @@
 import {
-  getPreviousDataDate,
   type MarketApi,
   MarketApiError,
   type Meta,
   parseSnapshotJson,
   type Published,
   type PublishedSnapshot,
-  type Snapshot,
   SNAPSHOT_SCHEMA_VERSION,
 } from "@lotwise/core";
 import { convertToFailure, isOfflineFailure } from "@/utils/failureText";
@@ -24,8 +22,6 @@ export interface SyncState extends SyncMeta {
   publication: LocalPublication | null;
   /** The body of `publication` while it is not on disk. Each sync tries the write again. */
   unstoredJson: string | null;
-  /** The previous trading day, once a sync has made sure that the device has it. */
-  prefetchedDate: string | null;
   isSyncing: boolean;
 }
 
@@ -36,7 +32,6 @@ const INITIAL_STATE: SyncState = {
   meta: null,
   publication: null,
   unstoredJson: null,
-  prefetchedDate: null,
   isSyncing: false,
 };
 
@@ -55,9 +50,9 @@ export function getShownPublicationId({ publication, meta }: SyncState): string 
 
 /** Keeps the device's copy of the market current, and keeps responses from other publications off the screen. */
 export class MarketSync extends Store<SyncState> {
+  readonly snapshots: SnapshotCache;
   private readonly api: MarketApi;
   private readonly fileStore: FileStore;
-  private readonly snapshots: SnapshotCache;
   private lastSync: Promise<void> = Promise.resolve();
   private isSyncQueued = false;
 
@@ -105,18 +100,6 @@ export class MarketSync extends Store<SyncState> {
     return body;
   }
 
-  /** From the device, or else downloaded. */
-  async loadPastDay(latest: PublishedSnapshot, date: string): Promise<Snapshot> {
-    const stored = await this.snapshots.readPastDay(latest, date);
-    return stored ?? this.requestPublished(() => this.snapshots.downloadPastDay(latest, date));
-  }
-
-  /** Null until a sync has downloaded it. */
-  async readPreviousDay(latest: PublishedSnapshot): Promise<Snapshot | null> {
-    const date = getPreviousDataDate(latest);
-    return date === null ? null : this.snapshots.readPastDay(latest, date);
-  }
-
   reportFailure(error: unknown): void {
     this.setState({ status: "ERROR", failure: convertToFailure(error) });
   }
@@ -160,9 +143,6 @@ export class MarketSync extends Store<SyncState> {
     if (unstoredJson !== null && (await this.snapshots.storeLatest(publication.snapshot, unstoredJson))) {
       this.setState({ unstoredJson: null });
     }
-    if (status !== "ERROR") {
-      await this.snapshots.prefetchPreviousDay(publication.snapshot);
-      this.setState({ prefetchedDate: getPreviousDataDate(publication.snapshot) });
-    }
+    if (status !== "ERROR") await this.snapshots.prefetchPreviousDay(publication.snapshot);
   }
 }

@@ -8,6 +8,7 @@ import {
 import { FileCache } from "./FileCache";
 import type { FileStore } from "./fileStore";
 import { getSnapshotFileNames, LATEST_PREFIX } from "./snapshotFileNames";
+import { Store } from "./Store";
 
 const MAX_BYTE_COUNT = 40_000_000;
 /** The previous day, a day that the user opened, and the day before that one. */
@@ -18,7 +19,7 @@ function listFileNames(latest: PublishedSnapshot, dates: readonly string[]): str
 }
 
 /** The snapshot files: the latest day, the previous day, and the earlier days that the user opened. */
-export class SnapshotCache {
+export class SnapshotCache extends Store<{ pastDayDownloadCount: number }> {
   private readonly api: MarketApi;
   private readonly files: FileCache;
   /** Past days by file name, the least recently used first. */
@@ -26,6 +27,7 @@ export class SnapshotCache {
   private readonly runningDownloads = new Map<string, Promise<PublishedSnapshot>>();
 
   constructor(api: MarketApi, fileStore: FileStore) {
+    super({ pastDayDownloadCount: 0 });
     this.api = api;
     this.files = new FileCache(fileStore, "snapshot-", MAX_BYTE_COUNT);
   }
@@ -82,6 +84,7 @@ export class SnapshotCache {
     if (snapshot.publicationId === latest.publicationId) {
       const name = getSnapshotFileNames(latest, date).dated;
       this.retainParsed(name, snapshot);
+      this.setState({ pastDayDownloadCount: this.getState().pastDayDownloadCount + 1 });
       await this.writeFile(latest, name, json);
     }
     return snapshot;

@@ -67,9 +67,11 @@ export function createAppServices(dependencies: AppDependencies): AppServices {
       await Promise.all(Object.values(stores).map((store) => store.load()));
     },
     async refreshMarketData() {
-      await stores.marketSync.sync();
       // A new publication changes every key, so only failed and incomplete results need repeating.
-      await queryClient.invalidateQueries({ stale: true }, { cancelRefetch: false });
+      await Promise.all([
+        stores.marketSync.sync(),
+        queryClient.invalidateQueries({ stale: true }, { cancelRefetch: false }),
+      ]);
     },
   };
 }

@@ -1,16 +1,21 @@
-import { MarketApiError, type Meta } from "@lotwise/core";
+import { MarketApiError } from "@lotwise/core";
 import { addNetworkStateListener, type NetworkState } from "expo-network";
 import { AppState } from "react-native";
 import type { AppServices } from "./appServices";
+import { getShownPublicationId, type SyncState } from "./MarketSync";
 
 const POLL_INTERVAL_MS = 30_000;
+const MAX_RETRY_DELAY_MS = 5 * 60_000;
 /** Also covers a device clock that is behind, and a publication between scheduled runs. */
 const MAX_DELAY_MS = 15 * 60_000;
 
-/** The time until an open app syncs again. `failureCount` is the count of consecutive attempts that failed. */
-export function getSyncDelayMs(meta: Meta | null, failureCount: number, nowMs: number): number {
-  if (failureCount > 0) return Math.min(POLL_INTERVAL_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+/** The time until an open app syncs again. `retryCount` is the count of scheduled syncs since the first failure. */
+export function getSyncDelayMs(state: SyncState, retryCount: number, nowMs: number): number {
+  const { status, meta } = state;
+  if (status === "ERROR") return Math.min(POLL_INTERVAL_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
   if (!meta?.publicationId || meta.pipeline.status === "RUNNING") return POLL_INTERVAL_MS;
+  // The snapshot came from a replica that had not loaded the publication yet.
+  if (meta.publicationId !== getShownPublicationId(state)) return POLL_INTERVAL_MS;
   const { nextRunAt } = meta.pipeline;
   const timeToNextRunMs = nextRunAt === null ? Infinity : Math.max(Date.parse(nextRunAt) - nowMs, 0);
   return Math.min(timeToNextRunMs + POLL_INTERVAL_MS, MAX_DELAY_MS);
@@ -32,25 +37,22 @@ function addNetworkChangeListener(listener: (state: NetworkState) => void): { re
  */
 export function startAutomaticSync({ marketSync, refreshMarketData }: AppServices): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let failedRetryCount = 0;
+  let retryCount = 0;
 
-  async function runScheduledSync(): Promise<void> {
-    await refreshMarketData();
-    failedRetryCount = marketSync.getState().status === "ERROR" ? failedRetryCount + 1 : 0;
-    scheduleSync();
+  function runScheduledSync(): void {
+    retryCount = marketSync.getState().status === "ERROR" ? retryCount + 1 : 0;
+    void refreshMarketData();
   }
 
   function scheduleSync(): void {
-    const { status, meta, isSyncing } = marketSync.getState();
+    const state = marketSync.getState();
     clearTimeout(timer);
-    if (isSyncing) return;
-    const failureCount = status === "ERROR" ? failedRetryCount + 1 : 0;
-    timer = setTimeout(() => void runScheduledSync(), getSyncDelayMs(meta, failureCount, Date.now()));
+    if (!state.isSyncing) timer = setTimeout(runScheduledSync, getSyncDelayMs(state, retryCount, Date.now()));
   }
 
   function handleNetworkChange({ isConnected }: NetworkState): void {
     const { status, isSyncing } = marketSync.getState();
-    failedRetryCount = 0;
+    retryCount = 0;
     if (isConnected === false) marketSync.reportFailure(new MarketApiError("NETWORK", "The device has no connection"));
     else if (status === "ERROR" || isSyncing) void refreshMarketData();
   }

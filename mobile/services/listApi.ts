@@ -1,11 +1,18 @@
 import { createSnapshotApi, type ListApi, type MarketApi, type PublishedSnapshot } from "@lotwise/core";
 import type { MarketSync } from "./MarketSync";
 
-/** Answers from `latest`, and a query with an earlier `date` from that day's snapshot. */
+/** Answers from `latest`, and a query with an earlier `date` from that day's snapshot, downloading it if necessary. */
 export function createDeviceListApi(marketSync: MarketSync, latest: PublishedSnapshot): ListApi {
+  const { snapshots } = marketSync;
+  const previousDate = getPreviousDataDate(latest);
   return createSnapshotApi({
-    getSnapshot: (date = latest.dataDate) => (date === latest.dataDate ? latest : marketSync.loadPastDay(latest, date)),
-    getPreviousSnapshot: () => marketSync.readPreviousDay(latest),
+    async getSnapshot(date = latest.dataDate) {
+      if (date === latest.dataDate) return latest;
+      const stored = await snapshots.readPastDay(latest, date);
+      return stored ?? marketSync.requestPublished(() => snapshots.downloadPastDay(latest, date));
+    },
+    // A screen does not wait for a download. The sync fetches this day, and the query then runs again.
+    getPreviousSnapshot: () => (previousDate === null ? null : snapshots.readPastDay(latest, previousDate)),
   });
 }
 
