@@ -8,6 +8,7 @@ import { ColumnText } from "./AppText";
 const VARIANTS = {
   tinted: { surface: "primaryTint", text: "primary" },
   filled: { surface: "primary", text: "onPrimary" },
+  neutral: { surface: "controlSurface", text: "secondaryText" },
   warning: { surface: "warningSurface", text: "warningText" },
 } as const;
 

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { FlashList, type FlashListProps, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
 import { useScrollToTop } from "expo-router";
-import { type ReactElement, useEffect, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout, SCREEN_MARGIN, TOUCH_TARGET } from "@/constants/layout";
@@ -10,10 +10,10 @@ import { Skeleton } from "./Skeleton";
 import { LoadError, StateMessage } from "./StateMessage";
 import { SyncRefreshControl } from "./SyncRefreshControl";
 
-export interface DataListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "stickyHeaderIndices"> {
+interface DataListProps<Item> extends Pick<FlashListProps<Item>, "getItemType" | "stickyHeaderIndices"> {
   /** Undefined until the first result arrives. */
   items: readonly Item[] | undefined;
-  renderItem: NonNullable<FlashListProps<Item>["renderItem"]>;
+  renderItem: (info: ListRenderItemInfo<Item>) => ReactNode;
   error: Error | null;
   /** The list scrolls to the top when this value's content changes. */
   filter: unknown;

@@ -27,7 +27,10 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
   const selectedColor = props.selectedColor ?? (hasTrack ? "text" : "onPrimary");
   const selectedStyle = { backgroundColor: hasTrack ? colors.background : colors.primary };
   return (
-    <View role="radiogroup" style={[styles.group, hasTrack && { backgroundColor: colors.controlSurface }, style]}>
+    <View
+      role="radiogroup"
+      style={[styles.group, hasTrack && [styles.track, { backgroundColor: colors.controlSurface }], style]}
+    >
       {values.map((value) => (
         <Touchable
           key={value}
@@ -53,9 +56,10 @@ export function SegmentedControl<Value extends string | number>(props: Segmented
 
 const styles = StyleSheet.create({
   group: { flexDirection: "row", borderRadius: RADIUS.segmentedControl },
-  trackTarget: { flexGrow: 1, flexShrink: 1, padding: 4 },
+  track: { paddingHorizontal: 3 },
+  trackTarget: { flexGrow: 1, flexShrink: 1, paddingVertical: 3 },
   pillTarget: { flexShrink: 1, paddingVertical: 5 },
-  segment: { flexGrow: 1, justifyContent: "center", borderRadius: RADIUS.chip },
+  segment: { flexGrow: 1, justifyContent: "center", paddingHorizontal: 4, borderRadius: RADIUS.chip },
   pill: { paddingHorizontal: 10 },
   label: { textAlign: "center" },
 });

@@ -21,6 +21,7 @@ const light = {
   heroSecondaryText: "#C3D6D9",
   heroPositive: "#FF94A8",
   heroNegative: "#6FD895",
+  heroWarningText: "#FCD34D",
   heroAccent: "#7CCBD8",
   heroBorder: "#456D74",
   shortAverage: "#B45309",

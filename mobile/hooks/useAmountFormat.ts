@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { formatCompactAmount, formatThousands } from "@/utils/formatNumber";
+import { formatCompactAmount, formatInMarketUnit, formatThousands } from "@/utils/formatNumber";
 import { useSettings } from "./useSettings";
 
 interface AmountFormat {
@@ -7,6 +7,8 @@ interface AmountFormat {
   formatAmount: (amount: number | null) => string;
   /** Market totals are always compact. */
   formatMarketTotal: (amount: number | null) => string;
+  /** An unsigned market total with fewer digits, for a line that holds several. */
+  formatShortTotal: (magnitude: number) => string;
   unitLabel: string;
 }
 
@@ -17,6 +19,7 @@ export function useAmountFormat(): AmountFormat {
   return {
     formatAmount: amountUnit === "compact" ? formatMarketTotal : formatThousands,
     formatMarketTotal,
+    formatShortTotal: (magnitude) => t("units.market", { value: formatInMarketUnit(magnitude, i18n.language) }),
     unitLabel: t(`units.${amountUnit}`),
   };
 }

@@ -1,6 +1,9 @@
-import type { DividendEvent, YearlyYield } from "@lotwise/core";
+import { countDaysBetween, type DividendEvent, getYear, type YearlyYield } from "@lotwise/core";
 import type { TFunction } from "i18next";
+import { formatDate, formatMonthDay } from "./formatDate";
 import { formatDecimal, formatDividend, formatPercent, formatPrice } from "./formatNumber";
+
+const DAYS_PER_YEAR = 365;
 
 /** One line for each thing that the event distributes. */
 export function describeDividend(t: TFunction, { cashDividend, stockDividend, rightsIssue }: DividendEvent): string[] {
@@ -22,6 +25,20 @@ export function formatYearlyCash(t: TFunction, { cashDividend }: YearlyYield): s
 export function describeYieldBasis(t: TFunction, { paymentCount, isAdjusted }: YearlyYield): string {
   const payments = t("dividends.payments", { count: paymentCount });
   return isAdjusted ? `${payments} · ${t("dividends.adjusted")}` : payments;
+}
+
+/** Whether a buyer can still receive a counted payment, and if not, whether the last one is over a year old. */
+export function getYieldTiming({ lastExDate }: YearlyYield, dataDate: string): "upcoming" | "past" | "stale" {
+  if (lastExDate > dataDate) return "upcoming";
+  return countDaysBetween(lastExDate, dataDate) > DAYS_PER_YEAR ? "stale" : "past";
+}
+
+export function describeYieldTiming(t: TFunction, yearlyYield: YearlyYield, dataDate: string): string {
+  const { lastExDate, upcomingCashDividend } = yearlyYield;
+  return t(`dividends.timing.${getYieldTiming(yearlyYield, dataDate)}`, {
+    amount: formatDecimal(upcomingCashDividend, 0, 3),
+    date: getYear(lastExDate) === getYear(dataDate) ? formatMonthDay(lastExDate) : formatDate(lastExDate),
+  });
 }
 
 /** Chinese has one term for recovering a cash dividend, one for a stock dividend and one for both. */

@@ -11,9 +11,18 @@ export function formatMonthDay(date: string | null): string {
   return formatDate(date).replace(/^\d{4}\//, "");
 }
 
-/** An ISO date parses as UTC midnight, so its UTC weekday is right in every time zone. */
+/** 2026/12 */
+export function formatYearMonth(date: string): string {
+  return formatDate(date.slice(0, 7));
+}
+
+/** 0 for Sunday. An ISO date parses as UTC midnight, so its UTC weekday is right in every time zone. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
 export function formatWithWeekday(t: TFunction, date: string, formatDay = formatDate): string {
-  const weekday = t("dates.weekdays", { returnObjects: true })[new Date(date).getUTCDay()];
+  const weekday = t("dates.weekdays", { returnObjects: true })[getWeekday(date)];
   return t("dates.withWeekday", { date: formatDay(date), weekday });
 }
 

@@ -76,6 +76,14 @@ export function formatCompactAmount(amount: number | null, language: string): st
   return formatSigned(amount, (magnitude) => formatCompactMagnitude(magnitude, language));
 }
 
+/** In billions in English and in 億 in Chinese, without the unit. From NT$100 billion it has one decimal less. */
+export function formatInMarketUnit(magnitude: number, language: string): string {
+  const isLarge = magnitude >= 1e11;
+  return language === "en"
+    ? formatNonzero(magnitude / 1e9, isLarge ? 1 : 2)
+    : formatNonzero(magnitude / 1e8, isLarge ? 0 : 1);
+}
+
 export function formatBytes(byteCount: number): string {
   return byteCount >= 1e6 ? `${formatDecimal(byteCount / 1e6, 1)} MB` : `${formatNonzero(byteCount / 1e3)} KB`;
 }

@@ -23,7 +23,7 @@ export function queryDividendSchedule(snapshot: Snapshot, query: ScheduleQuery):
     .filter(({ exDate }) => exDate >= from && (to === undefined || exDate <= to))
     .flatMap((event) => {
       const stock = getStocksByCode(snapshot).get(event.code)?.stock;
-      return stock ? [buildRow(stock, event)] : [];
+      return stock && matchesMarketFilter(stock, query) ? [buildRow(stock, event)] : [];
     });
   return { dataDate: snapshot.dataDate, rows: rows.slice(0, limit) };
 }

@@ -33,7 +33,7 @@ export type PriceRange = z.infer<typeof priceRangeSchema>;
 
 const limitShape = { limit: z.preprocess(parseTypedNumber, z.int().positive()).optional() };
 
-const marketFilterSchema = z.object({
+export const marketFilterSchema = z.object({
   market: marketSchema.optional(),
   securityType: securityTypeSchema.optional(),
 });
@@ -71,8 +71,8 @@ export type LendingQuery = z.infer<typeof lendingQuerySchema>;
 export const yieldQuerySchema = marketFilterSchema.extend(limitShape);
 export type YieldQuery = z.infer<typeof yieldQuerySchema>;
 
-export const scheduleQuerySchema = z
-  .object({ from: z.iso.date().optional(), to: z.iso.date().optional(), ...limitShape })
+export const scheduleQuerySchema = marketFilterSchema
+  .extend({ from: z.iso.date().optional(), to: z.iso.date().optional(), ...limitShape })
   .refine(({ from, to }) => from === undefined || to === undefined || from <= to, {
     path: ["from"],
     error: "Must not be later than to",

@@ -1,73 +1,75 @@
-import { getScheduleStartDate, groupBy, type ScheduleQuery, type ScheduleRow, shiftDate } from "@lotwise/core";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Chip } from "@/components/Chip";
 import { DataList } from "@/components/DataList";
-import { SegmentedControl } from "@/components/SegmentedControl";
-import { layout } from "@/constants/layout";
-import { useFilter } from "@/hooks/useFilter";
+import { ListNotice, MissingDataState, RestrictionNotice } from "@/components/ListNotices";
+import { StateMessage } from "@/components/StateMessage";
 import { useDividendSchedule } from "@/hooks/useMarketData";
+import { useMissingReports } from "@/hooks/useMissingReports";
 import { useShownPublication } from "@/hooks/useSync";
 import { useWatchItems } from "@/hooks/useWatchlist";
-import { TimelineEntry } from "./TimelineEntry";
+import { buildScheduleQuery, buildTimelineItems } from "@/utils/dividendTimeline";
+import type { DividendFilter, FilterProps } from "@/utils/listFilters";
+import { buildSequence } from "@/utils/stockSequence";
+import { TimelineDate, TimelineEntry } from "./TimelineEntry";
+import { TimelineFilterBar } from "./TimelineFilterBar";
 
-const RANGES = ["upcoming", "past"] as const;
-
-interface TimelineFilter {
-  range: (typeof RANGES)[number];
-  isWatchlistOnly: boolean;
-}
-
-/** An ex-date equal to the data date is past. */
-function buildQuery(range: TimelineFilter["range"], dataDate: string | null): ScheduleQuery {
-  if (dataDate === null) return {};
-  return range === "upcoming"
-    ? { from: shiftDate(dataDate, 1) }
-    : { from: getScheduleStartDate(dataDate), to: dataDate };
-}
-
-/** The date nearest to the data date comes first. Events of one date stay in code order. */
-function orderEvents(events: readonly ScheduleRow[], range: TimelineFilter["range"]): ScheduleRow[] {
-  const eventsByDate = [...groupBy(events, (event) => event.exDate).values()];
-  return (range === "past" ? eventsByDate.reverse() : eventsByDate).flat();
-}
-
-export function DividendTimeline(): ReactElement {
+export function DividendTimeline({ filter, onChange }: FilterProps<DividendFilter>): ReactElement {
   const { t } = useTranslation();
-  const [filter, updateFilter] = useFilter<TimelineFilter>({ range: "upcoming", isWatchlistOnly: false });
-  const { range, isWatchlistOnly } = filter;
+  const { range, market, isWatchlistOnly } = filter;
+  const [endDate, setEndDate] = useState<string>();
   const { dataDate } = useShownPublication();
-  const { data, error } = useDividendSchedule(buildQuery(range, dataDate));
+  const { data, error, isPlaceholderData } = useDividendSchedule(buildScheduleQuery(filter, dataDate, endDate));
+  const inputs = { kinds: ["dividends"], dayCount: Infinity, market } as const;
+  const isIncomplete = useMissingReports(inputs).length > 0;
   const watchedCodes = new Set(useWatchItems().map(({ code }) => code));
-  const matchingEvents = data?.rows.filter(({ code }) => !isWatchlistOnly || watchedCodes.has(code));
-  const events = matchingEvents && orderEvents(matchingEvents, range);
+  const events = data?.rows.filter(({ code }) => !isWatchlistOnly || watchedCodes.has(code));
+  const items = events && buildTimelineItems(events, range);
+  const sequence = buildSequence(
+    t("dividends.views.schedule"),
+    items?.filter((item) => item.type === "event"),
+  );
+
+  function renderEmptyState(): ReactElement | undefined {
+    const action = { label: t("dividends.showAllStocks"), onPress: () => onChange({ isWatchlistOnly: false }) };
+    if (isWatchlistOnly && watchedCodes.size === 0) {
+      return (
+        <StateMessage
+          icon="star-outline"
+          title={t("dividends.emptyWatchlist")}
+          hint={t("dividends.emptyWatchlistHint")}
+          action={action}
+        />
+      );
+    }
+    if (isIncomplete) return <MissingDataState />;
+    return isWatchlistOnly ? (
+      <StateMessage icon="star-outline" title={t("dividends.noWatchedEvents")} action={action} />
+    ) : undefined;
+  }
 
   return (
-    <>
-      <View style={[layout.spreadRow, layout.screenMargin]}>
-        <SegmentedControl
-          variant="pills"
-          values={RANGES}
-          selected={range}
-          getLabel={(name) => t(`dividends.ranges.${name}`)}
-          onSelect={(name) => updateFilter({ range: name })}
-        />
-        <Chip
-          icon={isWatchlistOnly ? "star" : "star-outline"}
-          label={t("dividends.watchlistOnly")}
-          isActive={isWatchlistOnly}
-          onPress={() => updateFilter({ isWatchlistOnly: !isWatchlistOnly })}
-        />
-      </View>
-      <DataList
-        items={events}
-        error={error}
-        filter={filter}
-        renderItem={({ item, index }) => (
-          <TimelineEntry event={item} isFirstOfDate={events?.[index - 1]?.exDate !== item.exDate} />
-        )}
-      />
-    </>
+    <DataList
+      items={items}
+      error={error}
+      filter={[filter, endDate]}
+      isPlaceholderData={isPlaceholderData}
+      header={
+        <>
+          <TimelineFilterBar filter={filter} onChange={onChange} endDate={endDate} onSelectEndDate={setEndDate} />
+          <ListNotice {...inputs} effect={t("listGaps.schedule")} />
+          <RestrictionNotice market={market} />
+        </>
+      }
+      emptyState={renderEmptyState()}
+      getItemType={({ type }) => type}
+      stickyHeaderIndices={items?.flatMap(({ type }, index) => (type === "heading" ? [index] : []))}
+      renderItem={({ item, target }) =>
+        item.type === "heading" ? (
+          <TimelineDate heading={item} isPinned={target === "StickyHeader"} />
+        ) : (
+          <TimelineEntry event={item} sequence={sequence} />
+        )
+      }
+    />
   );
 }

@@ -1,23 +1,51 @@
-import type { YieldQuery, YieldRow } from "@lotwise/core";
+import type { MarketFilter, YieldRow } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/AppText";
-import { DataList } from "@/components/DataList";
+import { AppText, ColumnText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
 import { ChipRow } from "@/components/ChipRow";
+import { DataList } from "@/components/DataList";
+import { ListNotice, MissingDataState, RestrictionNotice } from "@/components/ListNotices";
 import { MarketFilterChips } from "@/components/MarketFilterChips";
 import { ColumnTitle, NumberColumn, PRICE_COLUMN_WIDTH, PriceColumn } from "@/components/NumberColumn";
 import { StockListHeader, StockListRow } from "@/components/StockListRow";
-import { useFilter } from "@/hooks/useFilter";
+import { WatchedMark } from "@/components/WatchedMark";
 import { useDividendYields } from "@/hooks/useMarketData";
-import { describeYieldBasis, formatYearlyCash } from "@/utils/dividendText";
+import { useMissingReports } from "@/hooks/useMissingReports";
+import type { StockSequence } from "@/services/stockNavigation";
+import { describeYieldBasis, describeYieldTiming, formatYearlyCash, getYieldTiming } from "@/utils/dividendText";
 import { formatPercent } from "@/utils/formatNumber";
+import type { FilterProps } from "@/utils/listFilters";
+import { buildSequence } from "@/utils/stockSequence";
 
-const YIELD_COLUMN_WIDTH = 92;
+const YIELD_COLUMN_WIDTH = 66;
 
-function YieldListRow({ row, rank, dataDate }: { row: YieldRow; rank: number; dataDate: string }): ReactElement {
+interface YieldListRowProps {
+  row: YieldRow;
+  rank: number;
+  dataDate: string;
+  sequence: StockSequence;
+}
+
+function YieldTimingLabel({ row, dataDate }: Pick<YieldListRowProps, "row" | "dataDate">): ReactElement {
+  const { t } = useTranslation();
+  const timing = getYieldTiming(row, dataDate);
+  const label = describeYieldTiming(t, row, dataDate);
+  if (timing === "past") return <ColumnText variant="caption">{label}</ColumnText>;
+  return <Badge label={label} variant={timing === "upcoming" ? "tinted" : "warning"} />;
+}
+
+function YieldListRow({ row, rank, dataDate, sequence }: YieldListRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <StockListRow stock={row} rank={rank} subtitle={`${row.code} · ${describeYieldBasis(t, row)}`}>
+    <StockListRow
+      stock={row}
+      sequence={sequence}
+      rank={rank}
+      nameAdornment={<WatchedMark code={row.code} />}
+      subtitle={`${row.code} · ${describeYieldBasis(t, row)}`}
+      badges={<YieldTimingLabel row={row} dataDate={dataDate} />}
+    >
       <PriceColumn stock={row} dataDate={dataDate} />
       <NumberColumn
         width={YIELD_COLUMN_WIDTH}
@@ -29,30 +57,38 @@ function YieldListRow({ row, rank, dataDate }: { row: YieldRow; rank: number; da
   );
 }
 
-export function YieldRanking(): ReactElement {
+export function YieldRanking({ filter: { market, securityType }, onChange }: FilterProps<MarketFilter>): ReactElement {
   const { t } = useTranslation();
-  const [filter, updateFilter] = useFilter<YieldQuery>({});
-  const { data, error } = useDividendYields(filter);
-  const header = (
-    <>
-      <ChipRow>
-        <MarketFilterChips filter={filter} onChange={updateFilter} />
-      </ChipRow>
-      <AppText variant="caption">{t("dividends.yieldNote")}</AppText>
-      <StockListHeader>
-        <ColumnTitle width={PRICE_COLUMN_WIDTH} title={t("columns.close")} />
-        <ColumnTitle width={YIELD_COLUMN_WIDTH} title={t("dividends.yieldColumn")} />
-      </StockListHeader>
-    </>
-  );
+  const query = { market, securityType };
+  const { data, error, isPlaceholderData } = useDividendYields(query);
+  const inputs = { kinds: ["dividends", "priceEvents"], dayCount: Infinity, market } as const;
+  const isIncomplete = useMissingReports(inputs).length > 0;
+  const sequence = buildSequence(t("dividends.views.yield"), data?.rows);
   return (
     <DataList
       items={data?.rows}
       error={error}
-      filter={filter}
-      header={header}
+      filter={query}
+      isPlaceholderData={isPlaceholderData}
+      header={
+        <>
+          <ChipRow>
+            <MarketFilterChips filter={query} onChange={onChange} />
+          </ChipRow>
+          <AppText variant="caption">{t("dividends.yieldNote", { adjustedNote: t("dividends.adjustedNote") })}</AppText>
+          <ListNotice {...inputs} effect={t("listGaps.yields")} />
+          <RestrictionNotice market={market} />
+        </>
+      }
+      columnTitles={
+        <StockListHeader>
+          <ColumnTitle width={PRICE_COLUMN_WIDTH} title={t("columns.close")} />
+          <ColumnTitle width={YIELD_COLUMN_WIDTH} title={t("dividends.yieldColumn")} />
+        </StockListHeader>
+      }
+      emptyState={isIncomplete ? <MissingDataState /> : undefined}
       renderItem={({ item, index }) =>
-        data ? <YieldListRow row={item} rank={index + 1} dataDate={data.dataDate} /> : null
+        data && <YieldListRow row={item} rank={index + 1} dataDate={data.dataDate} sequence={sequence} />
       }
     />
   );

@@ -1,29 +1,26 @@
 import type { LendingQuery } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { ColumnText } from "@/components/AppText";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
 import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
 import { MarketFilterChips } from "@/components/MarketFilterChips";
 import { OptionList } from "@/components/OptionList";
+import { SegmentedControl } from "@/components/SegmentedControl";
 import { LENDING_SECTIONS } from "@/constants/lending";
 import { useSheet } from "@/contexts/sheet-context";
-import { useShownPublication } from "@/hooks/useSync";
-import { formatDate } from "@/utils/formatDate";
+import { getLendingSection } from "@/utils/lendingKeys";
+import type { FilterProps } from "@/utils/listFilters";
 
-interface LendingFilterBarProps {
-  filter: LendingQuery;
-  onChange: (changes: Partial<LendingQuery>) => void;
-}
-
-export function LendingFilterBar({ filter, onChange }: LendingFilterBarProps): ReactElement {
+export function LendingFilterBar({ filter, onChange }: FilterProps<LendingQuery>): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheet();
-  const { dataDate, lendingDate } = useShownPublication();
+  const section = getLendingSection(filter.sort);
   const isDescending = filter.dir === "DESC";
   const sortTitle = t("lending.sortTitle");
-  const sortOptions = LENDING_SECTIONS.map(({ name, keys }) => (
+  // The sheet starts with the current section, so that its keys need no scrolling.
+  const sortOptions = [section, ...LENDING_SECTIONS.filter((other) => other !== section)].map(({ name, keys }) => (
     <OptionList
       key={name}
       heading={t(`lending.sections.${name}`)}
@@ -37,6 +34,13 @@ export function LendingFilterBar({ filter, onChange }: LendingFilterBarProps): R
 
   return (
     <View>
+      <SegmentedControl
+        values={LENDING_SECTIONS.map(({ keys }) => keys[0])}
+        selected={section.keys[0]}
+        getLabel={(key) => t(`lending.segments.${getLendingSection(key).name}`)}
+        onSelect={(sort) => onChange({ sort })}
+        style={styles.sections}
+      />
       <ChipRow>
         <Chip
           isActive
@@ -52,12 +56,11 @@ export function LendingFilterBar({ filter, onChange }: LendingFilterBarProps): R
         />
         <MarketFilterChips filter={filter} onChange={onChange} />
       </ChipRow>
-      <ColumnText variant="caption">{t(`lending.keys.${filter.sort}.description`)}</ColumnText>
-      {lendingDate !== null && lendingDate !== dataDate && (
-        <ColumnText variant="caption" color="warningText">
-          {t("lending.lagging", { date: formatDate(lendingDate) })}
-        </ColumnText>
-      )}
+      <AppText variant="caption">{t(`lending.keys.${filter.sort}.description`)}</AppText>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  sections: { marginBottom: 4 },
+});

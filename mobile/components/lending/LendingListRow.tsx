@@ -1,38 +1,28 @@
 import type { LendingKey, LendingRow } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ColumnTitle, NumberColumn } from "@/components/NumberColumn";
+import { ColumnTitle, NumberColumn, PRICE_COLUMN_WIDTH, PriceColumn } from "@/components/NumberColumn";
 import { StockListHeader, StockListRow } from "@/components/StockListRow";
-import { LENDING_SECTIONS } from "@/constants/lending";
-import { useColumnScale, useContentWidth } from "@/hooks/useLayout";
+import { WatchedMark } from "@/components/WatchedMark";
+import { useShownPublication } from "@/hooks/useSync";
+import type { StockSequence } from "@/services/stockNavigation";
+import { formatMonthDay } from "@/utils/formatDate";
+import { getRelatedKey } from "@/utils/lendingKeys";
 import { formatLendingValue } from "@/utils/lendingText";
 
-const COLUMN_WIDTH = 74;
-const NARROW_COLUMN_WIDTH = 56;
-const MIN_WIDTH_FOR_THREE_COLUMNS = 360;
+const KEY_COLUMN_WIDTH = 94;
 
-/** The sorted key, then the leading keys of its report, as many as fit. */
-function useColumns(sortKey: LendingKey): { key: LendingKey; width: number }[] {
-  const availableWidth = useContentWidth() / useColumnScale();
-  const relatedKeys = LENDING_SECTIONS.find(({ keys }) => keys.includes(sortKey))?.keys ?? [];
-  return [...new Set([sortKey, ...relatedKeys])]
-    .slice(0, availableWidth >= MIN_WIDTH_FOR_THREE_COLUMNS ? 3 : 2)
-    .map((key) => ({ key, width: key === "capitalRatio" ? NARROW_COLUMN_WIDTH : COLUMN_WIDTH }));
-}
-
+/** The close is the data date's, so its title has that date while the screen's header has an earlier one. */
 export function LendingListHeader({ sortKey }: { sortKey: LendingKey }): ReactElement {
   const { t } = useTranslation();
-  const columns = useColumns(sortKey);
+  const { dataDate, lendingDate } = useShownPublication();
+  const closeTitle =
+    lendingDate === dataDate ? t("columns.close") : `${formatMonthDay(dataDate)}\n${t("columns.close")}`;
+  const keyTitles = [sortKey, getRelatedKey(sortKey)].map((key) => t(`lending.keys.${key}.column`));
   return (
     <StockListHeader>
-      {columns.map(({ key, width }) => (
-        <ColumnTitle
-          key={key}
-          width={width}
-          title={t(`lending.keys.${key}.column`)}
-          color={key === sortKey ? "primary" : "secondaryText"}
-        />
-      ))}
+      <ColumnTitle width={PRICE_COLUMN_WIDTH} title={closeTitle} />
+      <ColumnTitle width={KEY_COLUMN_WIDTH} title={keyTitles.join(" /\n")} />
     </StockListHeader>
   );
 }
@@ -41,20 +31,22 @@ interface LendingListRowProps {
   row: LendingRow;
   rank: number;
   sortKey: LendingKey;
+  /** The day of the closes. */
+  dataDate: string;
+  sequence: StockSequence;
 }
 
-export function LendingListRow({ row, rank, sortKey }: LendingListRowProps): ReactElement {
-  const columns = useColumns(sortKey);
+export function LendingListRow({ row, rank, sortKey, dataDate, sequence }: LendingListRowProps): ReactElement {
+  const relatedKey = getRelatedKey(sortKey);
   return (
-    <StockListRow stock={row} rank={rank}>
-      {columns.map(({ key, width }) => (
-        <NumberColumn
-          key={key}
-          width={width}
-          value={formatLendingValue(key, row[key])}
-          isEmphasized={key === sortKey}
-        />
-      ))}
+    <StockListRow stock={row} sequence={sequence} rank={rank} nameAdornment={<WatchedMark code={row.code} />}>
+      <PriceColumn stock={row} dataDate={dataDate} />
+      <NumberColumn
+        width={KEY_COLUMN_WIDTH}
+        value={formatLendingValue(sortKey, row[sortKey])}
+        color="primary"
+        detail={formatLendingValue(relatedKey, row[relatedKey])}
+      />
     </StockListRow>
   );
 }

@@ -1,44 +1,82 @@
-import { INSTITUTIONS, marketQuerySchema, sumMarketTotals } from "@lotwise/core";
+import { findIndexRecord, INSTITUTIONS } from "@lotwise/core";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ColumnText } from "@/components/AppText";
+import { AppText, ColumnText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { layout } from "@/constants/layout";
 import { useAmountFormat } from "@/hooks/useAmountFormat";
 import { useMarketOverview } from "@/hooks/useMarketData";
+import { useMissingReports } from "@/hooks/useMissingReports";
+import { formatDecimal, formatSigned, formatSignedPercent } from "@/utils/formatNumber";
+import type { RankingFilter } from "@/utils/listFilters";
+import { describeMissingReports } from "@/utils/missingReports";
 import { getHeroSignColor } from "@/utils/signColor";
 
-const DEFAULT_QUERY = marketQuerySchema.parse({});
+interface HeroFigureProps {
+  label: string;
+  value: number | null;
+  formatValue: (value: number | null) => string;
+}
 
-/** The listed market's official totals of the data date. */
-export function MarketHeroCard(): ReactElement {
-  const { t } = useTranslation();
-  const { formatMarketTotal } = useAmountFormat();
-  const { data } = useMarketOverview(DEFAULT_QUERY);
+function HeroFigure({ label, value, formatValue }: HeroFigureProps): ReactElement {
   return (
-    <Touchable accessibilityHint={t("market.title")} onPress={() => router.navigate("/market")} style={styles.target}>
-      <Card isHero style={[layout.row, styles.card]}>
-        <View style={[layout.spreadRow, styles.totals]}>
-          {INSTITUTIONS.map((group, index) => {
-            const amount = data ? sumMarketTotals(data.totals, "LISTED", group, [data.dataDate]) : null;
-            const groupName = t(`groups.${group}`);
-            return (
-              <View key={group}>
-                <ColumnText variant="caption" color="heroSecondaryText">
-                  {index === 0 ? t("market.listedGroup", { group: groupName }) : groupName}
-                </ColumnText>
-                <ColumnText variant="section" color={getHeroSignColor(amount)}>
-                  {formatMarketTotal(amount)}
-                </ColumnText>
-              </View>
-            );
-          })}
+    <View>
+      <ColumnText variant="caption" color="heroSecondaryText">
+        {label}
+      </ColumnText>
+      <ColumnText variant="row" color={getHeroSignColor(value)}>
+        {formatValue(value)}
+      </ColumnText>
+    </View>
+  );
+}
+
+/** One market's index and official totals over the ranking's period. The two markets' totals are never added. */
+export function MarketHeroCard({ filter }: { filter: RankingFilter }): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortTotal } = useAmountFormat();
+  const { date, group, period, market = "LISTED" } = filter;
+  const query = { group, period, date };
+  const { data } = useMarketOverview(query);
+  const missingReports = useMissingReports({ kinds: ["indices", "marketTotals"], dayCount: period, market, date });
+  const summary = data?.markets[market];
+  const index = data && findIndexRecord(data.indices, market, data.dataDate);
+  return (
+    <Touchable onPress={() => router.navigate({ pathname: "/market", params: query })} style={styles.target}>
+      <Card isHero style={styles.card}>
+        <View style={[layout.row, styles.titleLine]}>
+          <ColumnText variant="label" color="heroText" style={layout.fill}>
+            {t("market.heroTitle", { market: t(`markets.${market}`), period: t(`periods.${period}`) })}
+          </ColumnText>
+          <ColumnText variant="caption" color="heroSecondaryText">
+            {t("market.title")}
+          </ColumnText>
+          <Icon name="chevron-forward" size={13} color="heroSecondaryText" />
         </View>
-        <Icon name="chevron-forward" size={16} color="heroText" />
+        <View style={[layout.spreadRow, styles.figures]}>
+          <HeroFigure
+            label={`${t(`market.indices.${market}.shortName`)} ${formatDecimal(index?.close ?? null, market === "OTC" ? 2 : 0)}`}
+            value={summary?.indexChangePct ?? null}
+            formatValue={formatSignedPercent}
+          />
+          {INSTITUTIONS.map((institution) => (
+            <HeroFigure
+              key={institution}
+              label={t(`groups.${institution}`)}
+              value={summary?.netAmounts[institution] ?? null}
+              formatValue={(amount) => formatSigned(amount, formatShortTotal)}
+            />
+          ))}
+        </View>
+        {missingReports.length > 0 && (
+          <AppText variant="caption" color="heroWarningText">
+            {describeMissingReports(t, missingReports)}
+          </AppText>
+        )}
       </Card>
     </Touchable>
   );
@@ -46,6 +84,7 @@ export function MarketHeroCard(): ReactElement {
 
 const styles = StyleSheet.create({
   target: { marginBottom: 10 },
-  card: { paddingVertical: 10, paddingRight: 8 },
-  totals: { flex: 1, flexWrap: "wrap" },
+  card: { gap: 2, paddingVertical: 9 },
+  titleLine: { gap: 2 },
+  figures: { flexWrap: "wrap", columnGap: 6 },
 });

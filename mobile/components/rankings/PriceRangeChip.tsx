@@ -7,7 +7,7 @@ import { Chip } from "@/components/Chip";
 import { FieldError, TextField } from "@/components/TextField";
 import { layout } from "@/constants/layout";
 import { useSheet } from "@/contexts/sheet-context";
-import { formatDecimal } from "@/utils/formatNumber";
+import { formatPriceRange } from "@/utils/filterText";
 
 const BOUNDS = ["priceMin", "priceMax"] as const;
 const MAX_INPUT_LENGTH = 12;
@@ -62,17 +62,11 @@ function PriceRangeForm({ range, onChange }: PriceRangeProps): ReactElement {
   );
 }
 
-function formatRange({ priceMin, priceMax }: PriceRange): string | null {
-  const formatBound = (price: number): string => formatDecimal(price, 0, 2);
-  if (priceMin === undefined) return priceMax === undefined ? null : `≤ ${formatBound(priceMax)}`;
-  return priceMax === undefined ? `≥ ${formatBound(priceMin)}` : `${formatBound(priceMin)}–${formatBound(priceMax)}`;
-}
-
 export function PriceRangeChip(props: PriceRangeProps): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const title = t("priceRange.title");
-  const rangeText = formatRange(props.range);
+  const rangeText = formatPriceRange(props.range);
   return (
     <Chip
       label={rangeText ?? t("priceRange.chip")}

@@ -1,27 +1,25 @@
-import { RANKING_SORTS, type RankingsQuery, SIDES } from "@lotwise/core";
+import { RANKING_SORTS, SIDES } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/AppText";
+import { Chip } from "@/components/Chip";
 import { ChipRow } from "@/components/ChipRow";
-import { MarketFilterChips } from "@/components/MarketFilterChips";
+import { GroupControl, PeriodControl } from "@/components/FlowControls";
+import { MarketChip, SecurityTypeChip } from "@/components/MarketFilterChips";
 import { OptionChip } from "@/components/OptionChip";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { layout } from "@/constants/layout";
-import { GroupControl, PeriodControl } from "@/components/FlowControls";
+import type { FilterProps, RankingFilter } from "@/utils/listFilters";
 import { PriceRangeChip } from "./PriceRangeChip";
 
-interface RankingFilterBarProps {
-  filter: RankingsQuery;
-  onChange: (changes: Partial<RankingsQuery>) => void;
-}
-
-export function RankingFilterBar({ filter, onChange }: RankingFilterBarProps): ReactElement {
+export function RankingFilterBar({ filter, onChange }: FilterProps<RankingFilter>): ReactElement {
   const { t } = useTranslation();
+  const { isOwnAccountOnly } = filter;
   return (
-    <View style={styles.bar}>
-      <GroupControl selected={filter.group} onSelect={(group) => onChange({ group })} />
-      <View style={layout.spreadRow}>
-        <PeriodControl selected={filter.period} onSelect={(period) => onChange({ period })} />
+    <View>
+      <View style={[layout.wrappingRow, styles.segments]}>
+        <GroupControl selected={filter.group} onSelect={(group) => onChange({ group })} style={styles.groups} />
         <SegmentedControl
           values={SIDES}
           selected={filter.side}
@@ -32,6 +30,17 @@ export function RankingFilterBar({ filter, onChange }: RankingFilterBarProps): R
         />
       </View>
       <ChipRow>
+        <PeriodControl selected={filter.period} onSelect={(period) => onChange({ period })} />
+      </ChipRow>
+      <ChipRow>
+        {filter.group === "DEALER" && (
+          <Chip
+            icon={isOwnAccountOnly ? "checkbox" : "square-outline"}
+            label={t("rankings.ownAccountOnly")}
+            isActive={isOwnAccountOnly}
+            onPress={() => onChange({ isOwnAccountOnly: !isOwnAccountOnly })}
+          />
+        )}
         <OptionChip
           title={t("rankings.sortTitle")}
           values={RANKING_SORTS}
@@ -40,14 +49,18 @@ export function RankingFilterBar({ filter, onChange }: RankingFilterBarProps): R
           getDescription={(sort) => t(`rankings.sorts.${sort}.description`)}
           onSelect={(sort) => onChange({ sort })}
         />
-        <MarketFilterChips filter={filter} onChange={onChange} />
+        <MarketChip filter={filter} onChange={onChange} />
+        {/* No ETF has an industry. */}
+        {filter.industry === undefined && <SecurityTypeChip filter={filter} onChange={onChange} />}
         <PriceRangeChip range={filter} onChange={onChange} />
       </ChipRow>
+      {filter.sort === "STREAK" && <AppText variant="caption">{t("rankings.streakNote")}</AppText>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 6 },
-  sides: { minWidth: 120 },
+  segments: { rowGap: 6, marginBottom: 4 },
+  groups: { flexGrow: 2 },
+  sides: { flexGrow: 1 },
 });

@@ -1,33 +1,69 @@
-import type { RankingsQuery } from "@lotwise/core";
 import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { DataList } from "@/components/DataList";
-import { useFilter } from "@/hooks/useFilter";
+import { ListNotice, MissingDataState, OmittedMarketNotice, RestrictionNotice } from "@/components/ListNotices";
+import { StateMessage } from "@/components/StateMessage";
 import { useRankings } from "@/hooks/useMarketData";
+import { useNewTopCodes } from "@/hooks/useNewTopCodes";
+import { useShownPublication } from "@/hooks/useSync";
+import { describeRankingsQuery, getRankingTitle } from "@/utils/filterText";
+import { buildRankingsQuery, type FilterProps, type RankingFilter } from "@/utils/listFilters";
+import { countStoredDays, listMarketsWithoutIssuedShares } from "@/utils/listGaps";
+import { buildSequence } from "@/utils/stockSequence";
 import { RankingFilterBar } from "./RankingFilterBar";
 import { RankingListHeader, RankingListRow } from "./RankingListRow";
 
-interface RankingListProps {
-  initialFilter: RankingsQuery;
-  header?: ReactNode;
-}
+export function RankingList({
+  filter,
+  onChange,
+  header,
+}: FilterProps<RankingFilter> & { header?: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const query = buildRankingsQuery(filter);
+  const { date, market, period, sort } = query;
+  const { data, error, isPlaceholderData } = useRankings(query);
+  const newTopCodes = useNewTopCodes(query);
+  const publication = useShownPublication();
+  const storedDayCount = countStoredDays(publication, date);
+  const omittedMarkets = sort === "CAPITAL_PCT" ? listMarketsWithoutIssuedShares(publication, market) : [];
+  const sequence = buildSequence(getRankingTitle(t, query), data?.rows);
 
-export function RankingList({ initialFilter, header }: RankingListProps): ReactElement {
-  const [filter, updateFilter] = useFilter(initialFilter);
-  const { data, error } = useRankings(filter);
+  function renderEmptyState(): ReactElement | undefined {
+    if (period > storedDayCount) {
+      const title = t("listGaps.shortHistory", { count: storedDayCount });
+      return <StateMessage icon="hourglass-outline" title={title} hint={t("listGaps.shortHistoryHint")} />;
+    }
+    return omittedMarkets.length > 0 ? <MissingDataState /> : undefined;
+  }
+
   return (
     <DataList
       items={data?.rows}
       error={error}
-      filter={filter}
+      filter={query}
+      isPlaceholderData={isPlaceholderData}
       header={
         <>
           {header}
-          <RankingFilterBar filter={filter} onChange={updateFilter} />
-          <RankingListHeader sort={filter.sort} />
+          <RankingFilterBar filter={filter} onChange={onChange} />
+          <OmittedMarketNotice kinds={["holdings"]} market={market} omittedMarkets={omittedMarkets} />
+          {query.industry && <ListNotice kinds={["companies"]} market={market} effect={t("listGaps.industries")} />}
+          <RestrictionNotice market={market} date={date} />
         </>
       }
+      filterSummary={describeRankingsQuery(t, query)}
+      columnTitles={<RankingListHeader sort={sort} />}
+      emptyState={renderEmptyState()}
       renderItem={({ item }) =>
-        data ? <RankingListRow row={item} sort={filter.sort} dataDate={data.dataDate} /> : null
+        data && (
+          <RankingListRow
+            row={item}
+            query={query}
+            dataDate={data.dataDate}
+            isNew={newTopCodes.includes(item.code)}
+            sequence={sequence}
+          />
+        )
       }
     />
   );

@@ -1,23 +1,24 @@
-import type { RankingRow, RankingSort } from "@lotwise/core";
+import type { RankingRow, RankingSort, RankingsQuery } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Badge } from "@/components/Badge";
 import { ColumnTitle, NumberColumn, PRICE_COLUMN_WIDTH, PriceColumn } from "@/components/NumberColumn";
 import { StockListHeader, StockListRow } from "@/components/StockListRow";
+import { WatchedMark } from "@/components/WatchedMark";
 import { useAmountFormat } from "@/hooks/useAmountFormat";
+import type { StockSequence } from "@/services/stockNavigation";
 import { formatSignedLots, formatSignedPercent } from "@/utils/formatNumber";
 import { describeStreak } from "@/utils/markerText";
 import { getSignColor } from "@/utils/signColor";
 
-const FLOW_COLUMN_WIDTH = 98;
-const MIN_BADGE_STREAK_DAYS = 2;
+const FLOW_COLUMN_WIDTH = 94;
 
 /** The sorted figure comes first. */
 const FLOW_COLUMNS = {
-  SHARES: { title: "rankings.lotsAndAmount", value: "lots", detail: "amount" },
-  STREAK: { title: "rankings.lotsAndAmount", value: "lots", detail: "amount" },
-  AMOUNT: { title: "rankings.amountAndLots", value: "amount", detail: "lots" },
-  CAPITAL_PCT: { title: "rankings.capitalAndLots", value: "capital", detail: "lots" },
+  SHARES: { value: "lots", detail: "amount" },
+  STREAK: { value: "lots", detail: "amount" },
+  AMOUNT: { value: "amount", detail: "lots" },
+  CAPITAL_PCT: { value: "capital", detail: "lots" },
 } as const;
 
 export function RankingListHeader({ sort }: { sort: RankingSort }): ReactElement {
@@ -26,42 +27,59 @@ export function RankingListHeader({ sort }: { sort: RankingSort }): ReactElement
   return (
     <StockListHeader>
       <ColumnTitle width={PRICE_COLUMN_WIDTH} title={t("columns.close")} />
-      <ColumnTitle width={FLOW_COLUMN_WIDTH} title={t(FLOW_COLUMNS[sort].title, { unit: unitLabel })} />
+      <ColumnTitle width={FLOW_COLUMN_WIDTH} title={t(`rankings.sorts.${sort}.column`, { unit: unitLabel })} />
     </StockListHeader>
   );
 }
 
+interface RankingListRowProps {
+  row: RankingRow;
+  query: RankingsQuery;
+  dataDate: string;
+  /** Whether the stock entered the top of the ranking on `dataDate`. */
+  isNew: boolean;
+  sequence: StockSequence;
+}
+
 export function RankingListRow({
   row,
-  sort,
+  query: { sort, date },
   dataDate,
-}: {
-  row: RankingRow;
-  sort: RankingSort;
-  dataDate: string;
-}): ReactElement {
+  isNew,
+  sequence,
+}: RankingListRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatAmount } = useAmountFormat();
+  const netShares = sort === "STREAK" ? row.streakNetShares : row.netShares;
+  const netAmount = sort === "STREAK" ? row.streakNetAmount : row.netAmount;
   const figures = {
-    lots: formatSignedLots(row.netShares),
-    amount: formatAmount(row.netAmount),
+    lots: formatSignedLots(netShares),
+    amount: formatAmount(netAmount),
     capital: formatSignedPercent(row.netCapitalPct),
   };
   const { value, detail } = FLOW_COLUMNS[sort];
-  const hasBadge = sort === "STREAK" || Math.abs(row.streakDays) >= MIN_BADGE_STREAK_DAYS;
+  // A streak of one day reads "today", which a past day is not.
+  const hasStreakBadge = Math.abs(row.streakDays) > 1 || (sort === "STREAK" && date === undefined);
   return (
     <StockListRow
       stock={row}
+      sequence={sequence}
       rank={row.rank}
+      nameAdornment={
+        <>
+          <WatchedMark code={row.code} />
+          {isNew && <Badge variant="filled" label={t("rankings.newToTop")} />}
+        </>
+      }
       subtitle={row.code}
-      badges={hasBadge && <Badge label={describeStreak(t, row.streakDays)} />}
+      badges={hasStreakBadge && <Badge label={describeStreak(t, row.streakDays)} />}
     >
       <PriceColumn stock={row} dataDate={dataDate} />
       <NumberColumn
         width={FLOW_COLUMN_WIDTH}
         value={figures[value]}
         detail={figures[detail]}
-        color={getSignColor(sort === "AMOUNT" ? row.netAmount : row.netShares)}
+        color={getSignColor(sort === "AMOUNT" ? netAmount : netShares)}
       />
     </StockListRow>
   );
