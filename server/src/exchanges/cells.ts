@@ -7,10 +7,12 @@ export const ROC_YEAR_OFFSET = 1911;
 
 const INTEGER_PATTERN = /^[+-]?\d{1,15}$/;
 const DECIMAL_PATTERN = /^[+-]?\d{1,15}(\.\d+)?$/;
-/** Blank, dashes, or wording such as 除息, 尚未公告 and 註4. */
-const NO_VALUE_PATTERN = /^(-*|\p{Script=Han}+\d?)$/u;
-/** 115/09/29, 115年09月29日 or 1150929. */
-const ROC_DATE_PATTERN = /^(\d{2,3})[/年]?(\d\d)[/月]?(\d\d)日?$/;
+/** Blank, dashes, N/A, null, or wording such as 除息, 尚未公告 and 註4. */
+const NO_VALUE_PATTERN = /^(-*|N\/A|null|\p{Script=Han}+\d?)$/u;
+/** 115/09/29, 115.09.29, 115年09月29日 or 1150929. */
+const ROC_DATE_PATTERN = /^(\d{2,3})[/.年]?(\d\d)[/.月]?(\d\d)日?$/;
+/** 2026/09/29 or 20260929. */
+const WESTERN_DATE_PATTERN = /^(\d{4})\/?(\d\d)\/?(\d\d)$/;
 
 function createCellError(expectedForm: string, cell: unknown): ReportFormatError {
   return new ReportFormatError(`expected ${expectedForm}, received ${JSON.stringify(cell ?? null).slice(0, 40)}`);
@@ -63,6 +65,16 @@ export function parseRocDate(cell: unknown): string {
 
 export function parseOptionalRocDate(cell: unknown): string | null {
   return hasNoValue(cell) ? null : parseRocDate(cell);
+}
+
+export function parseWesternDate(cell: unknown): string {
+  const [, year = "", month = "", day = ""] = WESTERN_DATE_PATTERN.exec(parseText(cell)) ?? [];
+  if (!isExists(Number(year), Number(month) - 1, Number(day))) throw createCellError("a date", cell);
+  return `${year}-${month}-${day}`;
+}
+
+export function formatSlashedDate(date: string): string {
+  return date.replaceAll("-", "/");
 }
 
 export function formatCompactDate(date: string): string {

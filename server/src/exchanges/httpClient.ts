@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import ky from "ky";
 import PQueue from "p-queue";
-import { ExchangeBlockedError } from "./errors";
+import { ExchangeBlockedError, ReportFormatError } from "./errors";
+import { readReportBody } from "./httpResponse";
 import type { ExchangeRequest } from "./reportSource";
 
 const DEFAULT_REQUEST_DELAY_MS = 4000;
@@ -9,10 +10,6 @@ const DEFAULT_REQUEST_DELAY_MS = 4000;
 const DEFAULT_TIMEOUT_MS = 60_000;
 const RETRY_LIMIT = 2;
 const USER_AGENT = "Mozilla/5.0 (compatible; Lotwise)";
-
-/** These arrive with status 200, or 307 for a block page. */
-const BLOCK_PAGE_PATTERN = /FOR SECURITY REASONS|查詢過於頻繁/;
-const BUSY_PATTERN = /系統忙碌中|線上人數過多/;
 
 export interface HttpClientOptions {
   /** Replaces the origin of every request, for a mirror or a replay server. */
@@ -22,28 +19,41 @@ export interface HttpClientOptions {
   timeoutMs?: number;
 }
 
-export type FetchText = (request: ExchangeRequest, signal: AbortSignal) => Promise<string>;
+export type FetchBody = (request: ExchangeRequest, signal: AbortSignal) => Promise<Buffer>;
 
 /** Reads the body inside ky's attempt, so that the timeout and the retries cover it too. */
 async function fetchWholeResponse(input: RequestInfo | URL, init?: RequestInit): Promise<Response> {
-  const response = await fetch(input, init);
-  const text = await response.text();
-  if (BLOCK_PAGE_PATTERN.test(text)) throw new ExchangeBlockedError(`block page with status ${response.status}`);
-  if (BUSY_PATTERN.test(text)) throw new Error("the exchange reports that it is busy");
-  return new Response(text, { status: response.status });
+  try {
+    return new Response(await readReportBody(await fetch(input, init)));
+  } catch (error) {
+    // fetch reports every network error, before or within the body, as a TypeError.
+    if (!(error instanceof TypeError)) throw error;
+    throw new ExchangeBlockedError("connection failed", { cause: error.cause ?? error, isAmbiguous: true });
+  }
+}
+
+/** For one request. A transient failure is retried up to the limit, and an ambiguous refusal once. */
+function createRetryPredicate(signal: AbortSignal): (state: { error: Error }) => boolean {
+  let hasBeenRefused = false;
+  return ({ error }) => {
+    if (signal.aborted || hasBeenRefused || error instanceof ReportFormatError) return false;
+    if (!(error instanceof ExchangeBlockedError)) return true;
+    hasBeenRefused = true;
+    return error.isAmbiguous;
+  };
 }
 
 /** Sends one request at a time. Create one client per exchange. */
-export function createHttpClient(options: HttpClientOptions = {}): FetchText {
+export function createHttpClient(options: HttpClientOptions = {}): FetchBody {
   const { origin, requestDelayMs = DEFAULT_REQUEST_DELAY_MS, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const queue = new PQueue({ concurrency: 1 });
   let nextRequestTime = 0;
 
-  async function sendRequest({ url, searchParams, form }: ExchangeRequest, signal: AbortSignal): Promise<string> {
+  async function sendRequest({ url, searchParams, form }: ExchangeRequest, signal: AbortSignal): Promise<Buffer> {
     const delayMs = nextRequestTime - performance.now();
     if (delayMs > 0) await sleep(delayMs, undefined, { signal });
     try {
-      return await ky(origin === undefined ? url : new URL(new URL(url).pathname, origin), {
+      const response = await ky(origin === undefined ? url : new URL(new URL(url).pathname, origin), {
         method: form ? "post" : "get",
         searchParams,
         body: form && new URLSearchParams(form),
@@ -56,9 +66,10 @@ export function createHttpClient(options: HttpClientOptions = {}): FetchText {
           limit: RETRY_LIMIT,
           methods: ["get", "post"],
           delay: (attemptCount) => attemptCount * requestDelayMs,
-          shouldRetry: ({ error }) => !(error instanceof ExchangeBlockedError) && !signal.aborted,
+          shouldRetry: createRetryPredicate(signal),
         },
-      }).text();
+      });
+      return Buffer.from(await response.arrayBuffer());
     } finally {
       nextRequestTime = performance.now() + requestDelayMs;
     }

@@ -1,4 +1,4 @@
-import type { Market, RecordsByKind, ReportKind } from "@lotwise/core";
+import { type DatasetDefinition, DATASETS, type Market, type RecordsByKind, type ReportKind } from "@lotwise/core";
 
 /** Inclusive ISO dates. They are equal for a daily report. */
 export interface DateRange {
@@ -21,8 +21,10 @@ export interface ReportDescription<Kind extends ReportKind = ReportKind> {
   kind: Kind;
   /** Null for a report that covers both markets. */
   market: Market | null;
-  /** Reports of one exchange share a throttle, and a block page stops them all. */
-  exchange: "TWSE" | "TPEx" | "MOPS";
+  /** Reports of one exchange share a throttle, and a refusal stops them all. */
+  exchange: "TWSE" | "TPEx" | "MOPS" | "TAIFEX" | "TDCC";
+  /** What one request covers, when it differs from the period of the data set. */
+  period?: DatasetDefinition["period"];
   /** What one request covers. */
   coverage: "DAY" | "MONTH" | "YEAR" | "ALL";
 }
@@ -40,7 +42,20 @@ export interface ExchangeRequest {
 }
 
 export interface ReportDefinition<Kind extends ReportKind = ReportKind> extends ReportDescription<Kind> {
+  /** The default is UTF-8. */
+  encoding?: "big5";
+  /** Identifies the UTF-8 page that the exchange sends in place of a report without rows. */
+  noDataMessage?: string;
   buildRequest(range: DateRange): ExchangeRequest;
   /** Returns valid records or throws `ReportFormatError`. */
   parseResponse(text: string, range: DateRange): Report<Kind>;
+}
+
+export function getReportPeriod({ kind, period }: ReportDescription): DatasetDefinition["period"] {
+  return period ?? DATASETS[kind].period;
+}
+
+export function parseReportBody(definition: ReportDefinition, body: Buffer, range: DateRange): Report {
+  if (definition.noDataMessage !== undefined && body.includes(definition.noDataMessage)) return { records: [] };
+  return definition.parseResponse(new TextDecoder(definition.encoding).decode(body), range);
 }

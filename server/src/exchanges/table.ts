@@ -1,10 +1,12 @@
-// What the tables of TWSE and TPEx share: a header, rows of cells, and a row count.
+// What the exchanges' tables share: a header, rows of cells, and a row count.
 import { getSecurityType } from "@lotwise/core";
 import { z } from "zod";
 import { parseText } from "./cells";
 import { ReportFormatError } from "./errors";
+import type { DateRange } from "./reportSource";
 
 const MAX_INCONSISTENT_ROW_RATIO = 0.01;
+const MONTH_LENGTH = "2026-10".length;
 
 export type Row = readonly unknown[];
 
@@ -44,6 +46,17 @@ export function assertResponseDate(responseDate: string | undefined, requestedDa
   );
 }
 
+export function assertDatesInRange(records: readonly { date: string }[], { startDate, endDate }: DateRange): void {
+  const outlier = records.find(({ date }) => date < startDate || date > endDate);
+  if (outlier) {
+    throw new ReportFormatError(`row date ${outlier.date} is outside the requested range ${startDate} to ${endDate}`);
+  }
+}
+
+export function assertDatesInMonth(records: readonly { date: string }[], requestedDate: string): void {
+  for (const { date } of records) assertResponseDate(date.slice(0, MONTH_LENGTH), requestedDate.slice(0, MONTH_LENGTH));
+}
+
 export function assertHeader(fields: readonly string[], header: Header): void {
   header.forEach((expectedName, index) => {
     const name = fields[index]?.replace(/\s/g, "") ?? "";
@@ -70,46 +83,54 @@ export function readRows(table: Table, header: Header): Row[] {
   return data;
 }
 
-/**
- * Calls `visitRow` for each stock or ETF row, and adds the code to its errors. Totals rows and
- * warrants are skipped.
- */
-export function forEachSecurityRow(
+/** Parses each stock or ETF row, and adds the code to its errors. Totals rows and warrants are skipped. */
+export function mapSecurityRows<Parsed>(
   rows: readonly Row[],
   codeIndex: number,
-  visitRow: (row: Row, code: string) => void,
-): void {
+  parseRow: (row: Row, code: string) => Parsed,
+): Parsed[] {
+  const results: Parsed[] = [];
   for (const row of rows) {
     const code = parseText(row[codeIndex]);
     if (getSecurityType(code) === null) continue;
     try {
-      visitRow(row, code);
+      results.push(parseRow(row, code));
     } catch (error) {
       if (!(error instanceof ReportFormatError)) throw error;
       throw new ReportFormatError(`code ${code}: ${error.message}`, { cause: error });
     }
   }
+  return results;
 }
 
-/** Parses a daily table with one row per security. The row arithmetic must hold on 99% of the rows. */
-export function parseDailyRows<Parsed>(
+function assertDistinctCodes(records: readonly { code: string }[]): void {
+  const codes = new Set<string>();
+  for (const { code } of records) {
+    if (codes.has(code)) throw new ReportFormatError(`code ${code}: more than one row`);
+    codes.add(code);
+  }
+}
+
+/**
+ * Parses a daily table with one row per security. The row arithmetic must hold on 99% of the rows.
+ * A report without any omits `isConsistent`.
+ */
+export function parseDailyRows<Parsed extends { code: string }>(
   rows: readonly Row[],
-  parseRow: (row: Row, code: string) => { record: Parsed; isConsistent: boolean },
+  parseRow: (row: Row, code: string) => { record: Parsed; isConsistent?: boolean },
   codeIndex = 0,
 ): { records: Parsed[]; inconsistentCodes: string[] } {
-  const recordsByCode = new Map<string, Parsed>();
-  const inconsistentCodes: string[] = [];
-  forEachSecurityRow(rows, codeIndex, (row, code) => {
-    if (recordsByCode.has(code)) throw new ReportFormatError("more than one row");
-    const { record, isConsistent } = parseRow(row, code);
-    recordsByCode.set(code, record);
-    if (!isConsistent) inconsistentCodes.push(code);
-  });
-  if (inconsistentCodes.length > MAX_INCONSISTENT_ROW_RATIO * recordsByCode.size) {
+  const results = mapSecurityRows(rows, codeIndex, parseRow);
+  const records = results.map(({ record }) => record);
+  assertDistinctCodes(records);
+  const inconsistentCodes = results
+    .filter(({ isConsistent }) => isConsistent === false)
+    .map(({ record }) => record.code);
+  if (inconsistentCodes.length > MAX_INCONSISTENT_ROW_RATIO * records.length) {
     const examples = inconsistentCodes.slice(0, 3).join(", ");
     throw new ReportFormatError(
-      `row arithmetic fails on ${inconsistentCodes.length} of ${recordsByCode.size} rows, such as ${examples}`,
+      `row arithmetic fails on ${inconsistentCodes.length} of ${records.length} rows, such as ${examples}`,
     );
   }
-  return { records: [...recordsByCode.values()], inconsistentCodes };
+  return { records, inconsistentCodes };
 }

@@ -10,9 +10,8 @@ import {
 } from "../cells";
 import { ReportFormatError } from "../errors";
 import type { Report, ReportDefinition } from "../reportSource";
-import { assertHeader, forEachSecurityRow, type Row } from "../table";
+import { assertHeader, mapSecurityRows, type Row } from "../table";
 
-const EMPTY_RESULT_TEXT = "查無符合條件之資料";
 const CELL_COUNT = 19;
 /** Companies announce up to nine decimals. */
 const AMOUNT_DECIMALS = 9;
@@ -113,7 +112,6 @@ function parseAnnouncement(row: Row, code: string): DividendRecord[] {
 }
 
 function parsePage(html: string): Report<"dividends"> {
-  if (html.includes(EMPTY_RESULT_TEXT)) return { records: [] };
   // An HTML parser accepts a truncated page, which would silently lose its last rows.
   if (!html.includes("</html>")) throw new ReportFormatError(`page of ${html.length} characters has no </html>`);
   const $ = load(html);
@@ -131,12 +129,11 @@ function parsePage(html: string): Report<"dividends"> {
         .toArray()
         .map((cell) => $(cell).text()),
     );
-  const records: DividendRecord[] = [];
-  forEachSecurityRow(rows, 0, (row, code) => {
+  const announcements = mapSecurityRows(rows, 0, (row, code) => {
     if (row.length !== CELL_COUNT) throw new ReportFormatError(`${row.length} cells, expected ${CELL_COUNT}`);
-    records.push(...parseAnnouncement(row, code));
+    return parseAnnouncement(row, code);
   });
-  return { records };
+  return { records: announcements.flat() };
 }
 
 function defineReport(market: Market, marketParameter: string): ReportDefinition<"dividends"> {
@@ -146,6 +143,7 @@ function defineReport(market: Market, marketParameter: string): ReportDefinition
     exchange: "MOPS",
     market,
     coverage: "YEAR",
+    noDataMessage: "查無符合條件之資料",
     buildRequest: ({ startDate }) => ({
       url: "https://mopsov.twse.com.tw/mops/web/ajax_t108sb27",
       form: {

@@ -2,7 +2,7 @@ import type { CompanyRecord } from "@lotwise/core";
 import { z } from "zod";
 import { parseText } from "../cells";
 import type { Report } from "../reportSource";
-import { forEachSecurityRow, parseJson } from "../table";
+import { mapSecurityRows, parseJson } from "../table";
 
 /** Both exchanges use these industry codes. */
 const INDUSTRY_NAMES = new Map(
@@ -50,16 +50,18 @@ const INDUSTRY_NAMES = new Map(
 
 const companyListSchema = z.array(z.record(z.string(), z.unknown()));
 
-export function parseCompanyList(text: string, keys: { code: string; industry: string }): Report<"companies"> {
-  const rows = parseJson(text, companyListSchema).map((company) => [company[keys.code], company[keys.industry]]);
-  const records: CompanyRecord[] = [];
-  forEachSecurityRow(rows, 0, ([, industryCell], code) => {
-    records.push({
-      code,
-      industry: INDUSTRY_NAMES.get(parseText(industryCell)) ?? null,
-      fullName: null,
-      englishName: null,
-    });
-  });
+const COMPANY_SUFFIX_PATTERN = /(股份有限|有限|\(股\))公司$/;
+
+/** `keys` gives the exchange's own key for each field. */
+export function parseCompanyList(text: string, keys: Record<keyof CompanyRecord, string>): Report<"companies"> {
+  const rows = parseJson(text, companyListSchema).map((company) =>
+    [keys.code, keys.industry, keys.fullName, keys.englishName].map((key) => company[key]),
+  );
+  const records = mapSecurityRows(rows, 0, ([, industryCell, fullNameCell, englishNameCell], code) => ({
+    code,
+    industry: INDUSTRY_NAMES.get(parseText(industryCell)) ?? null,
+    fullName: parseText(fullNameCell).replace(COMPANY_SUFFIX_PATTERN, "") || null,
+    englishName: parseText(englishNameCell) || null,
+  }));
   return { records };
 }

@@ -1,7 +1,7 @@
 import { type DividendRecord, getYear } from "@lotwise/core";
 import { formatCompactDate, parseInteger, parseOptionalDecimal, parseOptionalRocDate, ROC_YEAR_OFFSET } from "../cells";
 import type { DateRange, Report } from "../reportSource";
-import { forEachSecurityRow, type Row } from "../table";
+import { mapSecurityRows, type Row } from "../table";
 
 /** Extends `range` to the end of the next year, because January's ex-dates are announced in December. */
 function getLastExDate(range: DateRange): string {
@@ -14,24 +14,27 @@ export function buildEtfDividendParameters(range: DateRange): Record<string, str
 
 /** Each row is: code, ex-date, payment date, amount, ROC year. */
 export function parseEtfDividendRows(rows: readonly Row[], range: DateRange): Report<"dividends"> {
-  const records: DividendRecord[] = [];
-  forEachSecurityRow(rows, 0, ([, exDateCell, paymentDateCell, amountCell, yearCell], code) => {
-    const exDate = parseOptionalRocDate(exDateCell);
-    // Issuers type these dates, and one was filed under ROC year 190.
-    if (exDate === null || exDate > getLastExDate(range)) return;
-    records.push({
-      code,
-      exDate,
-      announcedAt: null,
-      fiscalYear: parseInteger(yearCell) + ROC_YEAR_OFFSET,
-      fiscalPeriod: null,
-      cashDividend: parseOptionalDecimal(amountCell),
-      stockDividend: 0,
-      parValue: null,
-      rightsIssueRatioPct: null,
-      rightsIssuePrice: null,
-      paymentDate: parseOptionalRocDate(paymentDateCell),
-    });
-  });
-  return { records };
+  const records = mapSecurityRows(
+    rows,
+    0,
+    ([, exDateCell, paymentDateCell, amountCell, yearCell], code): DividendRecord | null => {
+      const exDate = parseOptionalRocDate(exDateCell);
+      // Issuers type these dates, and one was filed under ROC year 190.
+      if (exDate === null || exDate > getLastExDate(range)) return null;
+      return {
+        code,
+        exDate,
+        announcedAt: null,
+        fiscalYear: parseInteger(yearCell) + ROC_YEAR_OFFSET,
+        fiscalPeriod: null,
+        cashDividend: parseOptionalDecimal(amountCell),
+        stockDividend: 0,
+        parValue: null,
+        rightsIssueRatioPct: null,
+        rightsIssuePrice: null,
+        paymentDate: parseOptionalRocDate(paymentDateCell),
+      };
+    },
+  );
+  return { records: records.filter((record) => record !== null) };
 }

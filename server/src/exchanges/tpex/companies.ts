@@ -9,5 +9,10 @@ export const tpexCompanies: ReportDefinition<"companies"> = {
   coverage: "ALL",
   buildRequest: () => ({ url: "https://www.tpex.org.tw/openapi/v1/mopsfin_t187ap03_O" }),
   parseResponse: (text) =>
-    parseCompanyList(text, { code: "SecuritiesCompanyCode", industry: "SecuritiesIndustryCode" }),
+    parseCompanyList(text, {
+      code: "SecuritiesCompanyCode",
+      industry: "SecuritiesIndustryCode",
+      fullName: "CompanyName",
+      englishName: "Symbol",
+    }),
 };

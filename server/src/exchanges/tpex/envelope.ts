@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { formatCompactDate } from "../cells";
+import { formatCompactDate, formatSlashedDate } from "../cells";
 import { ReportFormatError } from "../errors";
 import type { DateRange, ExchangeRequest } from "../reportSource";
 import { assertResponseDate, type Header, parseJson, readRows, type Row, tableSchema } from "../table";
@@ -12,29 +12,35 @@ const envelopeSchema = z.object({
   tables: z.array(tableSchema).default([]),
 });
 
-/** TPEx ignores a date without slashes and answers with the latest day. */
-export function formatRequestDate(date: string): string {
-  return date.replaceAll("-", "/");
-}
-
+/** A date in `parameters` needs slashes. TPEx ignores any other and answers with the latest day. */
 export function buildTpexRequest(path: string, parameters: Record<string, string>): ExchangeRequest {
   return { url: `https://www.tpex.org.tw/www/zh-tw/${path}`, searchParams: { ...parameters, response: "json" } };
 }
 
-/** Joins the tables, because the quotes report lists managed stocks (管理股票) in a second one. */
-function readTables(text: string, requestedDate: string, header: Header): Row[] {
-  const envelope = parseJson(text, envelopeSchema);
-  if (envelope.stat !== "ok") throw new ReportFormatError(`stat is "${envelope.stat}", expected "ok"`);
-  assertResponseDate(envelope.date, requestedDate);
-  const tables = envelope.tables.filter((table) => table.data);
-  if (tables.length === 0) throw new ReportFormatError('no table has "data"');
-  return tables.flatMap((table) => readRows(table, header));
+export function buildRangeParameters({ startDate, endDate }: DateRange): Record<string, string> {
+  return { startDate: formatSlashedDate(startDate), endDate: formatSlashedDate(endDate) };
 }
 
-export function readDailyRows(text: string, date: string, header: Header): Row[] {
-  return readTables(text, formatCompactDate(date), header);
+/**
+ * Joins the tables that start with the first column of `header`. The quotes report lists managed stocks (管理股票)
+ * in a second such table, and the day-trading report starts with a table of totals.
+ */
+export function readEnvelope(text: string, header: Header): { date: string | undefined; rows: Row[] } {
+  const envelope = parseJson(text, envelopeSchema);
+  if (envelope.stat !== "ok") throw new ReportFormatError(`stat is "${envelope.stat}", expected "ok"`);
+  const tables = envelope.tables.filter(({ fields, data }) => data && fields?.[0]?.trim() === header[0]);
+  if (tables.length === 0) throw new ReportFormatError(`no table starts with column "${header[0] ?? ""}"`);
+  return { date: envelope.date, rows: tables.flatMap((table) => readRows(table, header)) };
+}
+
+export function readDailyRows(text: string, requestedDate: string, header: Header): Row[] {
+  const { date, rows } = readEnvelope(text, header);
+  assertResponseDate(date, formatCompactDate(requestedDate));
+  return rows;
 }
 
 export function readRangeRows(text: string, { startDate, endDate }: DateRange, header: Header): Row[] {
-  return readTables(text, `${formatCompactDate(startDate)}~${formatCompactDate(endDate)}`, header);
+  const { date, rows } = readEnvelope(text, header);
+  assertResponseDate(date, `${formatCompactDate(startDate)}~${formatCompactDate(endDate)}`);
+  return rows;
 }

@@ -13,6 +13,7 @@ export const tpexEtfDividends: ReportDefinition<"dividends"> = {
   exchange: "TPEx",
   market: "OTC",
   coverage: "ALL",
+  period: "LATEST",
   buildRequest: (range) => ({
     url: "https://info.tpex.org.tw/api/etfExDiv",
     form: { ...buildEtfDividendParameters(range), lang: "zh-tw" },

@@ -1,6 +1,7 @@
+import { formatSlashedDate } from "../cells";
 import { parseFlowRows } from "../parsers/flowRows";
 import type { ReportDefinition } from "../reportSource";
-import { buildTpexRequest, formatRequestDate, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
+import { buildTpexRequest, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
 
 /**
  * The header does not name its groups: foreign, foreign dealers, their total, trusts, own account,
@@ -15,6 +16,6 @@ export const tpexFlows: ReportDefinition<"flows"> = {
   name: "dailyTrade",
   kind: "flows",
   buildRequest: ({ endDate }) =>
-    buildTpexRequest("insti/dailyTrade", { type: "Daily", sect: "EW", date: formatRequestDate(endDate) }),
+    buildTpexRequest("insti/dailyTrade", { type: "Daily", sect: "EW", date: formatSlashedDate(endDate) }),
   parseResponse: (text, { endDate }) => parseFlowRows(readDailyRows(text, endDate, HEADER), "OTC", COLUMNS),
 };

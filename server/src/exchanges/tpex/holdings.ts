@@ -1,6 +1,7 @@
+import { formatSlashedDate } from "../cells";
 import { parseHoldingRows } from "../parsers/holdingRows";
 import type { ReportDefinition } from "../reportSource";
-import { buildTpexRequest, formatRequestDate, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
+import { buildTpexRequest, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
 
 const HEADER = [
   "排行",
@@ -18,6 +19,6 @@ export const tpexHoldings: ReportDefinition<"holdings"> = {
   ...TPEX_DAILY_REPORT,
   name: "qfii",
   kind: "holdings",
-  buildRequest: ({ endDate }) => buildTpexRequest("insti/qfii", { date: formatRequestDate(endDate) }),
+  buildRequest: ({ endDate }) => buildTpexRequest("insti/qfii", { date: formatSlashedDate(endDate) }),
   parseResponse: (text, { endDate }) => parseHoldingRows(readDailyRows(text, endDate, HEADER), "OTC", CODE_INDEX),
 };

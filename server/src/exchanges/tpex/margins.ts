@@ -1,6 +1,7 @@
+import { formatSlashedDate } from "../cells";
 import { parseMarginRows } from "../parsers/marginRows";
 import type { ReportDefinition } from "../reportSource";
-import { buildTpexRequest, formatRequestDate, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
+import { buildTpexRequest, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
 
 const HEADER = [
   "代號",
@@ -28,6 +29,6 @@ export const tpexMargins: ReportDefinition<"margins"> = {
   ...TPEX_DAILY_REPORT,
   name: "margin_balance",
   kind: "margins",
-  buildRequest: ({ endDate }) => buildTpexRequest("margin/balance", { date: formatRequestDate(endDate) }),
+  buildRequest: ({ endDate }) => buildTpexRequest("margin/balance", { date: formatSlashedDate(endDate) }),
   parseResponse: (text, { endDate }) => parseMarginRows(readDailyRows(text, endDate, HEADER), "OTC", COLUMNS),
 };

@@ -1,6 +1,6 @@
 import { parsePriceEventRows, type PriceEventLayout } from "../parsers/priceEventRows";
 import type { ReportDefinition } from "../reportSource";
-import { buildTpexRequest, formatRequestDate, readRangeRows } from "./envelope";
+import { buildRangeParameters, buildTpexRequest, readRangeRows } from "./envelope";
 
 const RESUMPTION_LAYOUT = {
   type: "SHARE_CHANGE",
@@ -25,8 +25,7 @@ function defineReport(name: string, layout: PriceEventLayout): ReportDefinition<
     exchange: "TPEx",
     market: "OTC",
     coverage: "YEAR",
-    buildRequest: ({ startDate, endDate }) =>
-      buildTpexRequest(layout.path, { startDate: formatRequestDate(startDate), endDate: formatRequestDate(endDate) }),
+    buildRequest: (range) => buildTpexRequest(layout.path, buildRangeParameters(range)),
     parseResponse: (text, range) => parsePriceEventRows(readRangeRows(text, range, layout.header), layout),
   };
 }

@@ -1,7 +1,7 @@
-import { parseInteger, parseOptionalDecimal, parseOptionalPrice, parseText } from "../cells";
+import { formatSlashedDate, parseInteger, parseOptionalDecimal, parseOptionalPrice, parseText } from "../cells";
 import { parseQuoteRows } from "../parsers/quoteRows";
 import type { ReportDefinition } from "../reportSource";
-import { buildTpexRequest, formatRequestDate, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
+import { buildTpexRequest, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
 
 const HEADER = [
   "代號",
@@ -26,7 +26,7 @@ export const tpexQuotes: ReportDefinition<"quotes"> = {
   ...TPEX_DAILY_REPORT,
   name: "dailyQuotes",
   kind: "quotes",
-  buildRequest: ({ endDate }) => buildTpexRequest("afterTrading/dailyQuotes", { date: formatRequestDate(endDate) }),
+  buildRequest: ({ endDate }) => buildTpexRequest("afterTrading/dailyQuotes", { date: formatSlashedDate(endDate) }),
   parseResponse: (text, { endDate }) =>
     parseQuoteRows(readDailyRows(text, endDate, HEADER), (row, code) => ({
       code,

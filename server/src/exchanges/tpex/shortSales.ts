@@ -1,6 +1,7 @@
+import { formatSlashedDate } from "../cells";
 import { parseShortSaleRows } from "../parsers/shortSaleRows";
 import type { ReportDefinition } from "../reportSource";
-import { buildTpexRequest, formatRequestDate, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
+import { buildTpexRequest, readDailyRows, TPEX_DAILY_REPORT } from "./envelope";
 
 const HEADER = [
   "股票代號",
@@ -22,6 +23,6 @@ export const tpexShortSales: ReportDefinition<"shortSales"> = {
   ...TPEX_DAILY_REPORT,
   name: "margin_sbl",
   kind: "shortSales",
-  buildRequest: ({ endDate }) => buildTpexRequest("margin/sbl", { date: formatRequestDate(endDate) }),
+  buildRequest: ({ endDate }) => buildTpexRequest("margin/sbl", { date: formatSlashedDate(endDate) }),
   parseResponse: (text, { endDate }) => parseShortSaleRows(readDailyRows(text, endDate, HEADER), "OTC"),
 };

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { formatCompactDate, parseRocDate } from "../cells";
 import { ReportFormatError } from "../errors";
-import type { ExchangeRequest } from "../reportSource";
+import type { DateRange, ExchangeRequest } from "../reportSource";
 import { assertResponseDate, type Header, parseJson, readRows, type Row, tableSchema } from "../table";
 
 export const TWSE_DAILY_REPORT = { exchange: "TWSE", market: "LISTED", coverage: "DAY" } as const;
@@ -27,6 +27,10 @@ export function buildTwseRequest(path: string, parameters: Record<string, string
   return { url: `https://www.twse.com.tw/rwd/zh/${path}`, searchParams: { ...parameters, response: "json" } };
 }
 
+export function buildRangeParameters({ startDate, endDate }: DateRange): Record<string, string> {
+  return { startDate: formatCompactDate(startDate), endDate: formatCompactDate(endDate) };
+}
+
 /** Null when TWSE says that it has no data. */
 export function readEnvelope(text: string): z.infer<typeof envelopeSchema> | null {
   const envelope = parseJson(text, envelopeSchema);
@@ -36,7 +40,12 @@ export function readEnvelope(text: string): z.infer<typeof envelopeSchema> | nul
 }
 
 /** TWSE has served another day's report with status OK, so both the envelope's date and the title's are checked. */
-export function readDailyTable(text: string, date: string, header: Header): { rows: Row[]; isPreliminary: boolean } {
+export function readDailyTable(
+  text: string,
+  date: string,
+  header: Header,
+  repairRow: (row: Row) => Row = (row) => row,
+): { rows: Row[]; isPreliminary: boolean } {
   const envelope = readEnvelope(text);
   if (!envelope) return { rows: [], isPreliminary: false };
   assertResponseDate(envelope.date, formatCompactDate(date));
@@ -44,5 +53,17 @@ export function readDailyTable(text: string, date: string, header: Header): { ro
   const table = envelope.tables ? envelope.tables.find(({ fields }) => fields?.[0] === header[0]) : envelope;
   if (!table) throw new ReportFormatError(`no table starts with column "${header[0] ?? ""}"`);
   assertResponseDate(parseRocDate(TITLE_DATE_PATTERN.exec(table.title ?? "")?.[0] ?? table.title), date);
-  return { rows: readRows(table, header), isPreliminary: JSON.stringify(table.notes ?? "").includes(PRELIMINARY_NOTE) };
+  return {
+    rows: readRows({ ...table, data: table.data?.map(repairRow) }, header),
+    isPreliminary: JSON.stringify(table.notes ?? "").includes(PRELIMINARY_NOTE),
+  };
+}
+
+export function readRangeRows(text: string, { startDate, endDate }: DateRange, header: Header): Row[] {
+  const envelope = readEnvelope(text);
+  if (!envelope) return [];
+  const echoedRange = envelope.params ?? envelope;
+  assertResponseDate(echoedRange.startDate ?? envelope.strDate, formatCompactDate(startDate));
+  assertResponseDate(echoedRange.endDate, formatCompactDate(endDate));
+  return readRows(envelope, header);
 }

@@ -24,6 +24,7 @@ export const twseEtfDividends: ReportDefinition<"dividends"> = {
   exchange: "TWSE",
   market: "LISTED",
   coverage: "ALL",
+  period: "LATEST",
   buildRequest: (range) => buildTwseRequest("ETF/etfDiv", buildEtfDividendParameters(range)),
   parseResponse(text, range) {
     const rows = readRows(parseJson(text, envelopeSchema), HEADER);

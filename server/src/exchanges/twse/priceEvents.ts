@@ -1,8 +1,6 @@
-import { formatCompactDate } from "../cells";
 import { parsePriceEventRows, type PriceEventLayout } from "../parsers/priceEventRows";
 import type { ReportDefinition } from "../reportSource";
-import { assertResponseDate, readRows } from "../table";
-import { buildTwseRequest, readEnvelope } from "./envelope";
+import { buildRangeParameters, buildTwseRequest, readRangeRows } from "./envelope";
 
 const RESUMPTION_PRICE_HEADER = ["停止買賣前收盤價格", "恢復買賣參考價", "漲停價格", "跌停價格", "開盤競價基準"];
 const STOCK_RESUMPTION_LAYOUT = {
@@ -19,16 +17,8 @@ function defineReport(name: string, layout: PriceEventLayout): ReportDefinition<
     exchange: "TWSE",
     market: "LISTED",
     coverage: "YEAR",
-    buildRequest: ({ startDate, endDate }) =>
-      buildTwseRequest(layout.path, { startDate: formatCompactDate(startDate), endDate: formatCompactDate(endDate) }),
-    parseResponse(text, { startDate, endDate }) {
-      const envelope = readEnvelope(text);
-      if (!envelope) return { records: [] };
-      const echoedRange = envelope.params ?? envelope;
-      assertResponseDate(echoedRange.startDate ?? envelope.strDate, formatCompactDate(startDate));
-      assertResponseDate(echoedRange.endDate, formatCompactDate(endDate));
-      return parsePriceEventRows(readRows(envelope, layout.header), layout);
-    },
+    buildRequest: (range) => buildTwseRequest(layout.path, buildRangeParameters(range)),
+    parseResponse: (text, range) => parsePriceEventRows(readRangeRows(text, range, layout.header), layout),
   };
 }
 
