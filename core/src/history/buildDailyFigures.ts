@@ -3,11 +3,12 @@ import type { Columns, DailyColumns } from "../datasets/columns";
 import { DAILY_REPORT_KINDS, getDataset } from "../datasets/definitions";
 import { marketTotalRecordSchema, type SecurityRecord } from "../datasets/records";
 import { MARKETS } from "../schemas/enums";
-import { buildRecord } from "../utils/collections";
 import {
   ACCOUNTS,
+  createFigureArray,
   type DailyFigures,
   type FigureName,
+  getFigureOffset,
   listFigureNames,
   SECURITY_KINDS,
   type SecurityIndexes,
@@ -18,7 +19,6 @@ type Report = Columns<SecurityRecord> & Partial<Record<FigureName, (number | nul
 const ACCOUNT_FIGURES = ACCOUNTS.map(
   (account) => ({ buy: `${account}Buy`, sell: `${account}Sell`, netCents: `${account}NetCents` }) as const,
 );
-const FIGURE_NAMES = [...SECURITY_KINDS.flatMap(listFigureNames), ...ACCOUNT_FIGURES.map(({ netCents }) => netCents)];
 
 function listMissingMarkets(reports: DailyColumns): DailyFigures["missingMarkets"] {
   const entries = DAILY_REPORT_KINDS.filter((kind) => !getDataset(kind).isRequired).map(
@@ -47,31 +47,37 @@ function findRowIndexes(
 }
 
 /** Keeps a value that an earlier data set supplied: the quotes' issued shares take precedence over the holdings'. */
-function copyColumn(
-  column: readonly (number | null)[],
-  rowIndexes: (number | undefined)[],
-  target: Float64Array,
-): void {
-  for (let index = 0; index < target.length; index += 1) {
-    const rowIndex = rowIndexes[index];
-    if (rowIndex !== undefined && Number.isNaN(target[index])) target[index] = column[rowIndex] ?? NaN;
-  }
+function copyColumn(report: Report, name: FigureName, rowIndexes: (number | undefined)[], figures: Float64Array): void {
+  const column = report[name] ?? [];
+  rowIndexes.forEach((rowIndex, index) => {
+    const offset = getFigureOffset(index, name);
+    if (rowIndex !== undefined && Number.isNaN(figures[offset])) figures[offset] = column[rowIndex] ?? NaN;
+  });
 }
 
-/** The close. A day on which only odd lots traded has none and uses its average price. */
-function getValuationPrice(figures: DailyFigures["figures"], index: number): BigNumber {
-  const [close, volume] = [figures.close[index], figures.volume[index]];
-  if (close) return new BigNumber(close);
-  if (!volume) return new BigNumber(0);
-  return new BigNumber(figures.tradedValue[index] ?? 0).dividedBy(volume).decimalPlaces(2);
+function readFigure(figures: Float64Array, index: number, name: FigureName): number {
+  return figures[getFigureOffset(index, name)] ?? NaN;
 }
 
-function writeNetAmounts(figures: DailyFigures["figures"], index: number): void {
-  if (Number.isNaN(figures.foreignBuy[index])) return;
-  const priceInCents = getValuationPrice(figures, index).times(100).toNumber();
+/** The close, in cents. A day on which only odd lots traded has none and uses its average price. */
+function getValuationCents(figures: Float64Array, index: number): number {
+  const close = readFigure(figures, index, "close");
+  if (close) return Math.round(close * 100);
+  const volume = readFigure(figures, index, "volume");
+  if (!volume) return 0;
+  return new BigNumber(readFigure(figures, index, "tradedValue"))
+    .times(100)
+    .dividedBy(volume)
+    .integerValue()
+    .toNumber();
+}
+
+/** Shares and cents are integers, so their product is exact. */
+function writeNetAmounts(figures: Float64Array, index: number): void {
+  const valuationCents = getValuationCents(figures, index);
   for (const { buy, sell, netCents } of ACCOUNT_FIGURES) {
-    const netShares = (figures[buy][index] ?? 0) - (figures[sell][index] ?? 0);
-    figures[netCents][index] = netShares * priceInCents;
+    const netShares = readFigure(figures, index, buy) - readFigure(figures, index, sell);
+    figures[getFigureOffset(index, netCents)] = netShares * valuationCents;
   }
 }
 
@@ -85,11 +91,11 @@ export function buildDailyFigures(date: string, reports: DailyColumns, securityI
   const names = quoteRowIndexes.map((rowIndex) => (rowIndex === undefined ? undefined : quotes.name[rowIndex]));
   const markets = quoteRowIndexes.map((rowIndex) => (rowIndex === undefined ? undefined : quotes.market[rowIndex]));
 
-  const figures = buildRecord(FIGURE_NAMES, () => new Float64Array(securityIndexes.size).fill(NaN));
+  const figures = createFigureArray(securityIndexes.size);
   for (const kind of SECURITY_KINDS) {
     const report: Report = reports[kind];
     const rowIndexes = findRowIndexes(report, securityIndexes, markets);
-    for (const name of listFigureNames(kind)) copyColumn(report[name] ?? [], rowIndexes, figures[name]);
+    for (const name of listFigureNames(kind)) copyColumn(report, name, rowIndexes, figures);
   }
   for (const index of securityIndexes.values()) writeNetAmounts(figures, index);
 

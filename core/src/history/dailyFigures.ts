@@ -7,6 +7,7 @@ import {
 } from "../datasets/definitions";
 import type { MarketTotalRecord, SecurityRecord } from "../datasets/records";
 import type { Market } from "../schemas/enums";
+import { buildRecord } from "../utils/collections";
 
 /** The daily data sets that have a record per security. */
 export type SecurityKind = { [Kind in DailyKind]: RecordOf<Kind> extends SecurityRecord ? Kind : never }[DailyKind];
@@ -32,11 +33,28 @@ export type Account = (typeof ACCOUNTS)[number];
 /** A number field of a daily record, or an account's net amount in cents, which add up exactly. */
 export type FigureName = FigureOf<SecurityKind> | `${Account}NetCents`;
 
+const FIGURE_NAMES = [
+  ...new Set<FigureName>([
+    ...SECURITY_KINDS.flatMap(listFigureNames),
+    ...ACCOUNTS.map((account) => `${account}NetCents` as const),
+  ]),
+];
+const FIGURE_OFFSETS = buildRecord(FIGURE_NAMES, (name) => FIGURE_NAMES.indexOf(name));
+
+export function createFigureArray(securityCount: number): Float64Array {
+  return new Float64Array(securityCount * FIGURE_NAMES.length).fill(NaN);
+}
+
+/** A security's figures are adjacent. With an array per figure, reading a series is about 20 times slower. */
+export function getFigureOffset(securityIndex: number, name: FigureName): number {
+  return securityIndex * FIGURE_NAMES.length + FIGURE_OFFSETS[name];
+}
+
 /** Each code's index in the arrays of `DailyFigures`. An index is never reassigned. */
 export type SecurityIndexes = Map<string, number>;
 
 /**
- * One trading day's reports, as arrays with an item per security. It depends on no other day and never changes, so
+ * One trading day's reports, by security index. It depends on no other day and never changes, so
  * successive publications share it.
  */
 export interface DailyFigures {
@@ -45,8 +63,8 @@ export interface DailyFigures {
   names: (string | undefined)[];
   /** The market that quotes each security. Undefined without a quote record. */
   markets: (Market | undefined)[];
-  /** NaN without a value. An array ends before the securities that were first reported after it was built. */
-  figures: Record<FigureName, Float64Array>;
+  /** By `getFigureOffset`, and NaN without a value. It ends before the securities that were first reported later. */
+  figures: Float64Array;
   marketTotals: MarketTotalRecord[];
   /** The markets whose report is not stored. A data set that lacks none has no entry. */
   missingMarkets: ReadonlyMap<ReportKind, readonly Market[]>;

@@ -1,5 +1,7 @@
 // Reads one security's figures out of the days of its history.
-import type { FigureName, SecurityKind } from "./dailyFigures";
+import { memoizeByReference } from "../utils/memoize";
+import { buildRecord } from "../utils/collections";
+import { type DailyFigures, type FigureName, getFigureOffset, SECURITY_KINDS, type SecurityKind } from "./dailyFigures";
 import type { SecurityHistory } from "./marketHistory";
 
 /**
@@ -27,29 +29,35 @@ export function getHistoryLength(security: SecurityHistory, dayIndex: number): n
 /** As reported. NaN without a record. */
 export function getFigure({ days, index }: SecurityHistory, name: FigureName, dayIndex: number): number {
   const day = days[dayIndex];
-  return day ? getValue(day.figures[name], index) : NaN;
-}
-
-function isReportMissing({ days, index, market }: SecurityHistory, kind: SecurityKind, dayIndex: number): boolean {
-  const day = days[dayIndex];
-  return !day || (day.missingMarkets.get(kind)?.includes(day.markets[index] ?? market) ?? false);
-}
-
-/** For a figure that counts a day's activity: zero without a record, and NaN only when its report is not stored. */
-export function getActivity(security: SecurityHistory, kind: SecurityKind, name: FigureName, dayIndex: number): number {
-  const value = getFigure(security, name, dayIndex);
-  return Number.isNaN(value) && !isReportMissing(security, kind, dayIndex) ? 0 : value;
+  return day ? getValue(day.figures, getFigureOffset(index, name)) : NaN;
 }
 
 /** `getFigure` for every day. */
-export function readSeries(security: SecurityHistory, name: FigureName): Series {
-  const series = new Float64Array(security.days.length);
-  for (let dayIndex = 0; dayIndex < series.length; dayIndex += 1)
-    series[dayIndex] = getFigure(security, name, dayIndex);
+export function readSeries({ days, index }: SecurityHistory, name: FigureName): Series {
+  const offset = getFigureOffset(index, name);
+  const series = new Float64Array(days.length);
+  days.forEach(({ figures }, dayIndex) => {
+    series[dayIndex] = getValue(figures, offset);
+  });
   return series;
 }
 
-/** For every day, `getActivity` of the `added` figures minus that of the `subtracted` ones. */
+function addFigure({ days, index }: SecurityHistory, name: FigureName, sign: number, totals: Series): void {
+  const offset = getFigureOffset(index, name);
+  days.forEach(({ figures }, dayIndex) => {
+    const value = getValue(figures, offset);
+    if (!Number.isNaN(value)) totals[dayIndex] = getValue(totals, dayIndex) + sign * value;
+  });
+}
+
+const listIncompleteDays = memoizeByReference((days: readonly DailyFigures[]) =>
+  buildRecord(SECURITY_KINDS, (kind) => [...days.entries()].filter(([, day]) => day.missingMarkets.has(kind))),
+);
+
+/**
+ * The `added` figures minus the `subtracted` ones, for figures that count a day's activity: a day without a record is
+ * zero, and unknown only when the report of `kind` is not stored.
+ */
 export function readActivitySeries(
   security: SecurityHistory,
   kind: SecurityKind,
@@ -57,11 +65,10 @@ export function readActivitySeries(
   subtracted: readonly FigureName[] = [],
 ): Series {
   const series = new Float64Array(security.days.length);
-  for (let dayIndex = 0; dayIndex < series.length; dayIndex += 1) {
-    let total = 0;
-    for (const name of added) total += getActivity(security, kind, name, dayIndex);
-    for (const name of subtracted) total -= getActivity(security, kind, name, dayIndex);
-    series[dayIndex] = total;
+  for (const name of added) addFigure(security, name, 1, series);
+  for (const name of subtracted) addFigure(security, name, -1, series);
+  for (const [dayIndex, { markets, missingMarkets }] of listIncompleteDays(security.days)[kind]) {
+    if (missingMarkets.get(kind)?.includes(markets[security.index] ?? security.market)) series[dayIndex] = NaN;
   }
   return series;
 }

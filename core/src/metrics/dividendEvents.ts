@@ -1,7 +1,7 @@
 import { getLastBuyDate } from "../calendar/tradingCalendar";
 import type { DividendRecord } from "../datasets/records";
 import { findEffectiveIndex, getDate, type SecurityHistory } from "../history/marketHistory";
-import { getFigure, getValue } from "../history/series";
+import { findLastReportedIndex, getFigure, getValue } from "../history/series";
 import type { DividendEvent, DividendRecovery } from "../schemas/figures";
 import { roundFigure, roundToCents } from "../utils/numbers";
 import { listYearPayments } from "./dividendYield";
@@ -15,15 +15,19 @@ function getCloseBeforeExDate(security: SecurityHistory, exDate: string): number
 }
 
 /**
- * The close at which a holding is worth what it was before the ex-date. The reference price of a capital reduction
- * on that date deducts the dividend too, so only the rest of its ratio is a change in the share count.
+ * The close at which a holding is worth what it was before the ex-date, in the shares of the ex-date.
+ *
+ * When a dividend goes ex during the halt before a capital reduction, the reduction's reference price deducts it. That
+ * part of the adjustment ratio is cash, not shares.
  */
 function getRecoveryPrice(security: SecurityHistory, { exDate, cashDividend }: DividendRecord): number {
   const close = getCloseBeforeExDate(security, exDate);
-  const reduction = security.records.priceEvents.find(({ date, type }) => date === exDate && type === "SHARE_CHANGE");
-  if (!reduction) return close;
-  const shareRatio = (close - (cashDividend ?? 0)) / reduction.referencePrice;
-  return roundToCents(close / shareRatio);
+  const exDateIndex = findEffectiveIndex(security, exDate);
+  const event = security.records.priceEvents.find(({ date }) => date >= exDate);
+  const eventIndex = event?.type === "SHARE_CHANGE" ? findEffectiveIndex(security, event.date) : -1;
+  if (eventIndex === -1 || findLastReportedIndex(security, "close", eventIndex - 1) >= exDateIndex) return close;
+  const cashRatio = close / (close - (cashDividend ?? 0));
+  return roundToCents((close * cashRatio) / getAdjustmentRatio(security, exDateIndex - 1, exDateIndex));
 }
 
 /** 填息. Null for an upcoming event, one before the history, one without a dividend, or past an unknown adjustment. */

@@ -13,18 +13,21 @@ function defineScoreMetric(name: keyof StrengthScore): MetricDefinition {
 export const LIST_METRICS = {
   netShares: {
     unit: "SHARES",
+    isSigned: true,
     dataset: "flows",
     parameters: { group: FLOW_GROUPS, days: PERIODS },
     compute: (security, dayIndex, { group, days }) => sumNetShares(security, group, dayIndex, days),
   },
   streakDays: {
     unit: "DAYS",
+    isSigned: true,
     dataset: "flows",
     parameters: { group: FLOW_GROUPS },
     compute: (security, dayIndex, { group }) => getStreakDays(security, group, dayIndex),
   },
   streakNetShares: {
     unit: "SHARES",
+    isSigned: true,
     dataset: "flows",
     parameters: { group: FLOW_GROUPS },
     compute: (security, dayIndex, { group }) =>
@@ -32,6 +35,7 @@ export const LIST_METRICS = {
   },
   streakNetAmount: {
     unit: "AMOUNT",
+    isSigned: true,
     dataset: "flows",
     parameters: { group: FLOW_GROUPS },
     compute: (security, dayIndex, { group }) =>
@@ -39,6 +43,7 @@ export const LIST_METRICS = {
   },
   reversedStreakDays: {
     unit: "DAYS",
+    isSigned: true,
     dataset: "flows",
     parameters: { group: GROUPS },
     compute: (security, dayIndex, { group }) => getReversedStreakDays(security, group, dayIndex),
@@ -56,6 +61,7 @@ export const LIST_METRICS = {
   },
   marginChange: {
     unit: "SHARES",
+    isSigned: true,
     dataset: "margins",
     parameters: { days: [5] },
     compute: (security, dayIndex, { days }) => sumMarginChange(security, dayIndex, days),

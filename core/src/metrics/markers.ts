@@ -49,15 +49,24 @@ function listStrongReasons(security: ScoredSecurity, dayIndex: number): Reason[]
   return reasons;
 }
 
+/** A lower `tier` comes first, then a higher `magnitude`. */
+export interface Significance {
+  tier: number;
+  magnitude: number;
+}
+
 /** A flow is measured against the security's own trading, because most large stocks have some reversal on any day. */
-function getSignificance(reason: Reason): { tier: number; magnitude: number } {
+export function getFlowSignificance(flow: { netAmount: number; tradedValuePct: number | null }): Significance {
+  const isSignificant = Math.abs(flow.netAmount) >= MIN_SIGNIFICANT_AMOUNT;
+  const tier = isSignificant ? REASON_TIERS.significantFlow : REASON_TIERS.minorFlow;
+  return { tier, magnitude: flow.tradedValuePct ?? 0 };
+}
+
+export function getSignificance(reason: Reason): Significance {
   switch (reason.kind) {
     case "SPIKE":
-    case "REVERSAL": {
-      const isSignificant = Math.abs(reason.netAmount) >= MIN_SIGNIFICANT_AMOUNT;
-      const tier = isSignificant ? REASON_TIERS.significantFlow : REASON_TIERS.minorFlow;
-      return { tier, magnitude: reason.tradedValuePct ?? 0 };
-    }
+    case "REVERSAL":
+      return getFlowSignificance(reason);
     case "HIGH_SCORE":
       return { tier: REASON_TIERS.highScore, magnitude: reason.score };
     case "ALL_THREE_BUYING":
@@ -66,9 +75,12 @@ function getSignificance(reason: Reason): { tier: number; magnitude: number } {
 }
 
 /** Most significant first. */
-export function compareReasons(leftReason: Reason, rightReason: Reason): number {
-  const [left, right] = [getSignificance(leftReason), getSignificance(rightReason)];
+export function compareSignificance(left: Significance, right: Significance): number {
   return left.tier - right.tier || right.magnitude - left.magnitude;
+}
+
+export function compareReasons(left: Reason, right: Reason): number {
+  return compareSignificance(getSignificance(left), getSignificance(right));
 }
 
 export function listReasons(security: ScoredSecurity, dayIndex: number): Reason[] {

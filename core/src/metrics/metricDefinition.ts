@@ -16,6 +16,8 @@ export interface MetricParameters {
 /** A number for one security on one trading day, computed from that day and earlier ones only. */
 export interface MetricDefinition {
   unit: MetricUnit;
+  /** The value can be negative, so it is shown with its sign. */
+  isSigned?: boolean;
   /** The data set whose date the value carries. */
   dataset: ReportKind;
   /** The values of each parameter that `compute` reads. A snapshot has a column for every combination. */

@@ -50,10 +50,22 @@ export function computeReturnPct(security: SecurityHistory, dayIndex: number, da
   return computeGrowthPct(getValue(closes, dayIndex), getValue(closes, dayIndex - dayCount));
 }
 
-export function computeMovingAverageGapPct(security: SecurityHistory, dayIndex: number, dayCount: number): number {
+/** The mean chart close of the `dayCount` days that end on `dayIndex`. */
+function computeMeanChartClose(security: SecurityHistory, dayIndex: number, dayCount: number): number {
   if (hasUnknownAdjustment(security, "shares", dayIndex - dayCount + 1, dayIndex)) return NaN;
-  const average = sumWindow(getChartCloseSums(security), dayIndex, dayCount) / dayCount;
-  return computeGrowthPct(getValue(getChartCloses(security), dayIndex), average);
+  return sumWindow(getChartCloseSums(security), dayIndex, dayCount) / dayCount;
+}
+
+/** In NT$ per share of `dayIndex`, like the close of that day. */
+export function computeMovingAverage(security: SecurityHistory, dayIndex: number, dayCount: number): number {
+  return computeMeanChartClose(security, dayIndex, dayCount) / getValue(getShareFactors(security), dayIndex);
+}
+
+export function computeMovingAverageGapPct(security: SecurityHistory, dayIndex: number, dayCount: number): number {
+  return computeGrowthPct(
+    getValue(getChartCloses(security), dayIndex),
+    computeMeanChartClose(security, dayIndex, dayCount),
+  );
 }
 
 /** Zero is a new high. */

@@ -1,4 +1,4 @@
-import { getActivity, getFigure, getValue } from "../history/series";
+import { getFigure, getValue } from "../history/series";
 import { FLOW_GROUPS, GROUPS, PERIODS } from "../schemas/enums";
 import { divideByPositive } from "../utils/numbers";
 import { getLargeHolderChanges, getRevenueGrowthPct } from "./company";
@@ -6,7 +6,13 @@ import { sumNetAmount, sumNetShares } from "./flows";
 import { computeShortMarginRatio, sumMarginChange, sumNetSoldShares } from "./lending";
 import type { ScreenerMetricDefinition } from "./metricDefinition";
 import { computeHighGapPct, computeMovingAverageGapPct, computeReturnPct, getLatestCloses } from "./prices";
-import { computeAverageTradedValue, computeVolumeMultiple, getIssuedShares, sumVolume } from "./volume";
+import {
+  computeAverageTradedValue,
+  computeDayTradePct,
+  computeVolumeMultiple,
+  getIssuedShares,
+  sumVolume,
+} from "./volume";
 
 function keepPositive(value: number): number {
   return value > 0 ? value : NaN;
@@ -17,6 +23,7 @@ export const SCREENER_METRICS = {
   netAmount: {
     category: "FLOWS",
     unit: "AMOUNT",
+    isSigned: true,
     dataset: "flows",
     parameters: { group: FLOW_GROUPS, days: PERIODS },
     compute: (security, dayIndex, { group, days }) => sumNetAmount(security, group, dayIndex, days),
@@ -24,6 +31,7 @@ export const SCREENER_METRICS = {
   netCapitalPct: {
     category: "FLOWS",
     unit: "PERCENT",
+    isSigned: true,
     dataset: "flows",
     parameters: { group: GROUPS, days: PERIODS },
     compute: (security, dayIndex, { group, days }) =>
@@ -32,6 +40,7 @@ export const SCREENER_METRICS = {
   netVolumePct: {
     category: "FLOWS",
     unit: "PERCENT",
+    isSigned: true,
     dataset: "flows",
     parameters: { group: GROUPS, days: PERIODS },
     compute: (security, dayIndex, { group, days }) =>
@@ -46,6 +55,7 @@ export const SCREENER_METRICS = {
   returnPct: {
     category: "PRICE",
     unit: "PERCENT",
+    isSigned: true,
     dataset: "quotes",
     parameters: { days: [1, 5, 20, 60] },
     compute: (security, dayIndex, { days }) => computeReturnPct(security, dayIndex, days),
@@ -53,6 +63,7 @@ export const SCREENER_METRICS = {
   movingAverageGapPct: {
     category: "PRICE",
     unit: "PERCENT",
+    isSigned: true,
     dataset: "quotes",
     parameters: { days: [5, 20, 60] },
     compute: (security, dayIndex, { days }) => computeMovingAverageGapPct(security, dayIndex, days),
@@ -60,6 +71,7 @@ export const SCREENER_METRICS = {
   highGapPct: {
     category: "PRICE",
     unit: "PERCENT",
+    isSigned: true,
     dataset: "quotes",
     parameters: { days: [20, 60] },
     compute: (security, dayIndex, { days }) => computeHighGapPct(security, dayIndex, days),
@@ -70,14 +82,12 @@ export const SCREENER_METRICS = {
     category: "VOLUME",
     unit: "PERCENT",
     dataset: "dayTrades",
-    compute: (security, dayIndex) => {
-      const dayTradeShares = getActivity(security, "dayTrades", "dayTradeShares", dayIndex);
-      return 100 * divideByPositive(dayTradeShares, getFigure(security, "volume", dayIndex));
-    },
+    compute: computeDayTradePct,
   },
   marginChangePct: {
     category: "LENDING",
     unit: "PERCENT",
+    isSigned: true,
     dataset: "margins",
     parameters: { days: [1, 5, 20] },
     compute: (security, dayIndex, { days }) => {
@@ -88,6 +98,7 @@ export const SCREENER_METRICS = {
   lendingNetCapitalPct: {
     category: "LENDING",
     unit: "PERCENT",
+    isSigned: true,
     dataset: "shortSales",
     parameters: { days: [1, 5, 20] },
     compute: (security, dayIndex, { days }) =>
@@ -108,10 +119,17 @@ export const SCREENER_METRICS = {
   largeHolderChangePoints: {
     category: "HOLDERS",
     unit: "POINTS",
+    isSigned: true,
     dataset: "shareholdings",
     compute: (security, dayIndex) => getValue(getLargeHolderChanges(security), dayIndex),
   },
-  revenueGrowthPct: { category: "COMPANY", unit: "PERCENT", dataset: "revenues", compute: getRevenueGrowthPct },
+  revenueGrowthPct: {
+    category: "COMPANY",
+    unit: "PERCENT",
+    isSigned: true,
+    dataset: "revenues",
+    compute: getRevenueGrowthPct,
+  },
   priceEarningsRatio: {
     category: "COMPANY",
     unit: "MULTIPLE",

@@ -7,6 +7,10 @@ import { AVERAGE_DAY_COUNT, computeAverageShares } from "./shareAdjustments";
 
 const getVolumes = memoizeLast((security: SecurityHistory) => readActivitySeries(security, "quotes", ["volume"]));
 
+const getDayTradeShares = memoizeLast((security: SecurityHistory) =>
+  readActivitySeries(security, "dayTrades", ["dayTradeShares"]),
+);
+
 const getVolumeSums = memoizeLast((security: SecurityHistory) => buildPrefixSums(getVolumes(security)));
 
 const getTradedValueSums = memoizeLast((security: SecurityHistory) =>
@@ -38,4 +42,9 @@ export function computeVolumeMultiple(security: SecurityHistory, dayIndex: numbe
 export function computeAverageTradedValue(security: SecurityHistory, dayIndex: number): number {
   if (getHistoryLength(security, dayIndex) < AVERAGE_DAY_COUNT) return NaN;
   return sumWindow(getTradedValueSums(security), dayIndex, AVERAGE_DAY_COUNT) / AVERAGE_DAY_COUNT;
+}
+
+export function computeDayTradePct(security: SecurityHistory, dayIndex: number): number {
+  const dayTradeShares = getValue(getDayTradeShares(security), dayIndex);
+  return 100 * divideByPositive(dayTradeShares, getValue(getVolumes(security), dayIndex));
 }

@@ -2,6 +2,7 @@ import type { ScreenResult, ScreenRow } from "../schemas/responses";
 import type { Screen } from "../schemas/screen";
 import type { Snapshot } from "../schemas/snapshot";
 import { combinePredicates, createConditionPredicate, getShownMetric, type Predicate } from "../screener/conditions";
+import { canCompareMatches, listUncoveredMarkets } from "../screener/coverage";
 import {
   buildRow,
   getColumn,
@@ -57,7 +58,9 @@ export function queryScreen(
 ): ScreenResult {
   const isMatch = createMatcher(snapshot, screen);
   const previousMatches =
-    previousSnapshot && listIndexedStocks(previousSnapshot).filter(createMatcher(previousSnapshot, screen));
+    previousSnapshot && canCompareMatches(snapshot, previousSnapshot, screen)
+      ? listIndexedStocks(previousSnapshot).filter(createMatcher(previousSnapshot, screen))
+      : null;
   const previousCodes = previousMatches && new Set(previousMatches.map(({ stock }) => stock.code));
   const stocksByCode = getStocksByCode(snapshot);
   const departed = previousMatches
@@ -67,5 +70,6 @@ export function queryScreen(
     dataDate: snapshot.dataDate,
     rows: buildRows(snapshot, screen, listIndexedStocks(snapshot).filter(isMatch), previousCodes).slice(0, limit),
     departedRows: departed ? buildRows(snapshot, screen, departed, previousCodes).slice(0, limit) : null,
+    uncoveredMarkets: listUncoveredMarkets(snapshot, screen),
   };
 }

@@ -12,7 +12,7 @@ import { buildRecord } from "../utils/collections";
 import type { Computation } from "../utils/computation";
 import { compareText } from "../utils/text";
 import { listMissingReports } from "./missingReports";
-import { getScheduleStartDate, listDatedDays } from "./snapshotDates";
+import { getScheduleStartDate } from "./snapshotDates";
 import { summarizeStock } from "./summarizeStock";
 
 /** A security without a quote record for this many trading days leaves the snapshot. */
@@ -57,7 +57,7 @@ export function* buildSnapshot(history: ScoredHistory, dayIndex: number): Comput
     lending: buildRecord(LENDING_KEYS, (): Column => []),
     yields: [],
     dividends: [],
-    ...selectMarketFigures(history, listDatedDays(header)),
+    ...selectMarketFigures(history, header.recentDates),
   };
 
   const recentDayIndexes = listDayIndexes(dayIndex, MAX_UNQUOTED_DAY_COUNT);
