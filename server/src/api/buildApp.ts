@@ -18,6 +18,8 @@ import { addStockRoutes } from "./routes/stocks";
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+/** Frees the response of a client that has stopped reading. */
+const INACTIVITY_TIMEOUT_MS = 60_000;
 const DRAIN_TIMEOUT_MS = 5000;
 /**
  * The two that apply to JSON. Helmet adds the rest for the HTML of /docs only, because it rebuilds
@@ -44,6 +46,7 @@ export async function buildApp({ config, market, clock, logger }: AppOptions): P
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    connectionTimeout: INACTIVITY_TIMEOUT_MS,
     // The default would also limit the onReady hook, which loads the publication.
     pluginTimeout: 0,
     trustProxy: config.TRUSTED_PROXIES ?? false,
