@@ -1,43 +1,37 @@
 import { getDate, getLastDayIndex, listDayIndexes, type SecurityHistory } from "../history/marketHistory";
 import { getFigure, getValue, isQuoted } from "../history/series";
+import { computeLargeHolderChange, computeRevenueGrowthPct } from "../metrics/company";
 import { listDividendEvents } from "../metrics/dividendEvents";
 import { getBuyShares, sumNetAmount, sumNetShares } from "../metrics/flows";
 import { computeLendingFigures, findLendingIndex } from "../metrics/lending";
 import { computeChangePct } from "../metrics/priceChange";
-import type { MetricId } from "../metrics/registry";
 import { getAdjustmentRatio } from "../metrics/shareAdjustments";
 import { computeStatistics } from "../metrics/statistics";
 import { getStrengthScore, type ScoredHistory } from "../metrics/strengthScore";
-import { type Group, GROUPS, INSTITUTIONS, PERIODS } from "../schemas/enums";
+import { INSTITUTIONS } from "../schemas/enums";
 import { strengthScoreSchema } from "../schemas/figures";
 import type { Snapshot } from "../schemas/snapshot";
-import type { DailyFlow, DailyQuote, StockDetail, StockProfile } from "../schemas/stockDetail";
-import { buildRecord, mapValues } from "../utils/collections";
+import type {
+  DailyFlow,
+  DailyQuote,
+  MonthlyRevenue,
+  ShareholdingWeek,
+  StockDetail,
+  StockDetailQuery,
+} from "../schemas/stockDetail";
+import { mapValues } from "../utils/collections";
 import { roundFigure, toNullable } from "../utils/numbers";
 import { getLendingFigures } from "./lending";
-import { getMetricValue, getStocksByCode, type IndexedStock } from "./listHelpers";
-import { buildWatchRow } from "./watchSummary";
+import { getMetricValue, getStocksByCode } from "./listHelpers";
+import { buildStockChart } from "./stockChart";
+import { buildDetailHeader, selectFigures } from "./stockProfile";
+
+export { getReportedMonth } from "../metrics/company";
 
 const DETAIL_DAY_COUNT = 30;
-
-function selectFigures<Row extends { code: string }>(rows: readonly Row[], code: string): Omit<Row, "code">[] {
-  return rows.filter((row) => row.code === code).map(({ code: _code, ...figures }) => figures);
-}
-
-function buildStockProfile(snapshot: Snapshot, entry: IndexedStock): StockProfile {
-  const getGroupValues = (metric: MetricId, days?: number): Record<Group, number> =>
-    buildRecord(GROUPS, (group) => getMetricValue(snapshot, entry.index, { metric, group, days }) ?? 0);
-  return {
-    ...buildWatchRow(snapshot, entry),
-    industry: entry.stock.industry,
-    streakDays: getGroupValues("streakDays"),
-    periodFlows: PERIODS.filter((period) => period <= snapshot.historyDayCount).map((period) => ({
-      period,
-      netShares: getGroupValues("netShares", period),
-    })),
-    yearlyYield: selectFigures(snapshot.yields, entry.stock.code)[0] ?? null,
-  };
-}
+const SHAREHOLDING_WEEK_COUNT = 52;
+/** A year and one month, so that the latest month can be compared with the same month a year earlier. */
+export const REVENUE_MONTH_COUNT = 13;
 
 function buildDailyQuote(security: SecurityHistory, dayIndex: number): DailyQuote {
   return {
@@ -80,8 +74,30 @@ function buildDailyRows<Figures>(
   });
 }
 
-/** Null for an unknown code. Daily lists are oldest first and dividends newest first. */
-export function queryStockDetail(snapshot: Snapshot, history: ScoredHistory, code: string): StockDetail | null {
+function listShareholdings({ records }: SecurityHistory): ShareholdingWeek[] {
+  return records.shareholdings
+    .map((week, index, weeks) => {
+      const { code: _code, ...figures } = week;
+      return { ...figures, largeHolderChangePoints: roundFigure(computeLargeHolderChange(week, weeks[index - 1])) };
+    })
+    .slice(-SHAREHOLDING_WEEK_COUNT);
+}
+
+function listRevenues({ records }: SecurityHistory): MonthlyRevenue[] {
+  return records.revenues.slice(-REVENUE_MONTH_COUNT).map((record) => ({
+    month: record.month,
+    revenue: record.revenue,
+    growthPct: roundFigure(computeRevenueGrowthPct(record)),
+  }));
+}
+
+/** Null for an unknown code. Dividends are newest first, and every other list is oldest first. */
+export function queryStockDetail(
+  snapshot: Snapshot,
+  history: ScoredHistory,
+  code: string,
+  { chartDays = DETAIL_DAY_COUNT }: StockDetailQuery = {},
+): StockDetail | null {
   const entry = getStocksByCode(snapshot).get(code);
   const security = history.securities.find((candidate) => candidate.code === code);
   if (!entry || !security) return null;
@@ -92,8 +108,7 @@ export function queryStockDetail(snapshot: Snapshot, history: ScoredHistory, cod
   const quotedIndexes = dayIndexes.filter((dayIndex) => isQuoted(security, dayIndex));
   const lendingIndexes = dayIndexes.filter((dayIndex) => dayIndex <= lendingIndex);
   return {
-    dataDate: snapshot.dataDate,
-    stock: buildStockProfile(snapshot, entry),
+    ...buildDetailHeader(snapshot, entry),
     quotes: quotedIndexes.map((dayIndex) => buildDailyQuote(security, dayIndex)),
     flows: quotedIndexes.flatMap((dayIndex) => buildDailyFlows(security, dayIndex)),
     // Earlier days use the share count of their time, so that a later split does not shrink their ratios.
@@ -102,7 +117,10 @@ export function queryStockDetail(snapshot: Snapshot, history: ScoredHistory, cod
     ),
     scores: buildDailyRows(security, dayIndexes, (dayIndex) => getStrengthScore(security, dayIndex)),
     dividends: listDividendEvents(security, lastIndex).reverse(),
+    shareholdings: listShareholdings(security),
+    revenues: listRevenues(security),
     statistics: computeStatistics(security, lastIndex),
+    chart: buildStockChart(security, chartDays),
   };
 }
 
@@ -116,13 +134,15 @@ export function queryPartialStockDetail(snapshot: Snapshot, code: string): Stock
     mapValues(strengthScoreSchema.shape, (_schema, metric) => getMetricValue(snapshot, entry.index, { metric })),
   ).data;
   return {
-    dataDate,
-    stock: buildStockProfile(snapshot, entry),
+    ...buildDetailHeader(snapshot, entry),
     quotes: [],
     flows: [],
     lending: lending && lendingDate ? [{ date: lendingDate, ...lending }] : [],
     scores: score ? [{ date: dataDate, ...score }] : [],
     dividends: selectFigures(snapshot.dividends, code).reverse(),
+    shareholdings: [],
+    revenues: [],
     statistics: null,
+    chart: null,
   };
 }
