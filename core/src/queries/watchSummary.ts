@@ -1,25 +1,44 @@
-import { compareReasons, listFlags } from "../metrics/markers";
+import { listFlags } from "../metrics/markers";
 import type { Institution } from "../schemas/enums";
-import type { Reason } from "../schemas/figures";
+import { reasonSchema } from "../schemas/figures";
 import type { WatchSummaryQuery } from "../schemas/requests";
 import type { List } from "../schemas/responses";
 import type { Snapshot } from "../schemas/snapshot";
 import type { WatchRow } from "../schemas/watchSummary";
-import { compareText } from "../utils/text";
 import { buildRow, getMetricValue, getStocksByCode, type IndexedStock } from "./listHelpers";
+import { listUpcomingEvents } from "./upcomingEvents";
+import { listWatchNotes } from "./watchNotes";
 
-export function buildWatchRow(snapshot: Snapshot, { stock, index }: IndexedStock): WatchRow {
+export * from "./dailySummary";
+
+const NET_FIELDS = { FOREIGN: "foreignNetShares", TRUST: "trustNetShares", DEALER: "dealerNetShares" } as const;
+const REASON_KINDS = new Set(reasonSchema.options.map(({ shape }) => shape.kind.value));
+
+export function buildWatchRow(snapshot: Snapshot, entry: IndexedStock): WatchRow {
+  const { stock, index } = entry;
   const getNetShares = (group: Institution): number =>
     getMetricValue(snapshot, index, { metric: "netShares", group, days: 1 }) ?? 0;
+  // The snapshot of a newer server can have other kinds.
+  const reasons = stock.reasons.filter(({ kind }) => REASON_KINDS.has(kind));
   return buildRow(stock, {
     isQuoted: stock.isQuoted,
     foreignNetShares: getNetShares("FOREIGN"),
     trustNetShares: getNetShares("TRUST"),
     dealerNetShares: getNetShares("DEALER"),
     score: getMetricValue(snapshot, index, { metric: "score" }),
-    flags: listFlags(stock.reasons),
-    reasons: stock.reasons,
+    flags: listFlags(reasons),
+    reasons,
+    volume: getMetricValue(snapshot, index, { metric: "volume" }),
+    averageTradedValue: getMetricValue(snapshot, index, { metric: "averageTradedValue" }),
+    notes: listWatchNotes(snapshot, entry),
+    upcomingEvents: listUpcomingEvents(snapshot, stock),
   });
+}
+
+/** A group's net for display: null in place of the zero of a security that did not trade on the data date. */
+export function getTradedNetShares(row: WatchRow, group: Institution): number | null {
+  const netShares = row[NET_FIELDS[group]];
+  return netShares === 0 && !row.volume ? null : netShares;
 }
 
 /** Rows follow the order of `codes`. Halted securities are included and unknown codes are omitted. */
@@ -27,16 +46,4 @@ export function queryWatchSummary(snapshot: Snapshot, { codes, limit }: WatchSum
   const stocksByCode = getStocksByCode(snapshot);
   const stocks = [...new Set(codes)].flatMap((code) => stocksByCode.get(code) ?? []);
   return { dataDate: snapshot.dataDate, rows: stocks.slice(0, limit).map((entry) => buildWatchRow(snapshot, entry)) };
-}
-
-export interface SummaryItem {
-  row: WatchRow;
-  reason: Reason;
-}
-
-/** The flagged rows, each with its most significant reason, most significant first. */
-export function listSummaryItems(rows: readonly WatchRow[]): SummaryItem[] {
-  return rows
-    .flatMap((row) => (row.reasons[0] ? [{ row, reason: row.reasons[0] }] : []))
-    .sort((left, right) => compareReasons(left.reason, right.reason) || compareText(left.row.code, right.row.code));
 }
