@@ -1,4 +1,4 @@
-import { DRAG_DELAY_MS } from "@/components/watchlist/SwipeableWatchCard";
+import { DRAG_DELAY_MS } from "@/components/watchlist/WatchlistRow";
 
 /**
  * On a phone, a long press claims the touch, and the list under it stops scrolling.

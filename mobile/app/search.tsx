@@ -10,10 +10,12 @@ import { StateMessage } from "@/components/StateMessage";
 import { Input } from "@/components/TextField";
 import { layout } from "@/constants/layout";
 import { useSearchResults } from "@/hooks/useMarketData";
+import { useWatchGroup } from "@/hooks/useWatchlist";
 
 export default function SearchScreen(): ReactElement {
   const { t } = useTranslation();
-  const { mode } = useLocalSearchParams<{ mode?: "add" }>();
+  const { mode, groupId } = useLocalSearchParams<{ mode?: "add"; groupId?: string }>();
+  const group = useWatchGroup(groupId);
   const [text, setText] = useState("");
   const query = { q: text.trim() };
   const { data, error } = useSearchResults(query);
@@ -50,7 +52,11 @@ export default function SearchScreen(): ReactElement {
           error={error}
           filter={query}
           emptyState={emptyState}
-          renderItem={({ item }) => <SearchResultRow row={item} isAdding={mode === "add"} />}
+          renderItem={({ item }) =>
+            data ? (
+              <SearchResultRow row={item} dataDate={data.dataDate} isAdding={mode === "add"} group={group} />
+            ) : null
+          }
         />
       </StackScreen>
     </KeyboardAvoidingView>

@@ -9,20 +9,29 @@ type ShowToast = (content: ToastContent) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
 
+/**
+ * Consecutive toasts with an action form a stack: running the top one's action shows the one before, so that each of
+ * several removals can be undone. A timeout or a toast without an action clears the stack.
+ */
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
-  const [content, setContent] = useState<ToastContent | null>(null);
+  const [stack, setStack] = useState<ToastContent[]>([]);
+  const content = stack.at(-1);
+
+  function showToast(toast: ToastContent): void {
+    setStack((earlier) => (toast.action ? [...earlier.filter(({ action }) => action), toast] : [toast]));
+  }
 
   useEffect(() => {
     if (!content) return;
     AccessibilityInfo.announceForAccessibility(content.message);
-    const timer = setTimeout(() => setContent(null), content.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    const timer = setTimeout(() => setStack([]), content.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [content]);
 
   return (
-    <ToastContext value={setContent}>
+    <ToastContext value={showToast}>
       {children}
-      {content && <Toast {...content} onDismiss={() => setContent(null)} />}
+      {content && <Toast {...content} onDismiss={() => setStack(stack.slice(0, -1))} />}
     </ToastContext>
   );
 }

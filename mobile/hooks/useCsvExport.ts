@@ -2,7 +2,9 @@ import { type List, type ListApi, MAX_WATCHLIST_SIZE, type WatchRow } from "@lot
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
-import { buildStockCsv, type NamedStock } from "@/utils/csv";
+import type { NamedStock } from "@/services/watchlist";
+import { buildStockCsv, type ExtraColumn } from "@/utils/csv";
+import { useExclusiveTask } from "./useExclusiveTask";
 import { useListApi } from "./useListCall";
 
 /** A screen can match more stocks than one call accepts. */
@@ -14,17 +16,22 @@ async function loadSummary(api: ListApi, codes: readonly string[]): Promise<List
 }
 
 /** Returns a function that opens the share sheet with a CSV file of `stocks`, in their order. */
-export function useCsvExport(listName: "watchlist" | "screen"): (stocks: readonly NamedStock[]) => void {
+export function useCsvExport(
+  listName: "watchlist" | "screen",
+): (stocks: readonly NamedStock[], extraColumns?: readonly ExtraColumn[]) => void {
   const { t } = useTranslation();
   const { device } = useServices();
   const listApi = useListApi();
   const showToast = useShowToast();
+  const runExclusively = useExclusiveTask();
 
-  async function shareStocks(stocks: readonly NamedStock[]): Promise<void> {
+  async function shareStocks(stocks: readonly NamedStock[], extraColumns?: readonly ExtraColumn[]): Promise<void> {
     const codes = stocks.map(({ code }) => code);
     const summary = await loadSummary(listApi, codes);
-    await device.shareCsvFile(`lotwise-${listName}-${summary.dataDate}.csv`, buildStockCsv(t, stocks, summary));
+    const content = buildStockCsv(t, stocks, summary, extraColumns);
+    await device.shareFile({ name: `lotwise-${listName}-${summary.dataDate}.csv`, type: "csv", content });
   }
 
-  return (stocks) => void shareStocks(stocks).catch(() => showToast({ message: t("csv.failed") }));
+  return (stocks, extraColumns) =>
+    runExclusively(() => shareStocks(stocks, extraColumns).catch(() => showToast({ message: t("csv.failed") })));
 }

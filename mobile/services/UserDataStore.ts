@@ -12,25 +12,32 @@ interface UserDataState<Value> {
   isUnreadable: boolean;
 }
 
+/** A storage key, and the schema that converts its JSON to the current form of the value. */
+interface StoredFormat<Value> {
+  key: string;
+  schema: z.ZodType<Value>;
+}
+
 /** One value that the user created. A change shows at once, and is rolled back when its write fails. */
 export class UserDataStore<Value> extends Store<UserDataState<Value>> {
   private readonly key: string;
   private readonly schema: z.ZodType<Value>;
   private readonly defaultValue: Value;
+  private readonly formats: readonly StoredFormat<Value>[];
   private lastUpdate: Promise<unknown> = Promise.resolve();
 
-  constructor(key: string, schema: z.ZodType<Value>, defaultValue: Value) {
+  /** `earlierFormats`, newest first, are read until the first write to `key`. They are never written. */
+  constructor(key: string, schema: z.ZodType<Value>, defaultValue: Value, earlierFormats: StoredFormat<Value>[] = []) {
     super({ value: defaultValue, isUnreadable: false });
     this.key = key;
     this.schema = schema;
     this.defaultValue = defaultValue;
+    this.formats = [{ key, schema }, ...earlierFormats];
   }
 
   async load(): Promise<void> {
     try {
-      const text = await AsyncStorage.getItem(this.key);
-      const value = text === null ? this.defaultValue : this.schema.parse(JSON.parse(text));
-      this.setState({ value, isUnreadable: false });
+      this.setState({ value: await this.readValue(), isUnreadable: false });
     } catch {
       this.setState({ value: this.defaultValue, isUnreadable: true });
     }
@@ -53,10 +60,20 @@ export class UserDataStore<Value> extends Store<UserDataState<Value>> {
 
   /** Moves unreadable text to a backup key, so that the user can start again without destroying it. */
   async archiveUnreadableValue(): Promise<void> {
-    const text = await AsyncStorage.getItem(this.key);
-    if (text !== null) await AsyncStorage.setItem(`${this.key}/unreadable/${Date.now()}`, text);
-    await AsyncStorage.removeItem(this.key);
+    for (const { key } of this.formats) {
+      const text = await AsyncStorage.getItem(key);
+      if (text !== null) await AsyncStorage.setItem(`${key}/unreadable/${Date.now()}`, text);
+      await AsyncStorage.removeItem(key);
+    }
     await this.load();
+  }
+
+  private async readValue(): Promise<Value> {
+    for (const { key, schema } of this.formats) {
+      const text = await AsyncStorage.getItem(key);
+      if (text !== null) return schema.parse(JSON.parse(text));
+    }
+    return this.defaultValue;
   }
 
   private async writeValue(value: Value): Promise<void> {

@@ -12,6 +12,11 @@ export function appendFlagSymbols(name: string, flags: readonly Flag[]): string 
   return `${name} ${symbols}`.trim();
 }
 
+/** "net sold 2,836 lots" */
+export function describeNetFlow(t: TFunction, netShares: number): string {
+  return t(`reasons.flow.${netShares > 0 ? "BUY" : "SELL"}`, { lots: formatLots(Math.abs(netShares)) });
+}
+
 export function describeReason(t: TFunction, reason: Reason): string {
   if (reason.kind === "HIGH_SCORE") return t("reasons.highScore", { score: reason.score });
   if (reason.kind === "ALL_THREE_BUYING") {
@@ -19,20 +24,22 @@ export function describeReason(t: TFunction, reason: Reason): string {
   }
 
   const side = reason.netShares > 0 ? "BUY" : "SELL";
-  const values = {
-    group: t(`groups.${reason.group}`),
-    flow: t(`reasons.flow.${side}`, { lots: formatLots(Math.abs(reason.netShares)) }),
-  };
+  const values = { group: t(`groups.${reason.group}`), flow: describeNetFlow(t, reason.netShares) };
   if (reason.kind === "REVERSAL") return t(`reasons.reversal.${side}`, values);
   if (reason.multiple === null) return t("reasons.firstActivity", values);
   return t("reasons.spike", { ...values, multiple: formatDecimal(reason.multiple, 0, 1) });
 }
 
-/** `streakDays` is signed. The longest streak that is counted reads "60+". */
+/** The longest streak that is counted reads "60+". */
+export function formatStreakLength(streakDays: number): string {
+  const dayCount = Math.abs(streakDays);
+  return dayCount === MAX_STREAK_DAYS ? `${dayCount}+` : String(dayCount);
+}
+
+/** `streakDays` is signed. */
 export function describeStreak(t: TFunction, streakDays: number): string {
   if (streakDays === 0) return t("streak.none");
-  const dayCount = Math.abs(streakDays);
-  return t(streakDays > 0 ? "streak.BUY" : "streak.SELL", {
-    days: dayCount === MAX_STREAK_DAYS ? `${dayCount}+` : dayCount,
-  });
+  const side = streakDays > 0 ? "BUY" : "SELL";
+  if (Math.abs(streakDays) === 1) return t(`streak.firstDay.${side}`);
+  return t(`streak.${side}`, { days: formatStreakLength(streakDays) });
 }

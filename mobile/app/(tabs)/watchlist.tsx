@@ -1,66 +1,30 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { ColumnText } from "@/components/AppText";
-import { Chip } from "@/components/Chip";
-import { Skeleton } from "@/components/Skeleton";
-import { LoadError, StateMessage } from "@/components/StateMessage";
+import { z } from "zod";
 import { TabScreen } from "@/components/TabScreen";
-import { UnreadableDataBanner } from "@/components/UnreadableDataBanner";
-import { DailySummaryCard } from "@/components/watchlist/DailySummaryCard";
-import { ReorderableWatchlist } from "@/components/watchlist/ReorderableWatchlist";
-import { layout } from "@/constants/layout";
-import { useServices } from "@/contexts/services-context";
-import { useCsvExport } from "@/hooks/useCsvExport";
-import { useWatchSummary } from "@/hooks/useMarketData";
-import { useWatchItems } from "@/hooks/useWatchlist";
+import { EmptyWatchlist } from "@/components/watchlist/EmptyWatchlist";
+import { WatchlistTable } from "@/components/watchlist/WatchlistTable";
+import { WatchlistToolbar } from "@/components/watchlist/WatchlistToolbar";
+import { usePreference } from "@/hooks/usePreference";
+import { useWatchGroup, useWatchItems } from "@/hooks/useWatchlist";
+import { isInGroup } from "@/services/watchlist";
 
-function openAddSearch(): void {
-  router.navigate({ pathname: "/search", params: { mode: "add" } });
-}
+const selectionSchema = z.object({ groupId: z.string().optional() });
 
 export default function WatchlistScreen(): ReactElement {
   const { t } = useTranslation();
-  const { watchlist } = useServices();
-  const exportCsv = useCsvExport("watchlist");
-  const items = useWatchItems();
-  const isEmpty = items.length === 0;
-  const { data, error, isPlaceholderData } = useWatchSummary(items.map(({ code }) => code));
+  const [selection, changeSelection] = usePreference("watchlistGroup", selectionSchema);
+  const group = useWatchGroup(selection.groupId);
+  const items = useWatchItems().filter((item) => isInGroup(item, group?.id));
 
-  function renderSummary(): ReactElement {
-    if (data) return <DailySummaryCard rows={data.rows} />;
-    return error ? <LoadError error={error} /> : <Skeleton rowCount={1} rowHeight={96} />;
-  }
-
-  const header = (
-    <>
-      <UnreadableDataBanner store={watchlist} />
-      {!isEmpty && renderSummary()}
-      <View style={layout.row}>
-        <ColumnText variant="section" style={layout.fill}>
-          {t("common.stockCount", { count: items.length })}
-        </ColumnText>
-        <Chip icon="share-outline" label={t("csv.export")} isDisabled={isEmpty} onPress={() => exportCsv(items)} />
-        <Chip isActive icon="add" label={t("watchlist.add")} onPress={openAddSearch} />
-      </View>
-      {isEmpty && (
-        <StateMessage
-          icon="star-outline"
-          title={t("watchlist.empty")}
-          action={{ label: t("watchlist.findStocks"), onPress: openAddSearch }}
-        />
-      )}
-    </>
-  );
   return (
     <TabScreen title={t("tabs.watchlist")}>
-      <ReorderableWatchlist
-        items={items}
-        rows={data?.rows ?? []}
-        isLoaded={data !== undefined && !isPlaceholderData}
-        header={header}
-      />
+      <WatchlistToolbar items={items} group={group} onSelectGroup={(groupId) => changeSelection({ groupId })} />
+      {items.length === 0 ? (
+        <EmptyWatchlist group={group} />
+      ) : (
+        <WatchlistTable key={group?.id} items={items} group={group} />
+      )}
     </TabScreen>
   );
 }

@@ -6,23 +6,27 @@ import { StockListRow } from "@/components/StockListRow";
 import { WatchStar } from "@/components/WatchStar";
 import { layout } from "@/constants/layout";
 import { useWatchlistActions } from "@/hooks/useWatchlist";
+import type { WatchGroup } from "@/services/watchlist";
 
 interface SearchResultRowProps {
   row: SearchRow;
-  /** Pressing the row adds the stock to the watchlist instead of opening it. */
+  dataDate: string;
+  /** Pressing the row or its star adds the stock to the watchlist, and nothing removes it. */
   isAdding: boolean;
+  /** The group that an added stock joins. */
+  group?: WatchGroup;
 }
 
-export function SearchResultRow({ row, isAdding }: SearchResultRowProps): ReactElement {
-  const { addStock } = useWatchlistActions();
+export function SearchResultRow({ row, dataDate, isAdding, group }: SearchResultRowProps): ReactElement {
+  const { addStocks } = useWatchlistActions(group);
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
-        <StockListRow stock={row} onPress={isAdding ? () => void addStock(row) : undefined}>
-          <PriceColumn stock={row} />
+        <StockListRow stock={row} onPress={isAdding ? () => void addStocks([row]) : undefined}>
+          <PriceColumn stock={row} dataDate={dataDate} />
         </StockListRow>
       </View>
-      <WatchStar code={row.code} name={row.name} />
+      <WatchStar code={row.code} name={row.name} isAddOnly={isAdding} group={group} />
     </View>
   );
 }
