@@ -1,114 +1,188 @@
-import { deserializeSnapshot, serializeSnapshot } from "@lotwise/core";
+import { MarketApiError, rankingsQuerySchema } from "@lotwise/core";
 import { createFakeApi } from "@lotwise/dev/fakeApi";
 import { androidStorage } from "../tests/support/androidStorage";
+import { nativeFileStore } from "./fileStore";
+import { createDeviceListApi } from "./listApi";
 import { MarketSync } from "./MarketSync";
-import { loadStockDetail } from "./stockDetails";
 
-const fakeApi = createFakeApi();
+const FULL_FILE_STORE = { ...nativeFileStore, writeText: () => Promise.reject(new Error("No space left on device")) };
 
-/** The fixture's 30 stocks repeated 80 times. */
-async function buildFullSizeSnapshot(publicationId) {
-  const snapshot = { ...deserializeSnapshot(await fakeApi.getSnapshot()) };
-  for (const table of ["stocks", "scores", "lending", "yields", "dividends"]) {
-    snapshot[table] = Array(80).fill(snapshot[table]).flat();
-  }
-  return serializeSnapshot(snapshot, publicationId, "FINAL");
+function createSpiedApi(options = {}) {
+  const api = createFakeApi(options);
+  jest.spyOn(api, "getSnapshotJson");
+  return api;
 }
 
-function createApi(publicationId) {
-  return {
-    ...fakeApi,
-    getMeta: async () => ({ ...(await fakeApi.getMeta()), publicationId }),
-    getSnapshot: jest.fn(() => buildFullSizeSnapshot(publicationId)),
-  };
+function listDownloadedDates(api) {
+  return api.getSnapshotJson.mock.calls.map(([{ date }]) => date ?? "latest");
 }
 
-async function launchAndSync(api) {
-  const marketSync = new MarketSync(api);
+async function loadMarketSync(api = createFakeApi(), fileStore = nativeFileStore) {
+  const marketSync = new MarketSync(api, fileStore);
   await marketSync.load();
+  return marketSync;
+}
+
+async function loadAndSync(api = createFakeApi(), fileStore = nativeFileStore) {
+  const marketSync = await loadMarketSync(api, fileStore);
   await marketSync.sync();
   return marketSync;
 }
 
-async function loadStoredPublicationId() {
-  const marketSync = new MarketSync(fakeApi);
-  await marketSync.load();
-  return marketSync.getState().publication?.publicationId;
+async function loadStoredDataDate() {
+  return (await loadMarketSync()).getState().publication?.snapshot.dataDate ?? null;
 }
 
-test("three syncs of a 2,400-stock snapshot fit Android's limits", async () => {
-  for (const publicationId of ["a", "b", "c"]) await launchAndSync(createApi(publicationId));
+function getRankings(marketSync, date) {
+  const listApi = createDeviceListApi(marketSync, marketSync.getState().publication.snapshot);
+  return listApi.getRankings(rankingsQuerySchema.parse({ date }));
+}
 
-  expect(await loadStoredPublicationId()).toBe("c");
-});
+async function editLatestFile(editText) {
+  const { name } = nativeFileStore.listFiles().find((file) => file.name.includes("latest-2026-12-09"));
+  await nativeFileStore.writeText(name, editText(await nativeFileStore.readText(name)));
+}
 
-test("a sync with nothing new does not download the snapshot", async () => {
-  await launchAndSync(createApi("a"));
-  const api = createApi("a");
+describe("downloads", () => {
+  const lateMargins = [{ kind: "margins", status: "LATE" }];
 
-  await launchAndSync(api);
+  test.each([
+    ["the same publication", {}, []],
+    ["the same day's preliminary edition", { edition: "PRELIMINARY" }, ["latest"]],
+    ["the complete previous day", { dataDate: "2026-12-08" }, ["latest"]],
+    ["a preliminary previous day", { dataDate: "2026-12-08", edition: "PRELIMINARY" }, ["latest", "2026-12-08"]],
+    [
+      "a previous day without margins",
+      { dataDate: "2026-12-08", missingReports: lateMargins },
+      ["latest", "2026-12-08"],
+    ],
+    ["the day before the previous one", { dataDate: "2026-12-07" }, ["latest", "2026-12-08"]],
+  ])("after %s, a sync downloads only what changed", async (_name, earlierPublication, expected) => {
+    await loadAndSync(createFakeApi(earlierPublication));
+    const api = createSpiedApi();
 
-  expect(api.getSnapshot).not.toHaveBeenCalled();
-});
+    await loadAndSync(api);
 
-test.each(["cache/snapshot/b/1", "cache/snapshot-pointer"])(
-  "a failed write of %s leaves the previous snapshot readable",
-  async (failingKey) => {
-    await launchAndSync(createApi("a"));
-    androidStorage.rejectsWrite = (key) => key === failingKey;
-
-    await launchAndSync(createApi("b"));
-
-    expect(await loadStoredPublicationId()).toBe("a");
-  },
-);
-
-test("the next sync repeats a failed write", async () => {
-  androidStorage.rejectsWrite = () => true;
-  const marketSync = await launchAndSync(createApi("a"));
-  androidStorage.rejectsWrite = undefined;
-
-  await marketSync.sync();
-
-  expect(await loadStoredPublicationId()).toBe("a");
-});
-
-test("a failed download keeps the previous snapshot and sets ERROR", async () => {
-  await launchAndSync(createApi("a"));
-
-  const marketSync = await launchAndSync({
-    ...createApi("b"),
-    getSnapshot: () => Promise.reject(new Error("timeout")),
+    expect(listDownloadedDates(api)).toEqual(expected);
   });
 
-  expect(marketSync.getState()).toMatchObject({ status: "ERROR", publication: { publicationId: "a" } });
+  test("concurrent queries of a past day share one download, and a relaunch needs none", async () => {
+    const api = createSpiedApi();
+    const marketSync = await loadAndSync(api);
+
+    await Promise.all([getRankings(marketSync, "2026-12-01"), getRankings(marketSync, "2026-12-01")]);
+    await getRankings(await loadAndSync(api), "2026-12-01");
+
+    expect(listDownloadedDates(api)).toEqual(["latest", "2026-12-08", "2026-12-01"]);
+  });
+
+  test("a past day from another publication is rejected and not stored", async () => {
+    const api = createFakeApi({ dataDate: "2026-12-08" });
+    const marketSync = await loadAndSync(api);
+    api.publish();
+
+    await expect(getRankings(marketSync, "2026-12-01")).rejects.toMatchObject({ kind: "OTHER_PUBLICATION" });
+
+    expect(nativeFileStore.listFiles().filter(({ name }) => name.includes("2026-12-01"))).toEqual([]);
+  });
+
+  test("a failed download keeps the previous snapshot and records the cause", async () => {
+    await loadAndSync(createFakeApi({ dataDate: "2026-12-08" }));
+    const api = createSpiedApi();
+    api.getSnapshotJson.mockRejectedValue(new MarketApiError("TIMEOUT", "No progress"));
+
+    const marketSync = await loadAndSync(api);
+
+    expect(marketSync.getState()).toMatchObject({
+      status: "ERROR",
+      failure: { kind: "TIMEOUT", message: "No progress" },
+      publication: { snapshot: { dataDate: "2026-12-08" } },
+    });
+  });
 });
 
-test.each([
-  [
-    "another schemaVersion",
-    "cache/snapshot-pointer",
-    (text) => JSON.stringify({ ...JSON.parse(text), schemaVersion: 0 }),
-  ],
-  ["a damaged chunk", "cache/snapshot/a/0", (text) => text.slice(1)],
-])("a stored snapshot with %s is replaced", async (_name, key, editText) => {
-  const api = createApi("a");
-  await launchAndSync(api);
-  androidStorage.entries.set(key, editText(androidStorage.entries.get(key)));
+describe("files", () => {
+  test("a snapshot is stored as it was downloaded", async () => {
+    const api = createSpiedApi();
+    const json = JSON.stringify({ ...JSON.parse(await api.getSnapshotJson({})), newField: 1 }, null, 1);
+    api.getSnapshotJson.mockResolvedValueOnce(json);
+    const fileStore = { ...nativeFileStore, writeText: jest.fn() };
 
-  await launchAndSync(api);
+    await loadAndSync(api, fileStore);
 
-  expect(api.getSnapshot).toHaveBeenCalledTimes(2);
-  expect(await loadStoredPublicationId()).toBe("a");
-});
+    expect(fileStore.writeText.mock.calls[0][1]).toBe(json);
+  });
 
-test("Clear cache removes everything except the user's data", async () => {
-  const userKeys = ["user/watchlist/v1", "user/saved-screens/v1", "user/settings/v1"];
-  for (const key of userKeys) androidStorage.entries.set(key, "[]");
-  const marketSync = await launchAndSync(fakeApi);
-  await loadStockDetail(fakeApi, marketSync, "2330");
+  test("a launch and a sync with nothing new read only the latest snapshot", async () => {
+    await loadAndSync();
+    const fileStore = { ...nativeFileStore, readText: jest.fn(nativeFileStore.readText) };
 
-  await marketSync.clearCache();
+    await loadAndSync(createFakeApi(), fileStore);
 
-  expect(await androidStorage.getAllKeys()).toEqual(userKeys);
+    expect(fileStore.readText.mock.calls).toEqual([[expect.stringContaining("latest-2026-12-09")]]);
+  });
+
+  test("a failed write leaves the previous snapshot readable", async () => {
+    await loadAndSync(createFakeApi({ dataDate: "2026-12-08", edition: "PRELIMINARY" }));
+
+    await loadAndSync(createFakeApi(), FULL_FILE_STORE);
+
+    expect(await loadStoredDataDate()).toBe("2026-12-08");
+  });
+
+  test("the next sync repeats a failed write without a download", async () => {
+    const [api, fileStore] = [createSpiedApi(), { ...FULL_FILE_STORE }];
+    const marketSync = await loadAndSync(api, fileStore);
+    fileStore.writeText = nativeFileStore.writeText;
+
+    await marketSync.sync();
+
+    expect(await loadStoredDataDate()).toBe("2026-12-09");
+    expect(listDownloadedDates(api)).toEqual(["latest", "2026-12-08"]);
+  });
+
+  test("a failed read removes no snapshot", async () => {
+    await loadAndSync();
+
+    await loadMarketSync(createFakeApi(), {
+      ...nativeFileStore,
+      readText: () => Promise.reject(new Error("I/O error")),
+    });
+
+    expect(await loadStoredDataDate()).toBe("2026-12-09");
+  });
+
+  test.each([
+    ["is truncated", (text) => text.slice(0, -1000)],
+    ["has another schemaVersion", (text) => JSON.stringify({ ...JSON.parse(text), schemaVersion: 0 })],
+  ])(
+    "a launch ignores a snapshot that %s, and does not open the previous day in its place",
+    async (_name, editText) => {
+      await loadAndSync();
+
+      await editLatestFile(editText);
+
+      expect(await loadStoredDataDate()).toBeNull();
+    },
+  );
+
+  test("a launch removes the cache keys of version 1.0 and keeps the user's data", async () => {
+    const keys = ["cache/snapshot-pointer", "cache/snapshot/a/0", "cache/stock/2330", "user/watchlist/v1"];
+    for (const key of keys) androidStorage.entries.set(key, "[]");
+
+    await loadAndSync();
+
+    expect(await androidStorage.getAllKeys()).toEqual(["user/watchlist/v1", "cache/sync-meta"]);
+  });
+
+  test("Clear cache removes everything except the user's data", async () => {
+    androidStorage.entries.set("user/watchlist/v1", "[]");
+    const marketSync = await loadAndSync();
+    await nativeFileStore.writeText("stock-2330", "{}");
+
+    await marketSync.clearCache();
+
+    expect(await androidStorage.getAllKeys()).toEqual(["user/watchlist/v1"]);
+    expect(nativeFileStore.listFiles()).toEqual([]);
+  });
 });

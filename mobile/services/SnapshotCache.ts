@@ -5,6 +5,7 @@ import {
   parseSnapshotJson,
   type PublishedSnapshot,
 } from "@lotwise/core";
+import { createCallDeduplicator } from "@/utils/callDeduplicator";
 import { FileCache } from "./FileCache";
 import type { FileStore } from "./fileStore";
 import { getSnapshotFileNames, LATEST_PREFIX } from "./snapshotFileNames";
@@ -24,7 +25,8 @@ export class SnapshotCache extends Store<{ pastDayDownloadCount: number }> {
   private readonly files: FileCache;
   /** Past days by file name, the least recently used first. */
   private parsedSnapshots = new Map<string, PublishedSnapshot>();
-  private readonly runningDownloads = new Map<string, Promise<PublishedSnapshot>>();
+  private readonly deduplicateRead = createCallDeduplicator<PublishedSnapshot | null>();
+  private readonly deduplicateDownload = createCallDeduplicator<PublishedSnapshot>();
 
   constructor(api: MarketApi, fileStore: FileStore) {
     super({ pastDayDownloadCount: 0 });
@@ -49,19 +51,16 @@ export class SnapshotCache extends Store<{ pastDayDownloadCount: number }> {
   /** Null unless the device has a copy of `date` that is as complete as the server's. */
   async readPastDay(latest: PublishedSnapshot, date: string): Promise<PublishedSnapshot | null> {
     const names = getSnapshotFileNames(latest, date);
-    const snapshot = this.parsedSnapshots.get(names.dated) ?? (await this.readFirstValid(Object.values(names)));
+    const snapshot =
+      this.parsedSnapshots.get(names.dated) ??
+      (await this.deduplicateRead(names.dated, () => this.readFirstValid(Object.values(names))));
     if (snapshot) this.retainParsed(names.dated, snapshot);
     return snapshot;
   }
 
   /** Concurrent calls share one download. A response from another publication than `latest` is not cached. */
   downloadPastDay(latest: PublishedSnapshot, date: string): Promise<PublishedSnapshot> {
-    const key = `${latest.publicationId} ${date}`;
-    const download =
-      this.runningDownloads.get(key) ??
-      this.fetchPastDay(latest, date).finally(() => this.runningDownloads.delete(key));
-    this.runningDownloads.set(key, download);
-    return download;
+    return this.deduplicateDownload(`${latest.publicationId} ${date}`, () => this.fetchPastDay(latest, date));
   }
 
   /** Parses nothing when the device already has the day. */

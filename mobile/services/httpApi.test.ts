@@ -1,16 +1,13 @@
+import { stubFetch } from "../tests/support/stubFetch";
 import { createHttpApi } from "./httpApi";
 
 const api = createHttpApi("https://api.invalid/");
 const API_ERROR = '{"statusCode":0,"error":"","message":""}';
 
-function stubResponse(status, text) {
-  globalThis.fetch = jest.fn(async () => ({ status, text: async () => text }));
-}
-
 afterEach(() => jest.useRealTimers());
 
 test("a query is encoded, without its absent parameters", async () => {
-  stubResponse(200, '{"dataDate":"2026-12-09","rows":[]}');
+  stubFetch(() => ({ text: '{"publicationId":"a","dataDate":"2026-12-09","rows":[]}' }));
 
   await api.searchStocks({ q: "S&P", limit: undefined });
 
@@ -18,25 +15,35 @@ test("a query is encoded, without its absent parameters", async () => {
 });
 
 test.each([
-  [500, API_ERROR, "SERVER"],
-  [429, API_ERROR, "SERVER"],
-  [404, API_ERROR, "NOT_FOUND"],
-  [503, API_ERROR, "NOT_PUBLISHED"],
-  [503, "<html>proxy</html>", "SERVER"],
-  [200, "<html>captive portal</html>", "MALFORMED"],
-  [200, "{}", "MALFORMED"],
-])("status %d with %s is a %s error", async (status, text, kind) => {
-  stubResponse(status, text);
+  [{ status: 500, text: API_ERROR }, "SERVER"],
+  [{ status: 429, text: API_ERROR }, "BUSY"],
+  [{ status: 400, text: API_ERROR }, "BAD_REQUEST"],
+  [{ status: 404, text: API_ERROR }, "NOT_FOUND"],
+  [{ status: 503, text: API_ERROR }, "NOT_PUBLISHED"],
+  [{ status: 503, text: API_ERROR, headers: { "retry-after": "1" } }, "BUSY"],
+  [{ status: 503, text: "<html>proxy</html>" }, "SERVER"],
+  [{ status: 200, text: "<html>captive portal</html>" }, "MALFORMED"],
+])("the response %j is a %s error", async (response, kind) => {
+  stubFetch(() => response);
 
   await expect(api.getMeta()).rejects.toMatchObject({ kind });
 });
 
+test("a schema mismatch names the field", async () => {
+  stubFetch(() => ({ text: "{}" }));
+
+  await expect(api.getMeta()).rejects.toThrow("/v1/meta answered with an invalid lastDataDate");
+});
+
+test("a character that is split between chunks is decoded", async () => {
+  stubFetch(() => ({ text: "台積電", chunkSize: 2 }));
+
+  expect(await api.getSnapshotJson({})).toBe("台積電");
+});
+
 test("a body that stalls times out after 10 seconds", async () => {
   jest.useFakeTimers();
-  globalThis.fetch = async (_url, { signal }) => ({
-    status: 200,
-    text: () => new Promise((_resolve, reject) => signal.addEventListener("abort", reject)),
-  });
+  stubFetch(() => ({ text: "{}", chunkDelayMs: Infinity }));
   const onRejected = jest.fn();
   api.getMeta().catch(onRejected);
 
@@ -45,4 +52,14 @@ test("a body that stalls times out after 10 seconds", async () => {
   await jest.advanceTimersByTimeAsync(1);
 
   expect(onRejected.mock.lastCall[0].kind).toBe("TIMEOUT");
+});
+
+test("a backtest that its caller aborts is canceled, not timed out", async () => {
+  stubFetch(() => ({ text: "{}", chunkDelayMs: Infinity }));
+  const controller = new AbortController();
+  const backtest = api.runBacktest({ logic: "AND", conditions: [] }, controller.signal);
+
+  setTimeout(() => controller.abort());
+
+  await expect(backtest).rejects.toMatchObject({ kind: "CANCELED" });
 });

@@ -1,4 +1,5 @@
 import { createFakeApi } from "@lotwise/dev/fakeApi";
+import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { AppState } from "react-native";
 import { ServicesContext } from "@/contexts/services-context";
@@ -12,6 +13,11 @@ export const WATCHLIST_KEY = "user/watchlist/v1";
 /** Lets storage reads, queries and the renders between them finish. `renderRouter` installs fake timers. */
 export async function flushUpdates(durationMs = 20) {
   for (let round = 0; round < 4; round += 1) await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  await flushUpdates();
 }
 
 /** Renders the real routes with new services, as after a launch. Storage persists within a test. */
@@ -31,9 +37,24 @@ export function createFailingApi(failureMode = "network-error") {
   return api;
 }
 
+/** `fields` replace those of the fake's `/v1/meta`. */
+export function overrideMeta(api, fields) {
+  const { getMeta } = api;
+  api.getMeta = async () => {
+    const meta = await getMeta();
+    return { ...meta, ...fields, pipeline: { ...meta.pipeline, ...fields.pipeline } };
+  };
+  return api;
+}
+
 export async function relaunchApp(initialUrl = "/", api = createFakeApi()) {
   screen.unmount();
   return launchApp(initialUrl, api);
+}
+
+export async function openRoute(url: string) {
+  act(() => router.push(url));
+  await flushUpdates();
 }
 
 export async function returnToForeground() {
