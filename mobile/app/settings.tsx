@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { ScrollContent } from "@/components/ScrollContent";
+import { BackupSettings } from "@/components/settings/BackupSettings";
 import { CacheSettings } from "@/components/settings/CacheSettings";
 import { DataStatus } from "@/components/settings/DataStatus";
 import { DisplaySettings } from "@/components/settings/DisplaySettings";
@@ -16,6 +17,7 @@ export default function SettingsScreen(): ReactElement {
       <ScrollContent>
         <DataStatus />
         <DisplaySettings />
+        <BackupSettings />
         <CacheSettings />
         <MenuGroup title={t("settings.about")}>
           <MenuRow icon="lock-closed-outline" title={t("settings.privacy")} subtitle={t("settings.privacyNote")} />

@@ -1,4 +1,10 @@
-import { createSnapshotApi, type ListApi, type MarketApi, type PublishedSnapshot } from "@lotwise/core";
+import {
+  createSnapshotApi,
+  getPreviousDataDate,
+  type ListApi,
+  type MarketApi,
+  type PublishedSnapshot,
+} from "@lotwise/core";
 import type { MarketSync } from "./MarketSync";
 
 /** Answers from `latest`, and a query with an earlier `date` from that day's snapshot, downloading it if necessary. */

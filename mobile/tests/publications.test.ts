@@ -15,7 +15,7 @@ import {
 const PREVIOUS_DAY = { dataDate: "2026-12-08" };
 const LATEST_HEADER = "2026/12/09 (Wed) · Final";
 /** Of 2330. */
-const [PREVIOUS_CLOSE, LATEST_CLOSE] = ["PREVC", "LATESTC"];
+const [PREVIOUS_CLOSE, LATEST_CLOSE] = ["2,125", "2,160"];
 
 describe("when the server publishes while the app is open", () => {
   test("opening a stock moves every screen to the new day", async () => {

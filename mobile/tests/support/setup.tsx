@@ -9,7 +9,10 @@ jest.mock("react-native-keyboard-controller", () => jest.requireActual("react-na
 jest.mock("@expo/ui/community/bottom-sheet", () => jest.requireActual("./bottomSheet"));
 jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(() => ({ remove: jest.fn() })) }));
 jest.mock("expo-localization", () => ({ useLocales: () => [{ languageCode: "en" }] }));
-jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-clipboard", () => ({
+  getStringAsync: jest.fn(async () => ""),
+  setStringAsync: jest.fn(async () => true),
+}));
 jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
