@@ -1,21 +1,28 @@
 import type { FigureName } from "../history/dailyFigures";
-import { findEffectiveIndex, getDate, getLastDayIndex, listDayIndexes } from "../history/marketHistory";
-import { getActivity, getFigure, getHistoryLength, isQuoted } from "../history/series";
+import {
+  findEffectiveIndex,
+  getDate,
+  getLastDayIndex,
+  listDayIndexes,
+  type SecurityHistory,
+} from "../history/marketHistory";
+import { buildPrefixSums, sumWindow } from "../history/prefixSums";
+import { getFigure, getHistoryLength, isQuoted, readActivitySeries } from "../history/series";
 import { getStreakDays, sumNetShares } from "../metrics/flows";
 import { sumMarginChange, sumNetSoldShares } from "../metrics/lending";
 import { computeChangePct } from "../metrics/priceChange";
 import { computeMovingAverage } from "../metrics/prices";
-import { SCREENER_METRICS } from "../metrics/screenerMetrics";
 import { getAdjustmentRatio } from "../metrics/shareAdjustments";
-import type { ScoredSecurity } from "../metrics/strengthScore";
+import { computeDayTradePct } from "../metrics/volume";
 import type { Group } from "../schemas/enums";
 import { BALANCE_CHANGE_DAY_COUNT, type ChartColumn, type ChartEvent, type StockChart } from "../schemas/stockChart";
 import { keepLastByKey, mapValues } from "../utils/collections";
-import { computeSum, roundToCents, toNullable } from "../utils/numbers";
+import { memoizeLast } from "../utils/memoize";
+import { roundToCents, toNullable } from "../utils/numbers";
 import { compareText } from "../utils/text";
 
 /** NaN for an unknown value. */
-type ColumnReader = (security: ScoredSecurity, dayIndex: number) => number;
+type ColumnReader = (security: SecurityHistory, dayIndex: number) => number;
 
 function bindFigure(name: FigureName): ColumnReader {
   return (security, dayIndex) => getFigure(security, name, dayIndex);
@@ -33,11 +40,9 @@ function bindStreakDays(group: Group): ColumnReader {
   return (security, dayIndex) => getStreakDays(security, group, dayIndex);
 }
 
-function sumShortChange(security: ScoredSecurity, dayIndex: number, dayCount: number): number {
-  return computeSum(
-    Array.from({ length: dayCount }, (_, offset) => getActivity(security, "margins", "shortChange", dayIndex - offset)),
-  );
-}
+const getShortChangeSums = memoizeLast((security: SecurityHistory) =>
+  buildPrefixSums(readActivitySeries(security, "margins", ["shortChange"])),
+);
 
 const COLUMN_READERS: Record<ChartColumn, ColumnReader> = {
   open: bindFigure("open"),
@@ -50,7 +55,7 @@ const COLUMN_READERS: Record<ChartColumn, ColumnReader> = {
   movingAverage60: bindMovingAverage(60),
   adjustmentRatio: (security, dayIndex) => getAdjustmentRatio(security, dayIndex, getLastDayIndex(security)),
   volume: bindFigure("volume"),
-  dayTradePct: (security, dayIndex) => roundToCents(SCREENER_METRICS.dayTradePct.compute(security, dayIndex)),
+  dayTradePct: (security, dayIndex) => roundToCents(computeDayTradePct(security, dayIndex)),
   foreignNetShares: bindNetShares("FOREIGN"),
   trustNetShares: bindNetShares("TRUST"),
   dealerNetShares: bindNetShares("DEALER"),
@@ -63,13 +68,13 @@ const COLUMN_READERS: Record<ChartColumn, ColumnReader> = {
   marginBalance: bindFigure("marginBalance"),
   marginChange5d: (security, dayIndex) => sumMarginChange(security, dayIndex, BALANCE_CHANGE_DAY_COUNT),
   shortBalance: bindFigure("shortBalance"),
-  shortChange5d: (security, dayIndex) => sumShortChange(security, dayIndex, BALANCE_CHANGE_DAY_COUNT),
+  shortChange5d: (security, dayIndex) => sumWindow(getShortChangeSums(security), dayIndex, BALANCE_CHANGE_DAY_COUNT),
   outstandingShares: bindFigure("outstandingShares"),
   net5d: (security, dayIndex) => sumNetSoldShares(security, dayIndex, BALANCE_CHANGE_DAY_COUNT),
 };
 
 /** Either the exchange's price event or the company's announcement is enough to mark an ex-date. */
-function listEvents(security: ScoredSecurity, startIndex: number): ChartEvent[] {
+function listEvents(security: SecurityHistory, startIndex: number): ChartEvent[] {
   const priceEvents = security.records.priceEvents.map(({ date, type, previousClose, referencePrice }): ChartEvent =>
     type === "SHARE_CHANGE"
       ? { kind: type, date, ratio: roundToCents(previousClose / referencePrice) }
@@ -90,7 +95,7 @@ function listEvents(security: ScoredSecurity, startIndex: number): ChartEvent[] 
   );
 }
 
-export function buildStockChart(security: ScoredSecurity, maxDayCount: number): StockChart {
+export function buildStockChart(security: SecurityHistory, maxDayCount: number): StockChart {
   const lastIndex = getLastDayIndex(security);
   const dayIndexes = listDayIndexes(lastIndex, Math.min(maxDayCount, getHistoryLength(security, lastIndex)));
   return {
