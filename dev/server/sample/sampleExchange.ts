@@ -1,61 +1,68 @@
-import { DAILY_REPORT_KINDS, MARKETS, REFERENCE_REPORT_KINDS, type ReportKind } from "@lotwise/core";
-import type { DateRange, Report, ReportDescription, ReportSource } from "@lotwise/server/exchanges/reportSource";
-import { type Clock, getLatestDateReaching, getTaipeiDate } from "@lotwise/server/pipeline/clock";
-import { isSampleTradingDate, listSampleDates } from "./calendar";
-import { generateDailyRecords } from "./dailyRecords";
-import { generateReferenceRecords } from "./referenceRecords";
+import { DATASETS, isDailyKind, type ReportKind, shiftDate, toTaipeiInstant } from "@lotwise/core";
+import { REPORT_DEFINITIONS } from "@lotwise/server/exchanges/exchangeSources";
+import type { DateRange, Report, ReportSource } from "@lotwise/server/exchanges/reportSource";
+import { type Clock, getTaipeiDate } from "@lotwise/server/pipeline/clock";
+import { getPreviousWeekEndDate, isSampleTradingDate } from "./calendar";
+import { generateDailyReport } from "./dailyRecords";
+import { generateReferenceReport } from "./referenceRecords";
 import type { SampleSecurity } from "./securities";
 
 export const SAMPLE_REPORT_PREFIX = "sample-";
 
-const AFTERNOON_KINDS: readonly ReportKind[] = ["tradingDays", "quotes", "flows", "marketTotals"];
-const MAX_TRADING_DAYS_PER_MONTH = 23;
+const DEFAULT_PUBLICATION_TIME = "20:50";
+const PUBLICATION_TIMES: Partial<Record<ReportKind, string>> = {
+  priceEvents: "00:00",
+  dividends: "00:00",
+  shareholdings: "00:00",
+  tradingDays: "15:00",
+  quotes: "15:00",
+  flows: "15:00",
+  marketTotals: "15:00",
+  indices: "15:00",
+  futures: "15:00",
+  valuations: "18:00",
+  attentions: "18:30",
+  dispositions: "18:30",
+};
 
-/** Each date's records are requested once per kind and market, one after another. */
-function cacheLastResult<Result>(generate: (date: string) => Result): (date: string) => Result {
-  let last: { date: string; result: Result } | undefined;
-  return (date) => {
-    if (last?.date !== date) last = { date, result: generate(date) };
-    return last.result;
-  };
+function getLastPublishedDate(kind: ReportKind, now: Date): string {
+  const date = getTaipeiDate(now);
+  return now >= toTaipeiInstant(date, PUBLICATION_TIMES[kind] ?? DEFAULT_PUBLICATION_TIME) ? date : shiftDate(date, -1);
 }
 
-function defineSource(
-  description: Pick<ReportDescription, "kind" | "market" | "coverage">,
-  getRecords: (range: DateRange) => object[],
-): ReportSource {
-  return {
-    ...description,
-    name: SAMPLE_REPORT_PREFIX + description.kind,
-    exchange: description.market === "OTC" ? "TPEx" : "TWSE",
-    fetchReport: (range) => Promise.resolve({ records: getRecords(range) } as Report),
-  };
+function generateRecords(
+  kind: ReportKind,
+  securities: readonly SampleSecurity[],
+  requestedRange: DateRange,
+  now: Date,
+): Report["records"] {
+  const today = getLastPublishedDate(kind, now);
+  if (isDailyKind(kind)) {
+    const date = requestedRange.endDate;
+    return date <= today && isSampleTradingDate(date) ? generateDailyReport(kind, securities, date) : [];
+  }
+  // A LATEST report ignores the requested range, so only the latest week of shareholdings is available.
+  const latestRange = { startDate: getPreviousWeekEndDate(today), endDate: today };
+  const range = DATASETS[kind].period === "LATEST" ? latestRange : requestedRange;
+  return generateReferenceReport(kind, { securities, range, today });
 }
 
-/** Supplies every kind of report that the exchanges do, each from about its real time of day. */
+/** One source per data set and market, with the exchange and about the time of day of the real report. */
 export function createSampleSources(securities: readonly SampleSecurity[], clock: Clock): ReportSource[] {
-  const getDailyRecords = cacheLastResult((date) => generateDailyRecords(securities, date));
-  const getReferenceRecords = cacheLastResult((date) => generateReferenceRecords(securities, date));
-  const isPublished = (kind: ReportKind, date: string): boolean =>
-    isSampleTradingDate(date) &&
-    date <= getLatestDateReaching(AFTERNOON_KINDS.includes(kind) ? "15:00" : "20:50", clock());
-
-  const calendarSource = defineSource(
-    { kind: "tradingDays", market: null, coverage: "MONTH" },
-    ({ startDate, endDate }) =>
-      listSampleDates(endDate, MAX_TRADING_DAYS_PER_MONTH)
-        .filter((date) => date >= startDate && isPublished("tradingDays", date))
-        .map((date) => ({ date })),
+  const firstDefinitions = REPORT_DEFINITIONS.filter(
+    (definition) =>
+      definition ===
+      REPORT_DEFINITIONS.find(({ kind, market }) => kind === definition.kind && market === definition.market),
   );
-  const dailySources = DAILY_REPORT_KINDS.flatMap((kind) =>
-    MARKETS.map((market) =>
-      defineSource({ kind, market, coverage: "DAY" }, ({ endDate }) =>
-        isPublished(kind, endDate) ? getDailyRecords(endDate)[kind].filter((record) => record.market === market) : [],
-      ),
-    ),
-  );
-  const referenceSources = REFERENCE_REPORT_KINDS.filter((kind) => kind !== "tradingDays").map((kind) =>
-    defineSource({ kind, market: null, coverage: "ALL" }, () => getReferenceRecords(getTaipeiDate(clock()))[kind]),
-  );
-  return [calendarSource, ...dailySources, ...referenceSources];
+  return firstDefinitions.map(({ kind, market, exchange, coverage }) => {
+    const covered = securities.filter((security) => market === null || security.market === market);
+    return {
+      name: SAMPLE_REPORT_PREFIX + kind,
+      kind,
+      market,
+      exchange,
+      coverage,
+      fetchReport: (range) => Promise.resolve({ records: generateRecords(kind, covered, range, clock()) }),
+    };
+  });
 }

@@ -1,4 +1,5 @@
-import type { Market } from "@lotwise/core";
+import { getSecurityType, type Market, MARKETS } from "@lotwise/core";
+import { isInRange } from "./calendar";
 import { getNoise } from "./noise";
 
 /** Events at fixed dates, which the fixture and the tests rely on. */
@@ -7,6 +8,12 @@ export const SCENARIOS = {
   newListing: { code: "7889", date: "2026-12-02" },
   split: { code: "0053", date: "2026-11-24", ratio: 4 },
   halt: { code: "2355", startDate: "2026-12-07", endDate: "2026-12-18" },
+  limitUp: { code: "8069", date: "2026-12-09", tickSize: 0.5 },
+  attention: { code: "3293", date: "2026-12-09" },
+  /** `date` is the announcement. The period is 2026-11-26 to 2026-12-09. */
+  endingDisposition: { code: "4123", date: "2026-11-25" },
+  /** The period is 2026-12-10 to 2026-12-23. */
+  startingDisposition: { code: "6488", date: "2026-12-09" },
 };
 
 export interface SampleSecurity {
@@ -16,6 +23,8 @@ export interface SampleSecurity {
   industry: string | null;
   typicalPrice: number;
   typicalVolume: number;
+  /** Gets attention days and dispositions at random. A named security has only those of `SCENARIOS`. */
+  isVolatile: boolean;
   seed: number;
 }
 
@@ -73,8 +82,27 @@ export function listSampleSecurities(securityCount: number, marketSeed = 1): Sam
   }
   return listings.map(([code, name, market, industry, typicalPrice], index) => {
     const seed = Math.floor(getNoise(marketSeed, code) * 2 ** 32);
-    const maxVolume = index < NAMED_LISTINGS.length ? 400_000_000 : 40_000_000;
+    const isNamed = index < NAMED_LISTINGS.length;
+    const maxVolume = isNamed ? 400_000_000 : 40_000_000;
     const typicalVolume = (maxVolume * (0.2 + getNoise(seed, "liquidity"))) / Math.sqrt(typicalPrice);
-    return { code, name, market, industry, typicalPrice, typicalVolume, seed };
+    const isVolatile = !isNamed && getNoise(seed, "volatility") < 0.25;
+    return { code, name, market, industry, typicalPrice, typicalVolume, isVolatile, seed };
   });
+}
+
+export function isCompany({ code }: SampleSecurity): boolean {
+  return getSecurityType(code) === "STOCK";
+}
+
+export function isListed({ code }: SampleSecurity, date: string): boolean {
+  return code !== SCENARIOS.newListing.code || date >= SCENARIOS.newListing.date;
+}
+
+export function isQuoted(security: SampleSecurity, date: string): boolean {
+  const isHalted = security.code === SCENARIOS.halt.code && isInRange(date, SCENARIOS.halt);
+  return isListed(security, date) && !isHalted;
+}
+
+export function listMarkets(securities: readonly SampleSecurity[]): Market[] {
+  return MARKETS.filter((market) => securities.some((security) => security.market === market));
 }
