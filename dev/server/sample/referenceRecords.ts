@@ -13,6 +13,7 @@ import { generateCompanies } from "./companies";
 import { generateDividends, generatePriceEvents } from "./corporateActions";
 import { generateFutures, generateIndices } from "./indices";
 import { generateAttentions, generateDispositions } from "./restrictions";
+import { generateRevenues } from "./revenues";
 import { getElapsedRange, type SampleRequest } from "./sampleRequest";
 import type { SampleSecurity } from "./securities";
 import { generateShareholdings } from "./shareholdings";
@@ -32,7 +33,7 @@ const GENERATORS: { [Kind in ReferenceKind]: (request: SampleRequest) => Referen
   indices: generateIndices,
   futures: generateFutures,
   shareholdings: generateShareholdings,
-  revenues: () => [],
+  revenues: generateRevenues,
 };
 
 export function generateReferenceReport<Kind extends ReferenceKind>(

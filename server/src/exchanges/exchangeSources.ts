@@ -1,6 +1,7 @@
 import { groupBy, type ReportKind } from "@lotwise/core";
 import { createHttpClient, type HttpClientOptions } from "./httpClient";
 import { mopsListedDividends, mopsOtcDividends } from "./mops/dividends";
+import { mopsListedRevenues, mopsOtcRevenues } from "./mops/revenues";
 import { parseReportBody, type ReportDefinition, type ReportSource } from "./reportSource";
 import { taifexFutures } from "./taifex/futures";
 import { tdccShareholdings } from "./tdcc/shareholdings";
@@ -43,7 +44,7 @@ import { twseValuations } from "./twse/valuations";
 
 /** A data set without a report does not compile. */
 const REPORTS_BY_KIND: {
-  [Kind in Exclude<ReportKind, "revenues">]: [ReportDefinition<Kind>, ...ReportDefinition<Kind>[]];
+  [Kind in ReportKind]: [ReportDefinition<Kind>, ...ReportDefinition<Kind>[]];
 } = {
   tradingDays: [twseTradingDays],
   holidays: [twseHolidays],
@@ -74,6 +75,7 @@ const REPORTS_BY_KIND: {
   dayTrades: [twseDayTrades, tpexDayTrades],
   valuations: [twseValuations, tpexValuations],
   shareholdings: [tdccShareholdings],
+  revenues: [mopsListedRevenues, mopsOtcRevenues],
 };
 
 export const REPORT_DEFINITIONS: readonly ReportDefinition[] = Object.values(REPORTS_BY_KIND).flat();
