@@ -44,10 +44,9 @@ export function generateReferenceReport<Kind extends ReferenceKind>(
 }
 
 function getStoredRange(kind: ReferenceKind, today: string): DateRange {
-  if (DATASETS[kind].period === "YEAR") {
-    return { startDate: `${getYear(today) - 1}-01-01`, endDate: `${getYear(today) + 1}-12-31` };
-  }
-  return { startDate: shiftDate(today, -(LOOKBACK_DAYS[kind] ?? DEFAULT_LOOKBACK_DAYS)), endDate: today };
+  const endDate = `${getYear(today) + 1}-12-31`;
+  if (DATASETS[kind].period === "YEAR") return { startDate: `${getYear(today) - 1}-01-01`, endDate };
+  return { startDate: shiftDate(today, -(LOOKBACK_DAYS[kind] ?? DEFAULT_LOOKBACK_DAYS)), endDate };
 }
 
 /** What a server that has run for two months would have stored by `today`. */
