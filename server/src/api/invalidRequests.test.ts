@@ -12,6 +12,7 @@ test.each([
   ["a minimum price above the maximum", "priceMin", "/v1/rankings?priceMin=100&priceMax=50"],
   ["an unknown lending key", "sort", "/v1/lending?sort=close"],
   ["February 30", "from", "/v1/dividends/schedule?from=2026-02-30"],
+  ["a chart of 251 days", "chartDays", "/v1/stocks/2330?chartDays=251"],
   ["a search of 41 characters", "q", `/v1/search?q=${"a".repeat(41)}`],
   ["a list of 201 codes", "codes", `/v1/watch-summary?codes=${"2330,".repeat(201)}`],
 ])("%s gives a 400 that names %s", async (_input, parameter, url) => {
@@ -28,6 +29,7 @@ test.each([
   "/v1/watch-summary?codes=!",
   "/v1/market?period=",
   "/v1/stocks/",
+  "/v1/stocks/2330?chartDays=",
 ])("%s followed by a malformed value gives 400", async (prefix) => {
   const values = ["%", "%00", "-1", "1e+999", "__proto__", "';--"];
 

@@ -66,16 +66,6 @@ export async function sendCachedResponse(
   await sendEncodedJson(reply, response);
 }
 
-export function prepareCachedReply(
-  { market, cache }: RouteContext,
-  reply: FastifyReply,
-  _parameters: unknown,
-  buildBody: (publication: LoadedPublication) => object,
-): Promise<void> {
-  const publication = requirePublication(market);
-  return sendCachedResponse(reply, cache, publication, () => buildBody(publication));
-}
-
 /** The response schemas of a route that answers with `sendCachedResponse`. */
 export function describeResponses(bodySchema: z.ZodType): Record<200 | "default", z.ZodType> {
   return { 200: z.object({ publicationId: z.string() }).and(bodySchema), default: apiErrorSchema };
