@@ -5,15 +5,15 @@ import type { ReportSource } from "@lotwise/server/exchanges/reportSource";
 import type { Clock } from "@lotwise/server/pipeline/clock";
 import { pino } from "pino";
 import pretty from "pino-pretty";
-import { assertSameOrigin, createDatabaseIfMissing, getDatabaseUrl } from "./databases";
+import { assertSameDataSource, createDatabaseIfMissing, getDatabaseUrl } from "./databases";
 import { createSampleSources, SAMPLE_REPORT_PREFIX } from "./sample/sampleExchange";
 import { listSampleSecurities } from "./sample/securities";
 
 export const SAMPLE_DATABASE_NAME = "lotwise_sample";
-export const SAMPLE_HISTORY_DAYS = "60";
+export const SAMPLE_HISTORY_DAYS = "300";
 const SAMPLE_SECURITY_COUNT = 240;
 
-export interface DevServerOptions extends Pick<ServerOptions, "sources" | "clock" | "pollIntervalMs"> {
+export interface DevServerOptions extends Omit<ServerOptions, "config" | "logger"> {
   databaseName: string;
   /** Server configuration other than DATABASE_URL. */
   environment: Record<string, string | undefined>;
@@ -34,7 +34,7 @@ export async function createDevServer(options: DevServerOptions): Promise<Server
   await createDatabaseIfMissing(databaseName);
   const server = await createServer({ ...serverOptions, config, logger });
   try {
-    await assertSameOrigin(
+    await assertSameDataSource(
       databaseName,
       options.sources.some(({ name }) => name.startsWith(SAMPLE_REPORT_PREFIX)),
     );

@@ -55,7 +55,7 @@ export async function dropDatabase(databaseName: string): Promise<void> {
 }
 
 /** Refuses to mix generated figures with the exchanges' own. The database must be migrated. */
-export async function assertSameOrigin(databaseName: string, isSample: boolean): Promise<void> {
+export async function assertSameDataSource(databaseName: string, isSample: boolean): Promise<void> {
   const statement = "select from reports where starts_with(source, $1) <> $2 limit 1";
   const rows = await runStatement(databaseName, statement, [SAMPLE_REPORT_PREFIX, isSample]);
   if (rows.length === 0) return;

@@ -24,10 +24,6 @@ async function startApi(isLive: boolean): ReturnType<typeof createDevServer> {
   });
   await server.app.listen({ host: server.config.HOST, port: server.config.PORT });
   console.log(`API reference: http://localhost:${server.config.PORT}/docs`);
-  if (!isLive) {
-    console.log("Loading the sample market...");
-    await server.runPipelineOnce();
-  }
   server.startScheduler();
   return server;
 }

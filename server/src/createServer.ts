@@ -10,8 +10,9 @@ import { MarketHistoryLoader } from "./database/MarketHistoryLoader";
 import { describeError } from "./describeError";
 import type { ReportSource } from "./exchanges/reportSource";
 import type { Clock } from "./pipeline/clock";
-import { runPipeline } from "./pipeline/runPipeline";
-import { scheduleRuns } from "./pipeline/schedule";
+import { Publisher } from "./pipeline/Publisher";
+import { type RunMode, runPipeline } from "./pipeline/runPipeline";
+import { isRunDue } from "./pipeline/schedule";
 
 const DEFAULT_POLL_INTERVAL_MS = 5000;
 
@@ -20,15 +21,17 @@ export interface ServerOptions {
   sources: readonly ReportSource[];
   clock: Clock;
   logger: Logger;
-  /** How often to look for a publication made by another replica. */
+  /** How often to look for a publication made by another replica, and for a run that is due. */
   pollIntervalMs?: number;
+  /** How long a database connection may be unresponsive. */
+  databaseTimeoutMs?: number;
 }
 
 export interface Server {
   app: FastifyInstance;
-  /** Resolves when the run has ended and the API serves its result. Never rejects. */
+  /** Ingests the whole history, and resolves once the API serves the result. Never rejects. */
   runPipelineOnce: () => Promise<void>;
-  /** Runs the pipeline now and at each scheduled time. */
+  /** Runs the pipeline now, at each scheduled time, and whenever any process has left a run unfinished. */
   startScheduler: () => void;
   /** Stops the pipeline between two reports, finishes open requests and closes the database. */
   close: () => Promise<void>;
@@ -37,57 +40,63 @@ export interface Server {
 /** Migrates the database. The caller starts listening, which first loads the current publication. */
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { config, sources, clock, logger, pollIntervalMs = DEFAULT_POLL_INTERVAL_MS } = options;
-  const database = connectDatabase(config.DATABASE_URL, logger);
-  await migrateDatabase(database);
-  const historyLoader = new MarketHistoryLoader(database);
-  const market = new MarketState(database, historyLoader);
-  const app = await buildApp({ config, market, clock, logger });
-
   const shutdown = new AbortController();
   const { signal } = shutdown;
+  const database = connectDatabase(config.DATABASE_URL, logger, options.databaseTimeoutMs);
+  await migrateDatabase(database);
+  const historyLoader = new MarketHistoryLoader(database, signal);
+  const market = new MarketState(database, historyLoader);
+  const publisher = new Publisher({ historyLoader, clock, logger, onPublished: refreshMarket });
+  const app = await buildApp({ config, market, clock, logger });
   const runQueue = new PQueue({ concurrency: 1 });
 
   async function refreshMarket(): Promise<void> {
     try {
       await market.refresh();
     } catch (error) {
-      logger.warn(`Cannot read the current publication: ${describeError(error)}`);
+      if (!signal.aborted) logger.warn(`Cannot read the current publication: ${describeError(error)}`);
     }
   }
 
-  async function pollUntilShutdown(): Promise<void> {
-    while (await sleep(pollIntervalMs, true, { signal }).catch(() => false)) await refreshMarket();
+  function queueRun(mode: RunMode): Promise<boolean> {
+    const dependencies = { database, publisher, sources, clock, logger, historyDays: config.HISTORY_DAYS, signal };
+    return runQueue.add(async () => {
+      const hasRun = await runPipeline(dependencies, mode);
+      await refreshMarket();
+      return hasRun;
+    });
   }
 
-  async function runPipelineOnce(): Promise<void> {
-    await runQueue.add(async () => {
-      const onPublished = market.refresh.bind(market);
-      await runPipeline({
-        database,
-        historyLoader,
-        sources,
-        clock,
-        logger,
-        historyDays: config.HISTORY_DAYS,
-        signal,
-        onPublished,
-      });
-      await refreshMarket();
-    });
+  /** False at shutdown. */
+  function waitForNextPoll(): Promise<boolean> {
+    return sleep(pollIntervalMs, true, { signal }).catch(() => false);
+  }
+
+  async function refreshUntilShutdown(): Promise<void> {
+    while (await waitForNextPoll()) await refreshMarket();
+  }
+
+  async function runUntilShutdown(): Promise<void> {
+    let hasRun = await queueRun("STARTUP");
+    while (await waitForNextPoll()) {
+      if (!hasRun) hasRun = await queueRun("STARTUP");
+      else if (isRunDue(market.pipelineState, clock())) await queueRun("SCHEDULED");
+    }
   }
 
   let polling: Promise<void> | undefined;
   app.addHook("onReady", async () => {
     await refreshMarket();
-    polling = pollUntilShutdown();
+    polling = refreshUntilShutdown();
   });
 
   return {
     app,
-    runPipelineOnce,
+    async runPipelineOnce() {
+      await queueRun("WHOLE_HISTORY");
+    },
     startScheduler() {
-      scheduleRuns(() => market.calendar, runPipelineOnce, signal);
-      void runPipelineOnce();
+      void runUntilShutdown();
     },
     async close() {
       shutdown.abort();

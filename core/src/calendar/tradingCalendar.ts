@@ -32,6 +32,18 @@ export function listTradingDates(calendar: TradingCalendar, lastDate: string): s
   return dates;
 }
 
+/** The weekdays between the first and the last of `sortedDates` that it lacks. */
+export function listOmittedWeekdays(sortedDates: readonly string[]): string[] {
+  const omittedDates: string[] = [];
+  for (const [index, listedDate] of sortedDates.entries()) {
+    const nextListedDate = sortedDates[index + 1] ?? listedDate;
+    for (let date = shiftDate(listedDate, 1); date < nextListedDate; date = shiftDate(date, 1)) {
+      if (isWeekday(date)) omittedDates.push(date);
+    }
+  }
+  return omittedDates;
+}
+
 /** Null when the day lies before the calendar, or in a year whose holidays are not announced yet. */
 export function getLastBuyDate(calendar: TradingCalendar, exDate: string): string | null {
   const date = getPreviousTradingDate(calendar, exDate);

@@ -5,7 +5,6 @@ import type { MarketHistoryLoader } from "../database/MarketHistoryLoader";
 import { INITIAL_PIPELINE_STATE, loadPipelineState, type PipelineState } from "../database/pipelineState";
 import { loadPublication, loadPublicationHeader, type Publication } from "../database/publication";
 import type { Database } from "../database/schema";
-import type { PublishedHistory } from "../pipeline/dependencies";
 import { type LoadedPublication, preparePublication } from "./preparePublication";
 
 /** Everything that the API serves. It is in memory, so no request touches the database. */
@@ -33,32 +32,27 @@ export class MarketState implements MarketView {
     this.historyLoader = historyLoader;
   }
 
-  /**
-   * Reads the current state from the database. The process that published passes its history, which
-   * saves loading it.
-   */
-  async refresh(published?: PublishedHistory): Promise<void> {
+  /** Reads the current state from the database. On a failure, the previous state stays in service. */
+  async refresh(): Promise<void> {
     await this.refreshQueue.add(async () => {
       // Read first and applied last, so that a finished run is never reported before its publication is served.
       const pipelineState = await loadPipelineState(this.database);
       const calendar = await loadCalendar(this.database);
-      this.publication = (await this.loadNewPublication(published)) ?? this.publication;
+      this.publication = (await this.loadNewPublication()) ?? this.publication;
       this.pipelineState = pipelineState;
       this.calendar = calendar;
       this.revision += 1;
     });
   }
 
-  private async loadNewPublication(published: PublishedHistory | undefined): Promise<LoadedPublication | null> {
+  private async loadNewPublication(): Promise<LoadedPublication | null> {
     const header = await loadPublicationHeader(this.database);
     if (header?.schemaVersion !== SNAPSHOT_SCHEMA_VERSION) return null;
     if (header.publicationId === this.publication?.publicationId) return null;
 
     const publication = await loadPublication(this.database);
-    const history =
-      published?.publicationId === publication.publicationId
-        ? published.history
-        : await this.historyLoader.loadHistory(publication.dates);
-    return preparePublication(publication, history);
+    const { inputs, inputHash } = publication;
+    if (!inputs || !inputHash) return null;
+    return preparePublication(publication, await this.historyLoader.loadHistory(inputs, inputHash));
   }
 }

@@ -1,80 +1,119 @@
 import { Readable } from "node:stream";
-import { isDeepStrictEqual } from "node:util";
 import {
   buildDailyFigures,
   buildMarketHistory,
+  buildRecord,
   DAILY_REPORT_KINDS,
   type DailyColumns,
   type DailyFigures,
   groupBy,
+  isDailyKind,
   REFERENCE_REPORT_KINDS,
   type ReferenceRecords,
   type ScoredHistory,
   scoreHistory,
   type SecurityIndexes,
 } from "@lotwise/core";
+import PQueue from "p-queue";
 import { runInSlices } from "../runInSlices";
-import { loadCalendar } from "./calendar";
+import { hashInputs } from "./publication";
 import { loadColumns, loadRecords } from "./records";
 import { listReports, type StoredReport } from "./reports";
-import type { Database } from "./schema";
+import type { Database, PublicationInputs } from "./schema";
 
-/** PostgreSQL reads the next days while this process computes the current one. */
-const PREFETCHED_DAY_COUNT = 2;
+/** PostgreSQL reads the next item while this process computes the current one. */
+const LOAD_CONCURRENCY = 2;
 
-interface LoadedDay {
-  day: DailyFigures;
-  /** The rows of the `reports` table that `day` was built from. */
-  reports: readonly StoredReport[];
+/** The value of each of `items`, in their order. Only a key that `cache` lacks is loaded. */
+async function loadThroughCache<Item, Value>(
+  items: readonly Item[],
+  cache: ReadonlyMap<string, Value>,
+  getKey: (item: Item) => string,
+  loadValue: (item: Item) => Promise<Value>,
+): Promise<Map<string, Value>> {
+  const loadEntry = async (item: Item): Promise<[string, Value]> => {
+    const key = getKey(item);
+    return [key, cache.get(key) ?? (await loadValue(item))];
+  };
+  const entries = await Readable.from(items).map(loadEntry, { concurrency: LOAD_CONCURRENCY }).toArray();
+  return new Map(entries as [string, Value][]);
 }
 
-async function loadDailyColumns(database: Database, reports: readonly StoredReport[]): Promise<DailyColumns> {
-  const entries = DAILY_REPORT_KINDS.map(async (kind) => [kind, await loadColumns(database, kind, reports)] as const);
-  return Object.fromEntries(await Promise.all(entries)) as DailyColumns;
+function getContentKey({ source, period, contentHash }: StoredReport): string {
+  return `${source} ${period} ${contentHash}`;
 }
 
-async function loadReferenceRecords(database: Database, reports: readonly StoredReport[]): Promise<ReferenceRecords> {
-  const tradingDays = (await loadCalendar(database)).tradedDates.map((date) => ({ date }));
-  const entries = REFERENCE_REPORT_KINDS.map(
-    async (kind) => [kind, kind === "tradingDays" ? tradingDays : await loadRecords(database, kind, reports)] as const,
-  );
-  return Object.fromEntries(await Promise.all(entries)) as ReferenceRecords;
-}
-
-/** Keeps the days of the last history, and reads a day from the database only when one of its reports has changed. */
+/** Keeps the parts of the last history, and reads only the reports whose content has changed. */
 export class MarketHistoryLoader {
   private readonly database: Database;
+  private readonly signal: AbortSignal;
+  private readonly queue = new PQueue({ concurrency: 1 });
   private readonly securityIndexes: SecurityIndexes = new Map();
-  private loadedDays: readonly LoadedDay[] = [];
+  private days = new Map<string, DailyFigures>();
+  private referenceRecords = new Map<string, object[]>();
+  private last: { inputHash: string; history: ScoredHistory } | undefined;
 
-  constructor(database: Database) {
+  constructor(database: Database, signal: AbortSignal) {
     this.database = database;
+    this.signal = signal;
   }
 
-  /** Builds and scores one day per event loop iteration, so that requests are answered meanwhile. */
-  async loadHistory(dates: readonly string[]): Promise<ScoredHistory> {
-    const reports = await listReports(this.database);
-    const reportsByPeriod = groupBy(reports, (report) => report.period);
-    const loadedDays = (await Readable.from(dates)
-      .map((date: string) => this.loadDay(date, reportsByPeriod.get(date) ?? []), { concurrency: PREFETCHED_DAY_COUNT })
-      .toArray()) as LoadedDay[];
-    this.loadedDays = loadedDays;
-
-    const inputs = {
-      days: loadedDays.map(({ day }) => day),
-      securityIndexes: this.securityIndexes,
-      reference: await loadReferenceRecords(this.database, reports),
-      gaps: [],
-    };
-    return runInSlices(scoreHistory(await runInSlices(buildMarketHistory(inputs))));
+  /** Rejects unless the database has every row of the reports that `inputHash` was computed from. */
+  loadHistory(inputs: PublicationInputs, inputHash: string): Promise<ScoredHistory> {
+    return this.queue.add(async () => {
+      if (this.last?.inputHash === inputHash) return this.last.history;
+      const reports = await listReports(this.database, inputs.reportIds);
+      if (hashInputs(inputs, reports) !== inputHash) {
+        throw new Error(`The stored reports do not match inputHash ${inputHash}`);
+      }
+      this.last = { inputHash, history: await this.buildHistory(inputs, reports) };
+      return this.last.history;
+    });
   }
 
-  private async loadDay(date: string, reports: readonly StoredReport[]): Promise<LoadedDay> {
-    const loaded = this.loadedDays.find(({ day }) => day.date === date);
-    if (loaded && isDeepStrictEqual(loaded.reports, reports)) return loaded;
-    return {
-      day: buildDailyFigures(date, await loadDailyColumns(this.database, reports), this.securityIndexes),
-      reports,
+  private async buildHistory(inputs: PublicationInputs, reports: readonly StoredReport[]): Promise<ScoredHistory> {
+    const { dates, tradedDates, gaps } = inputs;
+    const { securityIndexes, signal } = this;
+    const dailyReports = reports.filter(({ kind }) => isDailyKind(kind));
+    const days = await this.loadDays(dates, dailyReports);
+    const reference = {
+      ...(await this.loadReferenceRecords(reports.filter(({ kind }) => !isDailyKind(kind)))),
+      tradingDays: tradedDates.map((date) => ({ date })),
     };
+    const history = await runInSlices(buildMarketHistory({ days, securityIndexes, reference, gaps }), signal);
+    return runInSlices(scoreHistory(history), signal);
+  }
+
+  private async loadDays(dates: readonly string[], reports: readonly StoredReport[]): Promise<DailyFigures[]> {
+    const reportsByDate = groupBy(reports, ({ period }) => period);
+    const listDayReports = (date: string): StoredReport[] => reportsByDate.get(date) ?? [];
+    this.days = await loadThroughCache(
+      dates,
+      this.days,
+      (date) => listDayReports(date).map(getContentKey).join(),
+      (date) => this.loadDay(date, listDayReports(date)),
+    );
+    return [...this.days.values()];
+  }
+
+  private async loadDay(date: string, reports: readonly StoredReport[]): Promise<DailyFigures> {
+    this.signal.throwIfAborted();
+    const reportsByKind = groupBy(reports, ({ kind }) => kind);
+    const entries = DAILY_REPORT_KINDS.map(
+      async (kind) => [kind, await loadColumns(this.database, kind, reportsByKind.get(kind) ?? [])] as const,
+    );
+    const columns = Object.fromEntries(await Promise.all(entries)) as DailyColumns;
+    return buildDailyFigures(date, columns, this.securityIndexes);
+  }
+
+  private async loadReferenceRecords(reports: readonly StoredReport[]): Promise<ReferenceRecords> {
+    this.referenceRecords = await loadThroughCache(reports, this.referenceRecords, getContentKey, (report) =>
+      loadRecords(this.database, report),
+    );
+    return buildRecord(REFERENCE_REPORT_KINDS, (kind) =>
+      reports
+        .filter((report) => report.kind === kind)
+        .flatMap((report) => this.referenceRecords.get(getContentKey(report)) ?? []),
+    ) as ReferenceRecords;
   }
 }

@@ -1,17 +1,28 @@
 import type { TradingCalendar } from "@lotwise/core";
 import type { Database } from "./schema";
 
-export async function saveTradedDates(database: Database, dates: readonly string[]): Promise<void> {
+type DateTable = "tradingDays" | "closedDays";
+
+export async function saveDates(database: Database, table: DateTable, dates: readonly string[]): Promise<void> {
   if (dates.length === 0) return;
   await database
-    .insertInto("tradingDays")
+    .insertInto(table)
     .values(dates.map((date) => ({ date })))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
 
+export async function loadDates(database: Database, table: DateTable): Promise<string[]> {
+  const rows = await database.selectFrom(table).select("date").orderBy("date").execute();
+  return rows.map(({ date }) => date);
+}
+
 export async function loadCalendar(database: Database): Promise<TradingCalendar> {
-  const tradingDays = await database.selectFrom("tradingDays").select("date").orderBy("date").execute();
-  const holidays = await database.selectFrom("holidays").select("date").execute();
-  return { tradedDates: tradingDays.map(({ date }) => date), holidays: holidays.map(({ date }) => date) };
+  const holidays = await database
+    .selectFrom("holidays")
+    .innerJoin("reports", "reports.id", "holidays.reportId")
+    .where("isSuperseded", "=", false)
+    .select("date")
+    .execute();
+  return { tradedDates: await loadDates(database, "tradingDays"), holidays: holidays.map(({ date }) => date) };
 }

@@ -1,18 +1,41 @@
-import { Kysely, Migrator, PostgresDialect, sql } from "kysely";
+import { Socket } from "node:net";
+import { Kysely, Migrator, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
 import * as initial from "./migrations/0001-initial";
 import * as moreDatasets from "./migrations/0002-more-datasets";
+import * as reportEditions from "./migrations/0003-report-editions";
 import type { Database } from "./schema";
 
 /** A released migration is never edited. Add a numbered file and list it here. */
-const MIGRATIONS = { "0001-initial": initial, "0002-more-datasets": moreDatasets };
+const MIGRATIONS = {
+  "0001-initial": initial,
+  "0002-more-datasets": moreDatasets,
+  "0003-report-editions": reportEditions,
+};
 
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** Any number that no other application on the database uses as an advisory lock. */
-const PIPELINE_LOCK_ID = 1_282_372_727;
+const DEFAULT_INACTIVITY_TIMEOUT_MS = 60_000;
+const SERVER_TIMEOUT_SETTINGS = ["statement_timeout", "idle_in_transaction_session_timeout", "idle_session_timeout"];
 
-export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+/** pg's own `query_timeout` rejects the query but returns its unresponsive connection to the pool. */
+function createSocket(timeoutMs: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(timeoutMs, () => socket.destroy(new Error(`No response for ${timeoutMs} ms`)));
+}
+
+/** Makes PostgreSQL release the locks of an unresponsive client. A pooler would reject these as start-up parameters. */
+async function setServerTimeouts(client: pg.ClientBase, timeoutMs: number): Promise<void> {
+  const statement = "select set_config(name, $1, false) from pg_settings where name = any($2)";
+  await client.query(statement, [timeoutMs, SERVER_TIMEOUT_SETTINGS]);
+}
+
+/** Both ends close a connection that has been inactive for `timeoutMs`. */
+export function connectDatabase(
+  databaseUrl: string,
+  logger: Logger,
+  timeoutMs = DEFAULT_INACTIVITY_TIMEOUT_MS,
+): Database {
   // By default pg reads a date as local midnight, which is the previous day in UTC for a server in Taipei.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.DATE, (text) => text);
@@ -20,37 +43,24 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
+    idleTimeoutMillis: timeoutMs / 2,
+    stream: () => createSocket(timeoutMs),
+    onConnect: (client) => setServerTimeouts(client, timeoutMs),
     types,
   });
-  // An unhandled "error" event ends the process. The pool emits it for idle clients, and a client in use emits its own.
-  const logLostConnection = (error: Error): void => logger.warn(`Database connection lost: ${error.message}`);
-  pool.on("error", logLostConnection);
-  pool.on("acquire", (client) => client.on("error", logLostConnection));
-  pool.on("release", (_error, client) => client.off("error", logLostConnection));
+  // An unhandled "error" event ends the process. The pool repeats that of an idle client.
+  pool.on("connect", (client) => {
+    client.on("error", (error) => logger.warn(`Database connection lost: ${error.message}`));
+  });
+  pool.on("error", () => undefined);
   return new Kysely({ dialect: new PostgresDialect({ pool }) });
 }
 
-export async function migrateDatabase(database: Database): Promise<void> {
-  const migrator = new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
-  const { error } = await migrator.migrateToLatest();
-  if (error) throw new Error("Cannot migrate the database at DATABASE_URL", { cause: error });
+export function createMigrator(database: Database): Migrator {
+  return new Migrator({ db: database, provider: { getMigrations: () => Promise.resolve(MIGRATIONS) } });
 }
 
-/**
- * Runs `task` unless another process holds the lock, and returns whether it ran. PostgreSQL releases
- * the lock of a dead process.
- */
-export async function runWithPipelineLock(database: Database, task: () => Promise<void>): Promise<boolean> {
-  return database.connection().execute(async (connection) => {
-    const { rows } = await sql<{ isAcquired: boolean }>`
-      select pg_try_advisory_lock(${PIPELINE_LOCK_ID}) as "isAcquired"`.execute(connection);
-    if (!rows[0]?.isAcquired) return false;
-    try {
-      await task();
-      return true;
-    } finally {
-      await sql`select pg_advisory_unlock(${PIPELINE_LOCK_ID})`.execute(connection);
-    }
-  });
+export async function migrateDatabase(database: Database): Promise<void> {
+  const { error } = await createMigrator(database).migrateToLatest();
+  if (error) throw new Error("Cannot migrate the database at DATABASE_URL", { cause: error });
 }

@@ -1,37 +1,48 @@
-import { type Columns, type DailyKind, listRecordFields, type RecordOf } from "@lotwise/core";
-import { sql } from "kysely";
+// Both loaders go through JSON, which keeps bigint and numeric values as numbers.
+import { type Columns, computeSum, type DailyKind, getDataset, listRecordFields, type RecordOf } from "@lotwise/core";
+import { type RawBuilder, sql } from "kysely";
 import type { StoredReport } from "./reports";
 import type { Database, StoredKind } from "./schema";
 
-function listReportIds(reports: readonly StoredReport[], kind: StoredKind): number[] {
-  return reports.filter((report) => report.kind === kind).map(({ id }) => id);
+function joinColumns(fields: readonly string[]): RawBuilder<unknown> {
+  return sql.join(fields.map((field) => sql.ref(field)));
 }
 
-/** The records of those `reports` that are of `kind`. JSON keeps bigint and numeric values as numbers. */
-export async function loadRecords<Kind extends StoredKind>(
-  database: Database,
-  kind: Kind,
-  reports: readonly StoredReport[],
-): Promise<RecordOf<Kind>[]> {
-  const fields = sql.join(listRecordFields(kind).map((field) => sql.ref(field)));
-  const { rows } = await sql<{ record: RecordOf<Kind> }>`
-    select to_json(record) as record
-    from (select ${fields} from ${sql.table(kind)} where "reportId" = any(${listReportIds(reports, kind)}) order by ${fields}) as record
+/** A table that is being restored has its reports without their rows. */
+function assertRowCount(kind: StoredKind, reports: readonly StoredReport[], rowCount: number): void {
+  const expectedCount = computeSum(reports.map(({ recordCount }) => recordCount));
+  if (rowCount === expectedCount) return;
+  throw new Error(`Table ${kind} has ${rowCount} rows of period ${reports[0]?.period}, expected ${expectedCount}`);
+}
+
+export async function loadRecords(database: Database, report: StoredReport): Promise<RecordOf<StoredKind>[]> {
+  const { id, kind } = report;
+  const fields = joinColumns(listRecordFields(kind));
+  const { rows } = await sql<{ records: RecordOf<StoredKind>[] | null }>`
+    select json_agg(record) as records
+    from (select ${fields} from ${sql.table(kind)} where "reportId" = ${id} order by ${fields}) as record
   `.execute(database);
-  return rows.map(({ record }) => record);
+  const records = rows[0]?.records ?? [];
+  assertRowCount(kind, [report], records.length);
+  return records;
 }
 
-/** The same with one array per field, which is a third of the size. */
-export async function loadColumns<Kind extends DailyKind>(
+/** The records of one day's `reports` with one array per field, which is a third of the size. */
+export async function loadColumns(
   database: Database,
-  kind: Kind,
+  kind: DailyKind,
   reports: readonly StoredReport[],
-): Promise<Columns<RecordOf<Kind>>> {
-  const columns = listRecordFields(kind).map(
+): Promise<Columns<RecordOf<DailyKind>>> {
+  const arrays = listRecordFields(kind).map(
     (field) => sql`coalesce(json_agg(${sql.ref(field)}), '[]') as ${sql.ref(field)}`,
   );
   const { rows } = await sql`
-    select ${sql.join(columns)} from ${sql.table(kind)} where "reportId" = any(${listReportIds(reports, kind)})
+    select ${sql.join(arrays)} from (
+      select * from ${sql.table(kind)} where "reportId" = any(${reports.map(({ id }) => id)})
+      order by ${joinColumns(getDataset(kind).key)}, market
+    ) as record
   `.execute(database);
-  return rows[0] as Columns<RecordOf<Kind>>;
+  const columns = rows[0] as Columns<RecordOf<DailyKind>>;
+  assertRowCount(kind, reports, columns.market.length);
+  return columns;
 }

@@ -1,101 +1,115 @@
-import { groupBy, type ReportKind } from "@lotwise/core";
-import { saveReport, type StoredReport } from "../database/reports";
-import type { StoredKind } from "../database/schema";
-import type { ReportDescription, ReportSource } from "../exchanges/reportSource";
-import { getTaipeiDate } from "./clock";
-import type { PipelineDependencies } from "./dependencies";
-import { getDayPeriod, getSourceKey, listReferencePeriods, needsFetch, type ReportPeriod } from "./fetchPolicy";
+import { compareText, getDataset, groupBy, isDailyKind } from "@lotwise/core";
+import { isInvalidRecordError } from "../database/reports";
+import { describeError } from "../describeError";
+import type { CalendarSync } from "./CalendarSync";
+import { checkResponse } from "./checkResponse";
+import type { Clock } from "./clock";
+import { needsFetch, type ReportRequest } from "./fetchPolicy";
 import type { ReportFetcher } from "./ReportFetcher";
+import { getSourceKey, type StoredSource } from "./ReportIndex";
+import { getDayPeriod, listPeriods, selectFilledDates } from "./reportPeriods";
+import type { ReportStore } from "./ReportStore";
 
-function getReportKey(sourceKey: string, periodKey: string): string {
-  return `${sourceKey} ${periodKey}`;
+type Request = ReportRequest<StoredSource>;
+
+/** By priority, then newest first. */
+function compareRequests(left: Request, right: Request): number {
+  return (
+    getDataset(left.source.kind).priority - getDataset(right.source.kind).priority ||
+    compareText(right.period.endDate, left.period.endDate)
+  );
 }
 
-/** Stores the reports that are missing or not final. Each report is requested at most once in a run. */
+/** Stores the reports that are missing or can still change. */
 export class ReportIngestor {
-  private readonly dependencies: PipelineDependencies;
   private readonly fetcher: ReportFetcher;
-  private readonly tradedDates: readonly string[];
-  private readonly storedReports: Map<string, StoredReport>;
+  private readonly store: ReportStore;
+  private readonly calendar: CalendarSync;
+  private readonly clock: Clock;
   private readonly requestedKeys = new Set<string>();
+  private readonly disprovedRequests: Request[] = [];
 
-  constructor(
-    dependencies: PipelineDependencies,
-    fetcher: ReportFetcher,
-    storedReports: readonly StoredReport[],
-    tradedDates: readonly string[],
-  ) {
-    this.dependencies = dependencies;
+  constructor(fetcher: ReportFetcher, store: ReportStore, calendar: CalendarSync, clock: Clock) {
     this.fetcher = fetcher;
-    this.tradedDates = tradedDates;
-    this.storedReports = new Map(storedReports.map((report) => [getReportKey(report.source, report.period), report]));
+    this.store = store;
+    this.calendar = calendar;
+    this.clock = clock;
   }
 
-  getStoredReport(source: ReportDescription, periodKey: string): StoredReport | undefined {
-    return this.storedReports.get(getReportKey(getSourceKey(source), periodKey));
-  }
-
-  /** One item for each source of `kinds`: its stored report for `date`, or undefined. */
-  getDayReports(kinds: readonly ReportKind[], date: string): (StoredReport | undefined)[] {
-    return this.listSources(kinds).map((source) => this.getStoredReport(source, date));
-  }
-
-  /** Returns how many reports it stored. */
-  async ingestDay(kinds: readonly ReportKind[], date: string): Promise<number> {
-    return this.ingestReports(kinds, () => [getDayPeriod(date)]);
-  }
-
-  async ingestReferenceReports(kinds: readonly ReportKind[]): Promise<void> {
-    const today = getTaipeiDate(this.dependencies.clock());
-    await this.ingestReports(kinds, (source) => listReferencePeriods(source, today));
-  }
-
-  private listSources(kinds: readonly ReportKind[]): ReportSource<StoredKind>[] {
-    return this.dependencies.sources.filter((source): source is ReportSource<StoredKind> =>
-      kinds.includes(source.kind),
+  /** Requests what the figures of `dates` need and this run has not requested yet. No request starts after `deadline`. */
+  async ingestDays(sources: readonly StoredSource[], dates: readonly string[], deadline?: Date): Promise<void> {
+    const requests = sources.flatMap((source) =>
+      listPeriods(source, selectFilledDates(source, dates, this.calendar.tradingDates)).map((period) => ({
+        source,
+        period,
+      })),
     );
+    await this.ingestReports(
+      requests.filter((request) => this.claimRequest(request)),
+      deadline,
+    );
+    // A true report that nothing had confirmed can be disproved by a wrong one, so each is requested once more.
+    await this.ingestReports(this.disprovedRequests.splice(0), deadline);
+  }
+
+  countRequests(): number {
+    return this.requestedKeys.size;
+  }
+
+  private claimRequest(request: Request): boolean {
+    const { source, period } = request;
+    const key = `${getSourceKey(source)} ${period.key}`;
+    const stored = this.store.findReport(source, period.key);
+    if (this.requestedKeys.has(key) || !needsFetch(request, stored, this.calendar.tradingDates, this.clock())) {
+      return false;
+    }
+    this.requestedKeys.add(key);
+    return true;
   }
 
   /** Exchanges proceed in parallel, and each exchange's reports in sequence. */
-  private async ingestReports(
-    kinds: readonly ReportKind[],
-    listPeriods: (source: ReportDescription) => ReportPeriod[],
-  ): Promise<number> {
-    let storedCount = 0;
-    const sourcesByExchange = groupBy(this.listSources(kinds), (source) => source.exchange);
-    const tasks = [...sourcesByExchange.values()].map(async (sources) => {
-      for (const source of sources) {
-        for (const period of listPeriods(source)) {
-          if (await this.ingestReport(source, period)) storedCount += 1;
-        }
+  private async ingestReports(requests: readonly Request[], deadline: Date | undefined): Promise<void> {
+    const requestsByExchange = groupBy(requests.toSorted(compareRequests), ({ source }) => source.exchange);
+    const tasks = [...requestsByExchange.values()].map(async (exchangeRequests) => {
+      for (const request of exchangeRequests) {
+        if (deadline && this.clock() >= deadline) return;
+        if (this.canBeChecked(request)) await this.ingestReport(request);
       }
     });
     // Every task ends before an error propagates, so that nothing writes after the pipeline lock is released.
     await Promise.allSettled(tasks);
     await Promise.all(tasks);
-    return storedCount;
   }
 
-  private async ingestReport(source: ReportSource<StoredKind>, period: ReportPeriod): Promise<boolean> {
-    const fetchedAt = this.dependencies.clock();
-    const key = getReportKey(getSourceKey(source), period.key);
-    const stored = this.storedReports.get(key);
-    if (this.requestedKeys.has(key) || !needsFetch(source, stored, fetchedAt)) return false;
-    this.requestedKeys.add(key);
+  /** A daily report is checked against its day's quotes. */
+  private canBeChecked({ source: { kind, market }, period }: Request): boolean {
+    if (!isDailyKind(kind) || kind === "quotes") return true;
+    return this.store.listSources("quotes", market).every((source) => this.store.findReport(source, period.key));
+  }
 
-    const report = await this.fetcher.fetchReport(source, period);
-    if (!report) return false;
-    if (report.records.length === 0) {
-      const isPastTradedDay = period.key < getTaipeiDate(fetchedAt) && this.tradedDates.includes(period.key);
-      const isUnexpected = isPastTradedDay || (stored?.recordCount ?? 0) > 0;
-      if (isUnexpected) this.fetcher.recordFailure(source, period, "response has no rows");
-      // A year can really have no events. An empty daily report is not published yet.
-      if (isUnexpected || source.coverage === "DAY") return false;
+  private async ingestReport(request: Request): Promise<void> {
+    const fetchedAt = this.clock();
+    const report = await this.fetcher.fetchReport(request);
+    const verdict = report && (await checkResponse(request, report, this.store, this.calendar, fetchedAt));
+    if (!verdict) return;
+    if (!verdict.isAccepted) return this.fetcher.recordFailure(request, verdict.reason);
+    try {
+      await this.store.saveReport(request, report, fetchedAt);
+    } catch (error) {
+      if (!isInvalidRecordError(error)) throw error;
+      return this.fetcher.recordFailure(request, describeError(error));
     }
+    this.fetcher.clearFailure(request);
+    for (const { kind, market, date, reason } of verdict.disproved) {
+      for (const source of this.store.listSources(kind, market)) {
+        await this.discardReport({ source, period: getDayPeriod(date) }, reason);
+      }
+    }
+  }
 
-    const { isPreliminary = false, records } = report;
-    const header = { source: getSourceKey(source), kind: source.kind, period: period.key, fetchedAt, isPreliminary };
-    this.storedReports.set(key, await saveReport(this.dependencies.database, header, records));
-    return true;
+  private async discardReport(request: Request, reason: string): Promise<void> {
+    await this.store.discardReport(request);
+    this.fetcher.recordFailure(request, reason);
+    this.disprovedRequests.push(request);
   }
 }

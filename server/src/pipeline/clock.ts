@@ -10,8 +10,9 @@ export function getTaipeiDate(instant: Date): string {
   return formatISO(instant, { representation: "date", in: tz(TAIPEI_TIME_ZONE) });
 }
 
-/** Today in Taipei once `time` (HH:mm) has been reached, and yesterday until then. */
-export function getLatestDateReaching(time: string, now: Date): string {
-  const today = getTaipeiDate(now);
-  return now >= toTaipeiInstant(today, time) ? today : shiftDate(today, -1);
+/** The last Taipei date on which `cutoffTime` (HH:mm) has passed: the date of `instant`, or the day before. */
+export function getLastCutoffDate(cutoffTime: string, instant: Date): string {
+  const date = getTaipeiDate(instant);
+  return instant >= toTaipeiInstant(date, cutoffTime) ? date : shiftDate(date, -1);
 }
+export { getLastCutoffDate as getLatestDateReaching };

@@ -1,25 +1,17 @@
-import type { ScoredHistory } from "@lotwise/core";
 import type { Logger } from "pino";
-import type { MarketHistoryLoader } from "../database/MarketHistoryLoader";
 import type { Database } from "../database/schema";
 import type { ReportSource } from "../exchanges/reportSource";
 import type { Clock } from "./clock";
-
-/** The history that a publication was computed from. */
-export interface PublishedHistory {
-  publicationId: string;
-  history: ScoredHistory;
-}
+import type { Publisher } from "./Publisher";
 
 export interface PipelineDependencies {
   database: Database;
-  historyLoader: MarketHistoryLoader;
+  publisher: Publisher;
   sources: readonly ReportSource[];
   clock: Clock;
   logger: Logger;
   /** How many trading days to backfill and publish. */
   historyDays: number;
-  /** Aborted at shutdown. */
+  /** Stops the run between two reports. */
   signal: AbortSignal;
-  onPublished?: (published: PublishedHistory) => Promise<void>;
 }

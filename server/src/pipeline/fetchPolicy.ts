@@ -1,56 +1,76 @@
-// Decides which periods of a report the pipeline needs, and when a stored one is requested again.
-import { getYear, type ReportKind, toTaipeiInstant } from "@lotwise/core";
+// Decides when a stored report is requested again.
+import { countItemsBelow, getDataset, shiftDate, toTaipeiInstant } from "@lotwise/core";
 import type { StoredReport } from "../database/reports";
-import type { DateRange, ReportDescription } from "../exchanges/reportSource";
-import { getTaipeiDate } from "./clock";
-
-/** A date is published once these are stored for both markets. */
-export const REQUIRED_KINDS: readonly ReportKind[] = ["quotes", "flows"];
-export const LENDING_KINDS: readonly ReportKind[] = ["margins", "shortSales"];
+import { getReportPeriod, type ReportDescription } from "../exchanges/reportSource";
+import { getLastCutoffDate, getTaipeiDate } from "./clock";
+import type { ReportPeriod } from "./reportPeriods";
 
 /** Both exchanges revise the afternoon's figures until about 20:00. */
 const FINAL_EDITION_TIME = "20:30";
 const REFERENCE_REFRESH_INTERVAL_MS = 4 * 60 * 60 * 1000;
 
-export interface ReportPeriod extends DateRange {
-  key: string;
+export interface ReportRequest<Source extends ReportDescription = ReportDescription> {
+  source: Source;
+  period: ReportPeriod;
 }
 
-type FetchRecord = Pick<StoredReport, "period" | "fetchedAt" | "isPreliminary">;
-
-export function getSourceKey({ name, market }: ReportDescription): string {
-  return market === null ? name : `${name}/${market}`;
+export function isFinalEdition({ fetchedAt, isPreliminary }: StoredReport, date: string): boolean {
+  return !isPreliminary && fetchedAt >= toTaipeiInstant(date, FINAL_EDITION_TIME);
 }
 
-export function getDayPeriod(date: string): ReportPeriod {
-  return { key: date, startDate: date, endDate: date };
+/** The last day whose events `stored` includes. */
+export function getLastCoveredDate({ kind, fetchedAt, lastRecordDate }: StoredReport): string {
+  const { hasRecordEveryDay, releaseTime = "00:00" } = getDataset(kind);
+  return hasRecordEveryDay && lastRecordDate ? lastRecordDate : getLastCutoffDate(releaseTime, fetchedAt);
 }
 
-function getYearPeriod(year: number, endDate = `${year}-12-31`): ReportPeriod {
-  return { key: String(year), startDate: `${year}-01-01`, endDate };
+/** Undefined while that day is unknown. */
+function findLastRevisionDate(
+  { source, period }: ReportRequest,
+  { lastRecordDate }: StoredReport,
+  tradingDates: readonly string[],
+): string | undefined {
+  const { revisionDayCount = 0 } = getDataset(source.kind);
+  const periodType = getReportPeriod(source);
+  if (periodType === "LATEST") return undefined;
+  if (periodType === "DAY") return tradingDates[countItemsBelow(tradingDates, period.endDate) + revisionDayCount];
+  const endDate = lastRecordDate && lastRecordDate > period.endDate ? lastRecordDate : period.endDate;
+  return shiftDate(endDate, revisionDayCount);
 }
 
-/** Holidays cover this year and the next. Every other reference report covers three calendar years. */
-export function listReferencePeriods({ kind, coverage }: ReportDescription, today: string): ReportPeriod[] {
-  const year = getYear(today);
-  if (coverage === "ALL") return [{ key: "all", startDate: `${year - 2}-01-01`, endDate: today }];
-  if (kind === "holidays") return [getYearPeriod(year), getYearPeriod(year + 1)];
-  return [getYearPeriod(year, today), getYearPeriod(year - 1), getYearPeriod(year - 2)];
+function getLastTradingDate({ endDate }: ReportPeriod, tradingDates: readonly string[]): string {
+  return tradingDates.findLast((date) => date <= endDate) ?? endDate;
 }
 
-export function isFinalEdition({ period, fetchedAt, isPreliminary }: FetchRecord): boolean {
-  return !isPreliminary && fetchedAt >= toTaipeiInstant(period, FINAL_EDITION_TIME);
+function lacksLastTradingDay(period: ReportPeriod, stored: StoredReport, tradingDates: readonly string[]): boolean {
+  const { hasRecordEveryDay = false } = getDataset(stored.kind);
+  return hasRecordEveryDay && getLastCoveredDate(stored) < getLastTradingDate(period, tradingDates);
 }
 
-export function needsFetch({ coverage }: ReportDescription, stored: FetchRecord | undefined, now: Date): boolean {
-  if (!stored) return true;
-  const fetchDate = getTaipeiDate(stored.fetchedAt);
-  if (coverage === "DAY") {
-    // TWT93U is updated at 22:30, after the last evening run, so each day is requested once more on a later day.
-    const needsConfirmation = fetchDate === stored.period && getTaipeiDate(now) > stored.period;
-    return !isFinalEdition(stored) || needsConfirmation;
-  }
-  // A payment date can change after its ex-date, so a year stays open until the following March.
-  const isClosedYear = coverage === "YEAR" && fetchDate >= `${Number(stored.period) + 1}-03-01`;
-  return !isClosedYear && now.getTime() - stored.fetchedAt.getTime() >= REFERENCE_REFRESH_INTERVAL_MS;
+/**
+ * Whether `stored` can no longer change. That takes a fetch on a later day than its last revision, because TWT93U is
+ * updated at 22:30, after the last evening run.
+ */
+export function isClosed(request: ReportRequest, stored: StoredReport, tradingDates: readonly string[]): boolean {
+  const lastRevisionDate = findLastRevisionDate(request, stored, tradingDates);
+  if (lastRevisionDate === undefined || lacksLastTradingDay(request.period, stored, tradingDates)) return false;
+  return stored.fetchedAt >= toTaipeiInstant(lastRevisionDate, "24:00");
+}
+
+/** `tradingDates` ends with the newest day that can have reports. */
+export function needsFetch(
+  request: ReportRequest,
+  stored: StoredReport | undefined,
+  tradingDates: readonly string[],
+  now: Date,
+): boolean {
+  if (!stored || stored.isStale || stored.isPreliminary) return true;
+  if (isClosed(request, stored, tradingDates)) return false;
+  const { source, period } = request;
+  if (getTaipeiDate(stored.fetchedAt) < getTaipeiDate(now)) return true;
+  if (lacksLastTradingDay(period, stored, tradingDates)) return true;
+  const isReleasedAfterClose = getReportPeriod(source) === "DAY" || getDataset(source.kind).releaseTime !== undefined;
+  return isReleasedAfterClose
+    ? !isFinalEdition(stored, getLastTradingDate(period, tradingDates))
+    : now.getTime() - stored.fetchedAt.getTime() >= REFERENCE_REFRESH_INTERVAL_MS;
 }

@@ -1,4 +1,4 @@
-/** The longest ranking period. */
+/** Enough for the rankings of up to ten days. */
 const MIN_FIRST_PUBLICATION_DAYS = 10;
 
 interface WindowInputs {
@@ -26,9 +26,9 @@ function splitAtGaps({ tradingDates, isComplete }: WindowInputs): string[][] {
 export function selectPublicationDates(inputs: WindowInputs): string[] | null {
   const { tradingDates, publishedDate, historyDays } = inputs;
   // A range that ends before this date is followed by a gap too old to be retried.
-  const oldestConnectedDate = tradingDates.at(-historyDays - 1) ?? "";
+  const minRangeEndDate = tradingDates.at(-historyDays - 1) ?? "";
   const oldestRequestedDate = tradingDates.slice(-historyDays)[0] ?? "";
-  const ranges = splitAtGaps(inputs).filter((range) => range.some((date) => date >= oldestConnectedDate));
+  const ranges = splitAtGaps(inputs).filter((range) => range.some((date) => date >= minRangeEndDate));
   const selected =
     ranges.find((range) => publishedDate !== undefined && range.includes(publishedDate)) ??
     ranges.findLast((range) => range.length >= MIN_FIRST_PUBLICATION_DAYS || range.includes(oldestRequestedDate));

@@ -1,47 +1,31 @@
-import type { PipelineStatus, ReportStatus } from "@lotwise/core";
-import type { ReportDescription } from "../exchanges/reportSource";
-import { listReferencePeriods, REQUIRED_KINDS } from "./fetchPolicy";
-import type { ReportFetcher } from "./ReportFetcher";
-import type { ReportIngestor } from "./ReportIngestor";
+import { getDataset, type PipelineStatus, type ReportKind, type ReportStatus } from "@lotwise/core";
+import { getReportPeriod, type ReportSource } from "../exchanges/reportSource";
+import type { ReportFailure } from "./ReportFetcher";
+import { type GapContext, listReportGaps } from "./reportGaps";
+import { isStoredSource } from "./ReportIndex";
+
+type SourceStatus = ReportStatus & { kind: ReportKind };
 
 /** `newestDate` is the newest trading day that the run tried to fetch. */
 export function getReportStatus(
-  source: ReportDescription,
-  fetcher: ReportFetcher,
-  ingestor: ReportIngestor,
+  source: ReportSource,
+  failure: ReportFailure | undefined,
   newestDate: string,
-): ReportStatus {
-  const { name, kind, market, coverage } = source;
-  const isDaily = coverage === "DAY";
-  const failure = fetcher.getFailure(source);
-  if (failure) {
-    return {
-      name,
-      kind,
-      market,
-      status: "ERROR",
-      dataDate: isDaily ? failure.period.key : null,
-      message: failure.message,
-    };
-  }
-  const periodKeys = isDaily ? [newestDate] : listReferencePeriods(source, newestDate).map(({ key }) => key);
-  const isStored = kind === "tradingDays" || periodKeys.some((key) => ingestor.getStoredReport(source, key));
-  return {
-    name,
-    kind,
-    market,
-    status: isStored ? "OK" : "PENDING",
-    dataDate: isDaily ? newestDate : null,
-    message: null,
-  };
+  context: GapContext,
+): SourceStatus {
+  const { name, kind, market } = source;
+  const dataDate = getReportPeriod(source) === "DAY" ? (failure?.period.key ?? newestDate) : null;
+  if (failure) return { name, kind, market, status: "ERROR", dataDate, message: failure.message };
+  const isPending = isStoredSource(source) && listReportGaps(source, [newestDate], context).length > 0;
+  return { name, kind, market, status: isPending ? "PENDING" : "OK", dataDate, message: null };
 }
 
-export function getPipelineStatus(reports: readonly ReportStatus[]): PipelineStatus {
+export function getPipelineStatus(reports: readonly SourceStatus[]): PipelineStatus {
   const failed = reports.filter(({ status }) => status === "ERROR");
   if (failed.length === 0) return "OK";
-  const required = reports.filter(({ kind }) => REQUIRED_KINDS.some((requiredKind) => requiredKind === kind));
+  const requiredStatuses = reports.filter(({ kind }) => getDataset(kind).isRequired).map(({ status }) => status);
+  if (requiredStatuses.includes("ERROR")) return "ERROR";
   // The calendar is requested first, so its failure can keep quotes and flows from being requested at all.
-  const isHeldByCalendar =
-    failed.some(({ kind }) => kind === "tradingDays") && required.some(({ status }) => status === "PENDING");
-  return isHeldByCalendar || required.some(({ status }) => status === "ERROR") ? "ERROR" : "DEGRADED";
+  const hasCalendarFailed = failed.some(({ kind }) => kind === "tradingDays");
+  return hasCalendarFailed && requiredStatuses.includes("PENDING") ? "ERROR" : "DEGRADED";
 }

@@ -1,6 +1,9 @@
 import { isTradingDate, listTradingDates, type TradingCalendar } from "@lotwise/core";
 import { Cron } from "croner";
-import { getLatestDateReaching, getTaipeiDate, TAIPEI_TIME_ZONE } from "./clock";
+import { addHours } from "date-fns/addHours";
+import type { PipelineState } from "../database/pipelineState";
+import type { StoredReport } from "../database/reports";
+import { getLastCutoffDate, getTaipeiDate, TAIPEI_TIME_ZONE } from "./clock";
 
 const SCHEDULE = [
   { pattern: "30 16 * * *", isTradingDayOnly: true },
@@ -9,7 +12,11 @@ const SCHEDULE = [
 ];
 const LAST_EVENING_RUN_TIME = "22:00";
 
-function isDue({ isTradingDayOnly }: (typeof SCHEDULE)[number], calendar: TradingCalendar, instant: Date): boolean {
+function isScheduled(
+  { isTradingDayOnly }: (typeof SCHEDULE)[number],
+  calendar: TradingCalendar,
+  instant: Date,
+): boolean {
   return !isTradingDayOnly || isTradingDate(calendar, getTaipeiDate(instant));
 }
 
@@ -17,22 +24,30 @@ function isDue({ isTradingDayOnly }: (typeof SCHEDULE)[number], calendar: Tradin
 export function getNextRunAt(calendar: TradingCalendar, now: Date): Date {
   const runTimes = SCHEDULE.flatMap((entry) => {
     const runAt = new Cron(entry.pattern, { timezone: TAIPEI_TIME_ZONE }).nextRun(now);
-    return runAt && isDue(entry, calendar, runAt) ? [runAt.getTime()] : [];
+    return runAt && isScheduled(entry, calendar, runAt) ? [runAt.getTime()] : [];
   });
   return new Date(Math.min(...runTimes));
 }
 
 /** The latest trading day whose data should be published by `now`. */
 export function getExpectedDataDate(calendar: TradingCalendar, now: Date): string | null {
-  return listTradingDates(calendar, getLatestDateReaching(LAST_EVENING_RUN_TIME, now)).at(-1) ?? null;
+  return listTradingDates(calendar, getLastCutoffDate(LAST_EVENING_RUN_TIME, now)).at(-1) ?? null;
 }
 
-/** Calls `run` at each scheduled time until `signal` is aborted. */
-export function scheduleRuns(getCalendar: () => TradingCalendar, run: () => Promise<void>, signal: AbortSignal): void {
-  for (const entry of SCHEDULE) {
-    const job = new Cron(entry.pattern, { timezone: TAIPEI_TIME_ZONE, protect: true }, async () => {
-      if (isDue(entry, getCalendar(), new Date())) await run();
-    });
-    signal.addEventListener("abort", () => job.stop());
-  }
+export function isRunDue({ dueAt }: PipelineState, now: Date): boolean {
+  return dueAt === null || dueAt <= now;
+}
+
+/**
+ * The time until which a publication that only adds older days waits, because every phone downloads it. Null when it
+ * need not wait, as in a database's first hour.
+ */
+export function getNextFillPublicationAt(
+  reports: readonly Pick<StoredReport, "fetchedAt">[],
+  publishedAt: Date,
+  now: Date,
+): Date | null {
+  const isFirstHour = reports.every(({ fetchedAt }) => now < addHours(fetchedAt, 1));
+  const nextPublicationAt = addHours(publishedAt, 1);
+  return isFirstHour || nextPublicationAt <= now ? null : nextPublicationAt;
 }

@@ -1,0 +1,135 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import type { PipelineLock } from "../database/pipelineLock";
+import type { PipelineState } from "../database/pipelineState";
+import { loadPublicationHeader } from "../database/publication";
+import { listReports, type StoredReport } from "../database/reports";
+import { CalendarSync } from "./CalendarSync";
+import { getTaipeiDate } from "./clock";
+import type { PipelineDependencies } from "./dependencies";
+import { planPublication, RECENT_DAY_COUNT } from "./publicationPlan";
+import { selectPublicationDates } from "./publicationWindow";
+import { ReportFetcher } from "./ReportFetcher";
+import type { GapContext } from "./reportGaps";
+import { isRequiredSource, isStoredSource, ReportIndex, type StoredSource } from "./ReportIndex";
+import { ReportIngestor } from "./ReportIngestor";
+import { getPipelineStatus, getReportStatus } from "./reportStatus";
+import { ReportStore } from "./ReportStore";
+import { getNextFillPublicationAt } from "./schedule";
+
+const FILL_BATCH_DAY_COUNT = 20;
+/** While optional reports are still arriving, what is stored is published after each of these delays. */
+const INTERIM_PUBLICATION_DELAYS_MS = [5000, 120_000];
+
+/** The steps of one run. Report failures are in its status; a database failure or an aborted signal is thrown. */
+export class PipelineRun {
+  readonly calendar: CalendarSync;
+  /** When stored older days may be published. Null when none are waiting. */
+  postponedUntil: Date | null = null;
+
+  private readonly dependencies: PipelineDependencies;
+  private readonly lock: PipelineLock;
+  private readonly sources: readonly StoredSource[];
+  private readonly fetcher: ReportFetcher;
+  private readonly store: ReportStore;
+  private readonly ingestor: ReportIngestor;
+
+  constructor(
+    dependencies: PipelineDependencies,
+    lock: PipelineLock,
+    storedReports: readonly StoredReport[],
+    retryTimes: ReadonlyMap<string, Date>,
+  ) {
+    this.dependencies = dependencies;
+    this.lock = lock;
+    this.sources = dependencies.sources.filter(isStoredSource);
+    this.fetcher = new ReportFetcher(dependencies, retryTimes);
+    this.calendar = new CalendarSync(dependencies, this.fetcher);
+    this.store = new ReportStore(dependencies.database, this.sources, storedReports);
+    this.ingestor = new ReportIngestor(this.fetcher, this.store, this.calendar, dependencies.clock);
+  }
+
+  /** Stores and publishes the newest `dayCount` days, and the quotes and flows of every day since the publication. */
+  async updateNewestDays(dayCount: number): Promise<void> {
+    const { database, historyDays } = this.dependencies;
+    const { calendar, ingestor, sources } = this;
+    await calendar.extendForward();
+    await calendar.extendBackward(dayCount);
+    const dates = calendar.tradingDates.slice(-dayCount);
+    const publishedDate = (await loadPublicationHeader(database))?.dates.at(-1) ?? calendar.getNewestDate();
+    const unpublishedDates = calendar.tradingDates.slice(-historyDays).filter((date) => date > publishedDate);
+    await ingestor.ingestDays(
+      sources.filter(isRequiredSource),
+      unpublishedDates.length > dates.length ? unpublishedDates : dates,
+    );
+
+    const canPostpone = dayCount < historyDays;
+    const ingestion = ingestor.ingestDays(sources, dates);
+    const settled = Promise.allSettled([ingestion]);
+    try {
+      for (const delayMs of INTERIM_PUBLICATION_DELAYS_MS) {
+        const hasEnded = await Promise.race([settled, sleep(delayMs, false, { ref: false })]);
+        if (!hasEnded) await this.publishStoredDays(canPostpone);
+      }
+    } finally {
+      await ingestion;
+    }
+    // The run may have stored the first holiday schedule.
+    await calendar.reloadCalendar();
+    await this.publishStoredDays(canPostpone);
+  }
+
+  /** Stores the rest of the history, newest batch first, and calls `onProgress` after each batch with a request. */
+  async fillOlderDays(deadline: Date, onProgress: () => Promise<void>): Promise<void> {
+    const { clock, historyDays, logger } = this.dependencies;
+    for (let offset = RECENT_DAY_COUNT; offset < historyDays && clock() < deadline; offset += FILL_BATCH_DAY_COUNT) {
+      const dayCount = Math.min(offset + FILL_BATCH_DAY_COUNT, historyDays);
+      await this.calendar.extendBackward(dayCount);
+      const dates = this.calendar.tradingDates.slice(-dayCount, -offset);
+      if (dates.length === 0) return;
+      const requestCount = this.ingestor.countRequests();
+      await this.ingestor.ingestDays(this.sources.filter(isRequiredSource), dates, deadline);
+      await this.ingestor.ingestDays(this.sources, dates, deadline);
+      if (this.ingestor.countRequests() === requestCount) continue;
+      logger.info(`Filled back to ${dates[0]} (day ${dayCount} of ${historyDays})`);
+      await this.publishStoredDays(true);
+      await onProgress();
+    }
+  }
+
+  getStatus(): Pick<PipelineState, "status" | "reports"> {
+    const context = this.createGapContext(this.store);
+    const reports = this.dependencies.sources.map((source) =>
+      getReportStatus(source, this.fetcher.getFirstFailure(source), this.calendar.getNewestDate(), context),
+    );
+    return { status: getPipelineStatus(reports), reports };
+  }
+
+  private createGapContext(reports: ReportIndex): GapContext {
+    const today = getTaipeiDate(this.dependencies.clock());
+    return { reports, today, hasFailed: (request) => this.fetcher.hasFailed(request) };
+  }
+
+  private async publishStoredDays(canPostpone: boolean): Promise<void> {
+    const { database, publisher, clock, historyDays } = this.dependencies;
+    const { sources, calendar } = this;
+    const current = await loadPublicationHeader(database);
+    // Read again, because a backup may have been restored since the run started.
+    const storedReports = await listReports(database);
+    const reports = new ReportIndex(storedReports);
+    const requiredSources = sources.filter(isRequiredSource);
+    const dates = selectPublicationDates({
+      tradingDates: calendar.tradingDates,
+      isComplete: (date) => requiredSources.every((source) => reports.findReport(source, date)),
+      publishedDate: current?.dates.at(-1),
+      historyDays,
+    });
+    if (!dates) return;
+
+    const context = { ...this.createGapContext(reports), sources, tradedDates: calendar.tradedDates };
+    const plan = planPublication(dates, storedReports, context);
+    const isFillOnly = current?.recentInputHash === plan.recentInputHash && current.inputHash !== plan.inputHash;
+    this.postponedUntil =
+      canPostpone && isFillOnly ? getNextFillPublicationAt(storedReports, current.publishedAt, clock()) : null;
+    if (!this.postponedUntil) await publisher.publishPlan(plan, current, this.lock);
+  }
+}
