@@ -1,67 +1,51 @@
-import type { Screen } from "@lotwise/core";
-import type { ReactElement } from "react";
+import { type Screen, sortByValue } from "@lotwise/core";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { DataList } from "@/components/DataList";
 import { NotFound } from "@/components/NotFound";
-import { ScreenResultRow } from "@/components/screener/ScreenResultRow";
+import { EmptyResults } from "@/components/screener/results/EmptyResults";
+import { ResultActions } from "@/components/screener/results/ResultActions";
+import { ResultColumnTitles, ResultHeader } from "@/components/screener/results/ResultHeader";
+import { ResultToolbar } from "@/components/screener/results/ResultToolbar";
+import { ScreenResultRow } from "@/components/screener/results/ScreenResultRow";
 import { StackScreen } from "@/components/StackScreen";
-import { layout } from "@/constants/layout";
-import { useCsvExport } from "@/hooks/useCsvExport";
+import { useResultSort } from "@/hooks/useResultSort";
+import { useScreenParams } from "@/hooks/useScreenParams";
 import { useScreenResults } from "@/hooks/useScreenResults";
-import { openScreenRoute, useScreenParams } from "@/hooks/useScreenParams";
-import { describeCondition, describeScreen } from "@/utils/conditionText";
 
-function ScreenResults({ screen, name }: { screen: Screen; name: string | undefined }): ReactElement {
-  const { t, i18n } = useTranslation();
-  const exportCsv = useCsvExport("screen");
-  const { data, error } = useScreenResults(screen);
-  const rows = data?.rows ?? [];
-  const conditionLabels = screen.conditions.map((condition) => describeCondition(t, i18n.language, condition));
-  const counts = [
-    t("common.stockCount", { count: rows.length }),
-    t("screener.newCount", { total: rows.filter(({ isNew }) => isNew).length }),
-  ];
+function ScreenResults({ screen }: { screen: Screen }): ReactElement {
+  const { t } = useTranslation();
+  const { id, name, view: initialView } = useScreenParams();
+  const [view, setView] = useState(initialView);
+  const results = useScreenResults(screen);
+  const sort = useResultSort(screen, results.gaps);
+  const title = name ?? t("screener.results");
+  const rows = sortByValue(results.rowsByView[view] ?? [], sort.selectedKey.getValue, sort.direction);
+  const sequence = { title, codes: rows.map(({ code }) => code) };
+  const dataDate = results.result?.dataDate ?? "";
 
-  const header = (
-    <>
-      {data && <AppText variant="row">{counts.join(" · ")}</AppText>}
-      <AppText variant="caption">{describeScreen(t, i18n.language, screen)}</AppText>
-    </>
-  );
-  const actions = (
-    <>
-      <Button
-        variant="outlined"
-        icon="share-outline"
-        label={t("csv.export")}
-        isDisabled={rows.length === 0}
-        onPress={() => exportCsv(rows)}
-        style={layout.fill}
-      />
-      <Button
-        icon="analytics-outline"
-        label={t("backtest.title")}
-        onPress={() => openScreenRoute("/backtest", screen)}
-        style={layout.fill}
-      />
-    </>
-  );
   return (
-    <StackScreen title={name ?? t("screener.results")} actions={actions}>
+    <StackScreen
+      title={title}
+      actions={<ResultActions screen={{ ...screen, id }} rows={rows} columns={sort.conditionColumns} />}
+    >
+      <ResultToolbar results={results} view={view} onSelectView={setView} sort={sort} />
       <DataList
-        items={data?.rows}
-        error={error}
-        filter={screen}
-        header={header}
-        renderItem={({ item }) => <ScreenResultRow row={item} conditionLabels={conditionLabels} />}
+        items={results.result && rows}
+        error={results.error}
+        filter={[view, sort.selectedKey.id, sort.direction]}
+        header={<ResultHeader screen={screen} view={view} gaps={results.gaps} />}
+        columnTitles={rows.length > 0 ? <ResultColumnTitles sort={sort} /> : undefined}
+        emptyState={<EmptyResults results={results} view={view} />}
+        renderItem={({ item }) => (
+          <ScreenResultRow row={item} screen={screen} view={view} sort={sort} dataDate={dataDate} sequence={sequence} />
+        )}
       />
     </StackScreen>
   );
 }
 
 export default function ScreenResultsScreen(): ReactElement {
-  const { screen, name } = useScreenParams();
-  return screen ? <ScreenResults screen={screen} name={name} /> : <NotFound />;
+  const { screen } = useScreenParams();
+  return screen ? <ScreenResults screen={screen} /> : <NotFound />;
 }

@@ -1,15 +1,7 @@
 // Imports only core, so that the benchmark can load the presets in Node.
-import type { Condition, ConditionType, Screen } from "@lotwise/core";
+import type { Condition, Screen } from "@lotwise/core";
 
-export const CONDITION_SECTIONS: readonly { name: "buying" | "selling" | "other"; types: readonly ConditionType[] }[] =
-  [
-    {
-      name: "buying",
-      types: ["CONSEC_BUY", "N_OF_M_BUY", "SELL_TO_BUY", "FOREIGN_AND_TRUST", "ALL_THREE", "CUM_AMOUNT"],
-    },
-    { name: "selling", types: ["CONSEC_SELL", "BUY_TO_SELL", "FOREIGN_AND_TRUST_SELL"] },
-    { name: "other", types: ["MIN_SCORE"] },
-  ];
+export const DEFAULT_SCREEN: Screen = { logic: "AND", conditions: [{ type: "CONSEC_BUY", group: "FOREIGN", n: 3 }] };
 
 /** Excludes stocks in which a few lots can satisfy a condition. */
 const MIN_LIQUIDITY: Condition = { type: "METRIC", metric: "averageTradedValue", min: 50_000_000 };

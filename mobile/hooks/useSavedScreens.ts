@@ -1,5 +1,3 @@
-import type { Screen } from "@lotwise/core";
-import { randomUUID } from "expo-crypto";
 import { useTranslation } from "react-i18next";
 import { useServices } from "@/contexts/services-context";
 import { useShowToast } from "@/contexts/toast-context";
@@ -10,8 +8,8 @@ import { useUndoToast } from "./useUndoToast";
 
 interface SavedScreens {
   screens: SavedScreen[];
-  /** Replaces the screen with `id`, or creates one. Resolves to whether it was stored. */
-  saveScreen: (screen: Screen & { id?: string; name: string }) => Promise<boolean>;
+  /** Offers Undo when it replaces the screen with the same `id`. Resolves to whether it was stored. */
+  saveScreen: (screen: Omit<SavedScreen, "updatedAt">) => Promise<boolean>;
   /** Offers Undo. */
   deleteScreen: (screen: SavedScreen) => Promise<void>;
 }
@@ -30,12 +28,10 @@ export function useSavedScreens(): SavedScreens {
   return {
     screens,
     saveScreen: async (screen) => {
-      const isStored = await upsertScreen({
-        ...screen,
-        id: screen.id ?? randomUUID(),
-        updatedAt: new Date().toISOString(),
-      });
-      if (isStored) showToast({ message: t("screener.saved", { name: screen.name }) });
+      const replacedScreen = screens.find(({ id }) => id === screen.id);
+      const action = replacedScreen && { label: t("common.undo"), onPress: () => void upsertScreen(replacedScreen) };
+      const isStored = await upsertScreen({ ...screen, updatedAt: new Date().toISOString() });
+      if (isStored) showToast({ message: t("screener.saved", { name: screen.name }), action });
       return isStored;
     },
     deleteScreen: async (screen) => {

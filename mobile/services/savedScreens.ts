@@ -1,4 +1,4 @@
-import { screenSchema } from "@lotwise/core";
+import { normalizeText, screenSchema } from "@lotwise/core";
 import { z } from "zod";
 import { UserDataStore } from "./UserDataStore";
 
@@ -27,4 +27,9 @@ export function upsertSavedScreen(
     return screens.map((other) => (other.id === screen.id ? screen : other));
   }
   return [...screens.slice(0, index), screen, ...screens.slice(index)];
+}
+
+/** Ignores letter case, character width and surrounding spaces. */
+export function findScreenByName(screens: readonly SavedScreen[], name: string): SavedScreen | undefined {
+  return screens.find((screen) => normalizeText(screen.name) === normalizeText(name));
 }

@@ -1,66 +1,46 @@
-// The condition builder holds numbers as the text that was typed. This file converts between that form and a `Screen`.
-import {
-  type Condition,
-  type ConditionType,
-  type Group,
-  parseTypedNumber,
-  type Period,
-  roundTo,
-  type Screen,
-  screenSchema,
-} from "@lotwise/core";
-import { z } from "zod";
+// The builder's form values are a `Screen` that may be invalid: a number is null while its field is blank, and NaN while
+// the field holds other text.
+import { listKeys, parseTypedNumber, roundTo, type Screen, screenSchema } from "@lotwise/core";
+import { type PresetId, SCREEN_PRESETS } from "@/constants/screener";
+import { formatDecimal } from "./formatNumber";
 
-/** The amount field is in NT$ million. */
-const AMOUNT_UNIT = 1_000_000;
-
-/** A row keeps every field, and the schema ignores those that its type does not use. */
-export interface ConditionValues {
-  type: ConditionType;
-  group: Group;
-  days: Period;
-  n: string;
-  m: string;
-  amount: string;
-  score: string;
+export interface StepRange {
+  min: number;
+  max: number;
+  step: number;
 }
 
-export interface ScreenFormValues {
-  logic: Screen["logic"];
-  conditions: ConditionValues[];
+/** `scale` is the value of one typed unit, such as 1,000,000 for an amount in NT$ million. */
+export function parseFieldText(text: string, scale: number): number | null {
+  const typedNumber = parseTypedNumber(text);
+  if (typedNumber === undefined) return null;
+  return scale === 1 ? typedNumber : roundTo(typedNumber * scale, 0);
 }
 
-export function createConditionValues(type: ConditionType): ConditionValues {
-  return { type, group: "FOREIGN", days: 5, n: "3", m: "5", amount: "100", score: "70" };
+export function formatFieldText(value: number | null, scale: number): string {
+  return value === null || Number.isNaN(value) ? "" : formatDecimal(value / scale, 0, 8);
 }
 
-function toConditionValues(condition: Condition): ConditionValues {
-  const values = createConditionValues(condition.type);
-  if ("group" in condition) values.group = condition.group;
-  if ("days" in condition) values.days = condition.days;
-  if ("n" in condition) values.n = String(condition.n);
-  if ("m" in condition) values.m = String(condition.m);
-  if ("amount" in condition) values.amount = String(condition.amount / AMOUNT_UNIT);
-  if ("score" in condition) values.score = String(condition.score);
-  return values;
+/** The nearest multiple of `step` in `direction`, limited to the range. Null when no value lies in that direction. */
+export function getSteppedValue(value: number | null, direction: 1 | -1, { min, max, step }: StepRange): number | null {
+  if (value === null || Number.isNaN(value)) return min;
+  const stepCount = direction === 1 ? Math.floor(value / step) + 1 : Math.ceil(value / step) - 1;
+  const steppedValue = Math.min(Math.max(stepCount * step, min), max);
+  return Math.sign(steppedValue - value) === direction ? steppedValue : null;
 }
 
-export function toFormValues({ logic, conditions }: Screen): ScreenFormValues {
-  return { logic, conditions: conditions.map(toConditionValues) };
+/** The schema orders the keys and drops unused ones. Null and an absent key mean the same. */
+function serializeScreen(screen: Screen): string | null {
+  const { data } = screenSchema.safeParse(screen);
+  return data ? JSON.stringify(data, (_key, value: unknown) => value ?? undefined) : null;
 }
 
-function parseFormNumbers({ logic, conditions }: ScreenFormValues): unknown {
-  return {
-    logic,
-    conditions: conditions.map((values) => ({
-      ...values,
-      n: parseTypedNumber(values.n),
-      m: parseTypedNumber(values.m),
-      amount: roundTo((parseTypedNumber(values.amount) ?? NaN) * AMOUNT_UNIT, 0),
-      score: parseTypedNumber(values.score),
-    })),
-  };
+/** False when either screen is invalid. */
+export function isSameScreen(left: Screen, right: Screen): boolean {
+  const leftText = serializeScreen(left);
+  return leftText !== null && leftText === serializeScreen(right);
 }
 
-/** The API's own schema, behind the number parsing. */
-export const screenFormSchema = z.transform(parseFormNumbers).pipe(screenSchema);
+export function findPresetId(screen: Screen): PresetId | undefined {
+  return listKeys(SCREEN_PRESETS).find((id) => isSameScreen(SCREEN_PRESETS[id], screen));
+}
