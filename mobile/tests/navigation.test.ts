@@ -6,6 +6,12 @@ import appJson from "../app.json";
 import { animateSheetExit } from "./support/bottomSheet";
 import { launchApp, pressButton, selectOption } from "./support/launchApp";
 
+jest.mock("expo-constants", () => ({
+  ...jest.requireActual("expo-constants"),
+  __esModule: true,
+  default: { expoConfig: {} },
+}));
+
 test("the system's Back opens Rankings after a launch by deep link", async () => {
   await launchApp("/stock/2330");
 
@@ -17,12 +23,11 @@ test("the system's Back opens Rankings after a launch by deep link", async () =>
 test("the router's sitemap does not exist", async () => {
   // The config plugin copies its options to `extra.router`.
   const [, routerOptions] = appJson.expo.plugins.find(([name]) => name === "expo-router");
-  const expoConfig = jest.spyOn(Constants, "expoConfig", "get").mockReturnValue({ extra: { router: routerOptions } });
+  Constants.expoConfig = { extra: { router: routerOptions } };
 
   await launchApp("/_sitemap");
 
   expect(screen.getByText("This page does not exist.")).toBeVisible();
-  expoConfig.mockRestore();
 });
 
 test("a sheet that closes after a choice plays its exit animation", async () => {

@@ -13,7 +13,7 @@ import {
 } from "./support/launchApp";
 
 const PREVIOUS_DAY = { dataDate: "2026-12-08" };
-const LATEST_HEADER = "2026/12/09 (Wed) · Final";
+const LATEST_HEADER = "Wed 2026/12/09 · Final";
 /** Of 2330. */
 const [PREVIOUS_CLOSE, LATEST_CLOSE] = ["2,125", "2,160"];
 
@@ -75,5 +75,5 @@ test.each([
 
   await relaunchApp("/", createFailingApi());
 
-  expect(screen.getByText(`2026/12/09 (Wed) · ${expected}`)).toBeVisible();
+  expect(screen.getByText(`Wed 2026/12/09 · ${expected}`)).toBeVisible();
 });
