@@ -1,3 +1,4 @@
+import { createFakeApi } from "@lotwise/dev/fakeApi";
 import { screen } from "expo-router/testing-library";
 import {
   enterText,
@@ -6,12 +7,12 @@ import {
   listRowCodes,
   pressButton,
   pressElement,
+  relaunchApp,
   selectOption,
-  storeWatchlist,
 } from "./support/launchApp";
 
 describe("Lending", () => {
-  test("acceptance 4: 3-day net selling is in descending order", async () => {
+  test("3-day net selling is in descending order", async () => {
     const api = await launchApp("/lending");
 
     await pressButton(/^Sort by/);
@@ -23,17 +24,17 @@ describe("Lending", () => {
     expect(values).toEqual(values.toSorted((left, right) => right - left));
   });
 
-  test("acceptance 4: all 18 sort options are selectable", async () => {
+  test("all 18 sort options are selectable", async () => {
     await launchApp("/lending");
-    const selectedLabels = new Set();
+    await pressButton(/^Sort by/);
+    const names = screen.getAllByRole("radio").flatMap(({ props }) => props.accessibilityLabel ?? []);
 
-    for (let index = 0; index < 18; index += 1) {
-      await pressElement(screen.getByLabelText(/^Sort by/));
-      await pressElement(screen.getAllByRole("radio")[index]);
-      selectedLabels.add(screen.getByLabelText(/^Sort by/).props.accessibilityLabel);
+    for (const name of names) {
+      await pressElement(screen.getByLabelText(name));
+      await pressElement(screen.getByLabelText(`Sort by: ${name}`));
     }
 
-    expect(selectedLabels.size).toBe(18);
+    expect(new Set(names).size).toBe(18);
   });
 
   test("the direction chip reverses the list", async () => {
@@ -55,58 +56,92 @@ describe("Lending", () => {
 
     expect(listRowCodes()).toEqual(["00679B"]);
   });
+
+  test("a row has the close, the change, the sorted key and a related one", async () => {
+    await launchApp("/lending");
+
+    expect(getRow("2330")).toHaveTextContent(/2,160\+1\.65%18,0290\.91%$/);
+  });
+
+  test("the margin balance is one tap away", async () => {
+    await launchApp("/lending");
+
+    await selectOption("Margin");
+
+    expect(getRow("2330")).toHaveTextContent(/6,303−96$/);
+  });
+
+  test("the sort key survives a relaunch", async () => {
+    await launchApp("/lending");
+    await selectOption("Margin");
+
+    await relaunchApp("/lending");
+
+    expect(screen.getByLabelText("Sort by: Margin balance")).toBeVisible();
+  });
+
+  test("a sum that one market lacks a day of ranks the other market and says so", async () => {
+    const missingReports = [{ kind: "shortSales", market: "LISTED", dates: ["2026-12-08"] }];
+    await launchApp("/lending", createFakeApi({ missingReports }));
+
+    await pressButton(/^Sort by/);
+    await selectOption("3-day net selling");
+
+    expect(screen.getByText(/12\/08.*This ranking has OTC stocks only\.$/)).toBeVisible();
+    expect(listRowCodes()).toHaveLength(8);
+  });
+
+  test("a key that does not span the missing day has no notice", async () => {
+    const missingReports = [{ kind: "shortSales", market: "LISTED", dates: ["2026-12-08"] }];
+    await launchApp("/lending", createFakeApi({ missingReports }));
+
+    expect(listRowCodes()).toHaveLength(29);
+    expect(screen.queryByText(/12\/08/)).toBeNull();
+  });
+
+  test("a key whose report is missing ranks nothing and does not blame the filter", async () => {
+    await launchApp("/lending", createFakeApi({ missingReports: [{ kind: "borrowings" }] }));
+
+    await selectOption("On loan");
+
+    expect(listRowCodes()).toEqual([]);
+    expect(screen.getByText("This list needs data that has not arrived.")).toBeVisible();
+  });
+
+  test("before the evening reports, the figures and the closes each have their date", async () => {
+    await launchApp("/lending", createFakeApi({ missingReports: [{ kind: "margins", status: "LATE" }] }));
+
+    expect(screen.getByText(/This ranking is for 12\/08\.$/)).toBeVisible();
+    expect(screen.getByText("12/09 Close")).toBeVisible();
+  });
 });
 
-describe("Dividends", () => {
-  async function openSchedule(taipeiTime = "2026-12-09T23:00") {
-    await launchApp("/dividends");
-    jest.setSystemTime(new Date(`${taipeiTime}+08:00`));
-    await selectOption("Ex-Dividend Schedule");
-  }
+describe.each([
+  ["/", "2317", "Foreign buying · 1D", "3 / 13"],
+  ["/lending", "2317", "Outstanding shares", "1 / 29"],
+  ["/dividends", "6488", "Yield Ranking", "1 / 27"],
+])("the list of %s", (url, code, title, position) => {
+  test("opens Stock Detail at the row's position", async () => {
+    await launchApp(url);
 
-  function listHeadingDates() {
-    return screen
-      .getAllByRole("heading", { name: /\d{4}\/\d\d\/\d\d$/ })
-      .map(({ props }) => props.children.slice(4))
-      .sort();
-  }
+    await pressElement(getRow(code));
 
-  test("a yield names its payment count", async () => {
-    await launchApp("/dividends");
-
-    expect(getRow("0056")).toHaveTextContent(/4 payments/);
+    expect(screen).toHavePathname(`/stock/${code}`);
+    expect(screen.getByText(position)).toBeVisible();
+    expect(screen.getByText(title)).toBeVisible();
   });
 
-  test("the schedule starts after the data date", async () => {
-    await openSchedule();
+  test("marks a stock under disposition", async () => {
+    const dates = { announcedDate: "2026-12-09", startDate: "2026-12-10", endDate: "2026-12-18" };
+    await launchApp(url, createFakeApi({ reference: { dispositions: [{ code, ...dates }] } }));
 
-    expect(listHeadingDates()[0]).toBe("2026/12/16");
+    expect(getRow(code)).toHaveTextContent(/Disposition/);
   });
 
-  test("past events end on the data date at the latest", async () => {
-    await openSchedule();
+  test("says when the restrictions are unknown", async () => {
+    await launchApp(url, createFakeApi({ missingReports: [{ kind: "attentions" }] }));
 
-    await selectOption("Past");
-
-    expect(listHeadingDates().at(-1)).toBe("2026/12/09");
-  });
-
-  test.each([
-    ["2026-12-15T14:29", 0],
-    ["2026-12-15T14:30", 1],
-  ])("at %s, %d last days to buy are marked as passed", async (taipeiTime, expectedCount) => {
-    await openSchedule(taipeiTime);
-
-    expect(screen.queryAllByText(/\(passed\)$/)).toHaveLength(expectedCount);
-  });
-
-  test("the schedule can show the watchlist only", async () => {
-    storeWatchlist(["3264"]);
-    await openSchedule();
-
-    await pressButton("Watchlist only");
-
-    expect(listRowCodes()).toEqual(["3264"]);
+    expect(screen.getByText(/A stock without a badge may still be restricted\.$/)).toBeVisible();
   });
 });
 

@@ -1,4 +1,10 @@
-import { formatCompactAmount, formatPrice, formatSignedLots, formatThousands } from "./formatNumber";
+import {
+  formatCompactAmount,
+  formatInMarketUnit,
+  formatPrice,
+  formatSignedLots,
+  formatThousands,
+} from "./formatNumber";
 
 test.each([
   [8_114_061, "+8,114"],
@@ -32,4 +38,13 @@ test.each([
 
 test("the default unit is NT$ thousand", () => {
   expect(formatThousands(481_163_817)).toBe("+481,164");
+});
+
+test.each([
+  [18_840_000_000, "zh-TW", "188.4"],
+  [566_700_000_000, "zh-TW", "5,667"],
+  [3_000_000, "zh-TW", "<0.1"],
+  [18_840_000_000, "en", "18.84"],
+])("NT$%d in the market unit of %s is %s", (amount, language, expectedText) => {
+  expect(formatInMarketUnit(amount, language)).toBe(expectedText);
 });

@@ -64,3 +64,19 @@ test("a halted stock is not ranked", () => {
 test("a period longer than the history lists nothing", () => {
   expect(getRankings({ period: 10 }, buildTestSnapshot([{ foreign: [5000] }], { dayCount: 9 })).rows).toEqual([]);
 });
+
+test("a streak's net covers its own days, whatever the period", () => {
+  const snapshot = buildTestSnapshot([{ foreign: [-90_000, 1000, 2000] }]);
+
+  expect(getRankings({ sort: "STREAK", period: 10 }, snapshot).rows[0]).toMatchObject({
+    netShares: -87_000,
+    streakNetShares: 3000,
+    streakNetAmount: 300_000,
+  });
+});
+
+test("DEALER_OWN leaves out hedging", () => {
+  const snapshot = buildTestSnapshot([{ dealer: [300], hedge: [9000] }]);
+
+  expect(getRankings({ group: "DEALER_OWN" }, snapshot).rows[0].netShares).toBe(300);
+});
