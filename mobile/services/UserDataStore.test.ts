@@ -2,9 +2,9 @@ import { androidStorage } from "../tests/support/androidStorage";
 import { createSavedScreenStore } from "./savedScreens";
 import { createSettingsStore } from "./settings";
 import { UnreadableDataError } from "./UserDataStore";
-import { createWatchlistStore, insertWatchItem } from "./watchlist";
+import { addWatchStocks, createWatchlistStore } from "./watchlist";
 
-const WATCHLIST_KEY = "user/watchlist/v1";
+const WATCHLIST_KEY = "user/watchlist/v2";
 const TIMESTAMP = "2026-12-09T15:00:00.000Z";
 
 async function loadWatchlist() {
@@ -14,12 +14,19 @@ async function loadWatchlist() {
 }
 
 function addStock(store, code) {
-  return store.update((items) => insertWatchItem(items, { code, name: code, addedAt: TIMESTAMP }));
+  return store.update((watchlist) => addWatchStocks(watchlist, [{ code, name: code }], TIMESTAMP));
 }
 
-// Every later release must open these values.
+// Every later release must load these values.
 test.each([
-  [WATCHLIST_KEY, createWatchlistStore, [{ code: "2330", name: "台積電", addedAt: TIMESTAMP }]],
+  [
+    WATCHLIST_KEY,
+    createWatchlistStore,
+    {
+      items: [{ code: "2330", name: "台積電", addedAt: TIMESTAMP, groupIds: ["1"] }],
+      groups: [{ id: "1", name: "持股" }],
+    },
+  ],
   ["user/settings/v1", createSettingsStore, { language: "zh-TW", theme: "dark", amountUnit: "compact" }],
   [
     "user/saved-screens/v1",
@@ -41,7 +48,7 @@ test.each([
       },
     ],
   ],
-])("format 1 of %s opens whole", async (key, createStore, value) => {
+])("the stored value of %s loads with every field", async (key, createStore, value) => {
   androidStorage.entries.set(key, JSON.stringify(value));
   const store = createStore();
 
@@ -50,12 +57,12 @@ test.each([
   expect(store.getState().value).toEqual(value);
 });
 
-test("two quick adds both persist", async () => {
+test("two concurrent updates both persist", async () => {
   const store = await loadWatchlist();
 
   await Promise.all([addStock(store, "2330"), addStock(store, "1301")]);
 
-  expect((await loadWatchlist()).getState().value).toMatchObject([{ code: "2330" }, { code: "1301" }]);
+  expect((await loadWatchlist()).getState().value.items).toMatchObject([{ code: "2330" }, { code: "1301" }]);
 });
 
 test("an update after a failed one succeeds", async () => {
@@ -74,8 +81,8 @@ test.each(['[{"code":', '{"items":[]}'])("the unreadable value %s is not overwri
   expect(androidStorage.entries.get(WATCHLIST_KEY)).toBe(text);
 });
 
-test("starting over keeps a copy of the unreadable value", async () => {
-  androidStorage.entries.set(WATCHLIST_KEY, "damaged");
+test.each([WATCHLIST_KEY, "user/watchlist/v1"])("archiving the unreadable value of %s keeps a copy", async (key) => {
+  androidStorage.entries.set(key, "damaged");
   const store = await loadWatchlist();
 
   await store.archiveUnreadableValue();

@@ -4,19 +4,21 @@ import { buildStockCsv } from "./csv";
 
 const { t } = createI18n("en");
 
-function buildCsv(code, name) {
+function buildCsv(code, name, fields, extraColumns) {
   const row = {
     code,
     name,
-    isQuoted: true,
     close: 180.5,
+    closeDate: "2026-12-09",
+    volume: 9000,
     foreignNetShares: -1500,
     trustNetShares: 0,
     dealerNetShares: 20,
     score: null,
     flags: ["UNUSUAL"],
+    ...fields,
   };
-  return buildStockCsv(t, [row], { dataDate: "2026-12-09", rows: [row] });
+  return buildStockCsv(t, [row], { dataDate: "2026-12-09", rows: [row] }, extraColumns);
 }
 
 test("the file starts with a byte order mark and names the unit of the nets", () => {
@@ -47,4 +49,25 @@ test("a stock without figures keeps its code and name", () => {
   const csv = buildStockCsv(t, [{ code: "8888", name: "已下市" }], { dataDate: "2026-12-09", rows: [] });
 
   expect(csv.split("\r\n")[1]).toBe("8888,已下市,2026-12-09,,,,,,");
+});
+
+test("a halted stock has neither its old close nor nets of zero under the data date", () => {
+  const halted = { closeDate: "2026-09-22", volume: null, foreignNetShares: 0, dealerNetShares: 0, flags: [] };
+
+  expect(buildCsv("8183", "精星", halted).split("\r\n")[1]).toBe("8183,精星,2026-12-09,,,,,,");
+});
+
+test("a stock with odd-lot trades only has its nets and no close", () => {
+  const oddLots = { closeDate: "2026-12-08", volume: 1800, flags: [] };
+
+  expect(buildCsv("1341", "富林-KY", oddLots).split("\r\n")[1]).toBe("1341,富林-KY,2026-12-09,,-1500,0,20,,");
+});
+
+test("extra columns follow the standard ones", () => {
+  const csv = buildCsv("2330", "台積電", {}, [{ title: "Trust streak", values: [-7] }]);
+
+  expect(Papa.parse(csv).data.map((cells) => cells.slice(8))).toEqual([
+    ["flags", "Trust streak"],
+    ["Unusual", "-7"],
+  ]);
 });
