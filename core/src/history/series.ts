@@ -1,5 +1,5 @@
 // Reads one security's figures out of the days of its history.
-import { memoizeByReference } from "../utils/memoize";
+import { memoizeByReference, memoizeLast } from "../utils/memoize";
 import { buildRecord } from "../utils/collections";
 import { type DailyFigures, type FigureName, getFigureOffset, SECURITY_KINDS, type SecurityKind } from "./dailyFigures";
 import type { SecurityHistory } from "./marketHistory";
@@ -32,22 +32,27 @@ export function getFigure({ days, index }: SecurityHistory, name: FigureName, da
   return day ? getValue(day.figures, getFigureOffset(index, name)) : NaN;
 }
 
-/** `getFigure` for every day. */
-export function readSeries({ days, index }: SecurityHistory, name: FigureName): Series {
+const getSeriesByName = memoizeLast((_security: SecurityHistory) => new Map<FigureName, Series>());
+
+/** `getFigure` for every day. Callers share the result and must not change it. */
+export function readSeries(security: SecurityHistory, name: FigureName): Series {
+  const cached = getSeriesByName(security).get(name);
+  if (cached) return cached;
+  const { days, index } = security;
   const offset = getFigureOffset(index, name);
   const series = new Float64Array(days.length);
-  days.forEach(({ figures }, dayIndex) => {
-    series[dayIndex] = getValue(figures, offset);
-  });
+  for (let dayIndex = 0; dayIndex < days.length; dayIndex += 1) {
+    series[dayIndex] = getValue((days[dayIndex] as DailyFigures).figures, offset);
+  }
+  getSeriesByName(security).set(name, series);
   return series;
 }
 
-function addFigure({ days, index }: SecurityHistory, name: FigureName, sign: number, totals: Series): void {
-  const offset = getFigureOffset(index, name);
-  days.forEach(({ figures }, dayIndex) => {
-    const value = getValue(figures, offset);
+function addKnownValues(totals: Series, series: Series, sign: number): void {
+  for (let dayIndex = 0; dayIndex < totals.length; dayIndex += 1) {
+    const value = getValue(series, dayIndex);
     if (!Number.isNaN(value)) totals[dayIndex] = getValue(totals, dayIndex) + sign * value;
-  });
+  }
 }
 
 const listIncompleteDays = memoizeByReference((days: readonly DailyFigures[]) =>
@@ -65,8 +70,8 @@ export function readActivitySeries(
   subtracted: readonly FigureName[] = [],
 ): Series {
   const series = new Float64Array(security.days.length);
-  for (const name of added) addFigure(security, name, 1, series);
-  for (const name of subtracted) addFigure(security, name, -1, series);
+  for (const name of added) addKnownValues(series, readSeries(security, name), 1);
+  for (const name of subtracted) addKnownValues(series, readSeries(security, name), -1);
   for (const [dayIndex, { markets, missingMarkets }] of listIncompleteDays(security.days)[kind]) {
     if (missingMarkets.get(kind)?.includes(markets[security.index] ?? security.market)) series[dayIndex] = NaN;
   }
@@ -87,4 +92,8 @@ export function findLastReportedIndex(security: SecurityHistory, name: FigureNam
   let dayIndex = endIndex;
   while (dayIndex >= 0 && Number.isNaN(getFigure(security, name, dayIndex))) dayIndex -= 1;
   return dayIndex;
+}
+
+export function getLatestFigure(security: SecurityHistory, name: FigureName, endIndex: number): number {
+  return getFigure(security, name, findLastReportedIndex(security, name, endIndex));
 }

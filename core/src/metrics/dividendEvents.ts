@@ -1,17 +1,16 @@
 import { getLastBuyDate } from "../calendar/tradingCalendar";
 import type { DividendRecord } from "../datasets/records";
 import { findEffectiveIndex, getDate, type SecurityHistory } from "../history/marketHistory";
-import { findLastReportedIndex, getFigure, getValue } from "../history/series";
+import { findLastReportedIndex, getFigure, getLatestFigure } from "../history/series";
 import type { DividendEvent, DividendRecovery } from "../schemas/figures";
 import { roundFigure, roundToCents } from "../utils/numbers";
 import { listYearPayments } from "./dividendYield";
-import { getLatestCloses } from "./prices";
 import { getAdjustmentRatio } from "./shareAdjustments";
 
 /** NaN when neither the exchange's ex-date report nor the stored quotes have it. */
 function getCloseBeforeExDate(security: SecurityHistory, exDate: string): number {
   const priceEvent = security.records.priceEvents.find((event) => event.date === exDate);
-  return priceEvent?.previousClose ?? getValue(getLatestCloses(security), findEffectiveIndex(security, exDate) - 1);
+  return priceEvent?.previousClose ?? getLatestFigure(security, "close", findEffectiveIndex(security, exDate) - 1);
 }
 
 /**
@@ -53,7 +52,7 @@ function computeRecovery(
 /** The events with an ex-date from `startDate` onward, oldest first, as of `dayIndex`. */
 export function listDividendEvents(security: SecurityHistory, dayIndex: number, startDate = ""): DividendEvent[] {
   const countedDates = listYearPayments(security, dayIndex).map(({ exDate }) => exDate);
-  const latestClose = getValue(getLatestCloses(security), dayIndex);
+  const latestClose = getLatestFigure(security, "close", dayIndex);
   return security.records.dividends
     .filter(({ exDate }) => exDate >= startDate)
     .map((dividend) => {

@@ -1,10 +1,9 @@
 import { countDaysBetween } from "../calendar/dates";
 import type { DividendRecord } from "../datasets/records";
 import { getDate, type SecurityHistory } from "../history/marketHistory";
-import { getValue } from "../history/series";
+import { getLatestFigure } from "../history/series";
 import type { YearlyYield } from "../schemas/figures";
 import { computePercent, computeSum, roundTo } from "../utils/numbers";
-import { getLatestCloses } from "./prices";
 import { getAdjustmentRatioSince } from "./shareAdjustments";
 
 export const DAYS_PER_YEAR = 365;
@@ -69,6 +68,6 @@ export function computeYearlyYield(security: SecurityHistory, dayIndex: number):
     paymentCount: payments.length,
     lastExDate: latest.exDate,
     isAdjusted: payments.some(({ ratio }) => ratio !== 1),
-    yieldPct: computePercent(yearlyCash, getValue(getLatestCloses(security), dayIndex)),
+    yieldPct: computePercent(yearlyCash, getLatestFigure(security, "close", dayIndex)),
   };
 }

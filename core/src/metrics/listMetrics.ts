@@ -1,12 +1,13 @@
-import { getFigure, getValue } from "../history/series";
+import { getFigure } from "../history/series";
 import { FLOW_GROUPS, GROUPS, MAX_CONDITION_DAYS, PERIODS } from "../schemas/enums";
 import type { StrengthScore } from "../schemas/figures";
 import { countBuyingDays, getReversedStreakDays, getStreakDays, sumNetAmount, sumNetShares } from "./flows";
 import { sumMarginChange } from "./lending";
 import type { MetricDefinition } from "./metricDefinition";
+import { getScoreValue } from "./strengthScore";
 
 function defineScoreMetric(name: keyof StrengthScore): MetricDefinition {
-  return { unit: "SCORE", dataset: "flows", compute: ({ scores }, dayIndex) => getValue(scores[name], dayIndex) };
+  return { unit: "SCORE", dataset: "flows", compute: (security, dayIndex) => getScoreValue(security, name, dayIndex) };
 }
 
 /** The metrics behind the rankings, the watchlist and the condition types other than `METRIC`, by id. */

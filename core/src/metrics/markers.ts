@@ -1,11 +1,10 @@
-import { getValue } from "../history/series";
 import { type Institution, INSTITUTIONS } from "../schemas/enums";
 import { type Flag, flagSchema, type Reason } from "../schemas/figures";
 import { computePercent, roundTo, toNullable } from "../utils/numbers";
 import { getNetShares, getReversedStreakDays, sumNetAmount, sumNetShares } from "./flows";
 import { computeChangePct } from "./priceChange";
 import { AVERAGE_DAY_COUNT, computeAverageShares } from "./shareAdjustments";
-import type { ScoredSecurity } from "./strengthScore";
+import { getScoreValue, type ScoredSecurity } from "./strengthScore";
 import { computeAverageTradedValue } from "./volume";
 
 export const SHARES_PER_LOT = 1000;
@@ -39,7 +38,7 @@ function listUnusualReasons(security: ScoredSecurity, group: Institution, dayInd
 }
 
 function listStrongReasons(security: ScoredSecurity, dayIndex: number): Reason[] {
-  const score = getValue(security.scores.score, dayIndex);
+  const score = getScoreValue(security, "score", dayIndex);
   const changePct = computeChangePct(security, dayIndex);
   const reasons: Reason[] = [];
   if (score >= MIN_STRONG_SCORE) reasons.push({ kind: "HIGH_SCORE", score });

@@ -7,7 +7,7 @@ import { buildFactors, getShareFactors } from "./shareAdjustments";
 import { hasUnknownAdjustment } from "./unknownAdjustments";
 
 function readAdjustedPrices(security: SecurityHistory, name: "open" | "close", factors: Series): Series {
-  const prices = readSeries(security, name);
+  const prices = readSeries(security, name).slice();
   for (let dayIndex = 0; dayIndex < prices.length; dayIndex += 1) {
     prices[dayIndex] = getValue(prices, dayIndex) * getValue(factors, dayIndex);
   }

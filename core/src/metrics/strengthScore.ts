@@ -1,5 +1,5 @@
 import { listDayIndexes, type MarketHistory, type SecurityHistory, type Timeline } from "../history/marketHistory";
-import { getValue, isQuoted, readActivitySeries, type Series } from "../history/series";
+import { getValue, isQuoted, readActivitySeries } from "../history/series";
 import type { StrengthScore } from "../schemas/figures";
 import { buildRecord, countItemsBelow, listKeys, mapValues } from "../utils/collections";
 import type { Computation } from "../utils/computation";
@@ -15,17 +15,19 @@ const MAX_LENDING_AGE_DAYS = 10;
 
 type ScorePart = keyof typeof SCORE_WEIGHTS;
 
+/** By security index. NaN for a security outside the day's population. */
+type DailyScores = Record<keyof StrengthScore, Float64Array>;
+
 /** A score is a rank within the day's market, so it cannot be computed from one security alone. */
 export interface ScoredSecurity extends SecurityHistory {
-  scores: Record<keyof StrengthScore, Series>;
+  dailyScores: readonly DailyScores[];
 }
 export type ScoredHistory = MarketHistory<ScoredSecurity>;
 
-/** The value that each part ranks. A higher value scores higher. All are NaN on a day outside the population. */
-type ScoreInputs = Record<ScorePart, Series>;
-
-function createUnknownSeries<Name extends string>(names: Name[], { dates }: Timeline): Record<Name, Series> {
-  return buildRecord(names, () => new Float64Array(dates.length).fill(NaN));
+/** The securities that get a score on one day, with the value that each part ranks. A higher value scores higher. */
+interface Population {
+  securityIndexes: number[];
+  values: Record<ScorePart, number[]>;
 }
 
 /** For each day, the latest five days that have the lending reports, or fewer. */
@@ -38,11 +40,15 @@ function listLendingWindows({ days }: Timeline): number[][] {
   );
 }
 
-function computeScoreInputs(security: SecurityHistory, lendingWindows: readonly number[][]): ScoreInputs {
-  const inputs = createUnknownSeries(listKeys(SCORE_WEIGHTS), security);
+function addToPopulations(
+  security: SecurityHistory,
+  populations: readonly Population[],
+  lendingWindows: readonly number[][],
+): void {
   const netSoldShares = getNetSoldShares(security);
   const shortChanges = readActivitySeries(security, "margins", ["shortChange"]);
-  lendingWindows.forEach((lendingWindow, dayIndex) => {
+  populations.forEach(({ securityIndexes, values }, dayIndex) => {
+    const lendingWindow = lendingWindows[dayIndex] ?? [];
     if (lendingWindow.length < TREND_DAY_COUNT || !isQuoted(security, dayIndex)) return;
     const netAmount = sumNetAmount(security, "ALL", dayIndex, TREND_DAY_COUNT);
     const flowRatio = divideByPositive(netAmount, computeAverageTradedValue(security, dayIndex));
@@ -51,11 +57,11 @@ function computeScoreInputs(security: SecurityHistory, lendingWindows: readonly 
 
     let shortIncrease = 0;
     for (const index of lendingWindow) shortIncrease += getValue(netSoldShares, index) + getValue(shortChanges, index);
-    inputs.flowPart[dayIndex] = flowRatio;
-    inputs.lendingPart[dayIndex] = -shortIncrease;
-    inputs.volumePart[dayIndex] = volumeMultiple;
+    securityIndexes.push(security.index);
+    values.flowPart.push(flowRatio);
+    values.lendingPart.push(-shortIncrease);
+    values.volumePart.push(volumeMultiple);
   });
-  return inputs;
 }
 
 /** For each value, the count of values below it plus half the count of values equal to it. */
@@ -70,45 +76,52 @@ function computeMidranks(values: readonly number[]): number[] {
   });
 }
 
-interface Candidate {
-  inputs: ScoreInputs;
-  scores: ScoredSecurity["scores"];
-}
-
-function scoreDay(candidates: readonly Candidate[], dayIndex: number): void {
-  const population = candidates.filter(({ inputs }) => !Number.isNaN(inputs.flowPart[dayIndex]));
-  const points = mapValues(SCORE_WEIGHTS, (weight, part) =>
-    computeMidranks(population.map(({ inputs }) => getValue(inputs[part], dayIndex))).map((rank) => weight * rank),
+function scorePopulation({ securityIndexes, values }: Population): DailyScores {
+  const points = mapValues(SCORE_WEIGHTS, (weight, part) => computeMidranks(values[part]).map((rank) => weight * rank));
+  const totalPoints = points.flowPart.map(
+    (flowPoints, index) => flowPoints + (points.lendingPart[index] ?? NaN) + (points.volumePart[index] ?? NaN),
   );
-  population.forEach(({ scores }, index) => {
-    const flowPoints = points.flowPart[index] ?? NaN;
-    const lendingPoints = points.lendingPart[index] ?? NaN;
-    const volumePoints = points.volumePart[index] ?? NaN;
-    scores.flowPart[dayIndex] = flowPoints / population.length;
-    scores.lendingPart[dayIndex] = lendingPoints / population.length;
-    scores.volumePart[dayIndex] = volumePoints / population.length;
+  const size = securityIndexes.length;
+  const memberScores = {
     // Dividing once keeps a sum that is exactly a half from rounding down.
-    scores.score[dayIndex] = Math.round((flowPoints + lendingPoints + volumePoints) / population.length);
+    score: totalPoints.map((total) => Math.round(total / size)),
+    ...mapValues(points, (partPoints) => partPoints.map((value) => value / size)),
+  };
+  return mapValues(memberScores, (memberValues) => {
+    const scores = new Float64Array(Math.max(-1, ...securityIndexes) + 1).fill(NaN);
+    securityIndexes.forEach((securityIndex, index) => {
+      scores[securityIndex] = memberValues[index] ?? NaN;
+    });
+    return scores;
   });
 }
 
 /** Returns a history whose securities also have their scores. `history` is not changed. */
 export function* scoreHistory(history: MarketHistory): Computation<ScoredHistory> {
   const lendingWindows = listLendingWindows(history);
-  const candidates: (Candidate & { security: SecurityHistory })[] = [];
+  const populations = history.dates.map((): Population => ({
+    securityIndexes: [],
+    values: { flowPart: [], lendingPart: [], volumePart: [] },
+  }));
   for (const security of history.securities) {
-    const scores = createUnknownSeries(["score", ...listKeys(SCORE_WEIGHTS)], history);
-    candidates.push({ security, inputs: computeScoreInputs(security, lendingWindows), scores });
+    addToPopulations(security, populations, lendingWindows);
     yield;
   }
-  for (const dayIndex of history.dates.keys()) {
-    scoreDay(candidates, dayIndex);
+  const dailyScores: DailyScores[] = [];
+  for (const population of populations) {
+    dailyScores.push(scorePopulation(population));
     yield;
   }
-  return { ...history, securities: candidates.map(({ security, scores }) => ({ ...security, scores })) };
+  return { ...history, securities: history.securities.map((security) => ({ ...security, dailyScores })) };
 }
 
-export function getStrengthScore({ scores }: ScoredSecurity, dayIndex: number): StrengthScore | null {
-  if (Number.isNaN(getValue(scores.score, dayIndex))) return null;
-  return mapValues(scores, (series) => roundTo(getValue(series, dayIndex), 2));
+/** NaN without a score. */
+export function getScoreValue(security: ScoredSecurity, name: keyof StrengthScore, dayIndex: number): number {
+  return security.dailyScores[dayIndex]?.[name][security.index] ?? NaN;
+}
+
+export function getStrengthScore(security: ScoredSecurity, dayIndex: number): StrengthScore | null {
+  if (Number.isNaN(getScoreValue(security, "score", dayIndex))) return null;
+  const names = ["score" as const, ...listKeys(SCORE_WEIGHTS)];
+  return buildRecord(names, (name) => roundTo(getScoreValue(security, name, dayIndex), 2));
 }

@@ -12,8 +12,9 @@ import { buildRecord } from "../utils/collections";
 import type { Computation } from "../utils/computation";
 import { compareText } from "../utils/text";
 import { listMissingReports } from "./missingReports";
+import { createRecentHistorySelector } from "./recentHistory";
 import { getScheduleStartDate } from "./snapshotDates";
-import { summarizeStock } from "./summarizeStock";
+import { describeListing, summarizeDay } from "./stockSummary";
 
 /** A security without a quote record for this many trading days leaves the snapshot. */
 const MAX_UNQUOTED_DAY_COUNT = 120;
@@ -60,14 +61,17 @@ export function* buildSnapshot(history: ScoredHistory, dayIndex: number): Comput
     ...selectMarketFigures(history, header.recentDates),
   };
 
-  const recentDayIndexes = listDayIndexes(dayIndex, MAX_UNQUOTED_DAY_COUNT);
+  const listingDayIndexes = listDayIndexes(dayIndex, MAX_UNQUOTED_DAY_COUNT);
+  const selectRecentHistory = createRecentHistorySelector(history, dayIndex);
   for (const security of history.securities) {
-    if (!recentDayIndexes.some((index) => isQuoted(security, index))) continue;
+    if (!listingDayIndexes.some((index) => isQuoted(security, index))) continue;
     const { code } = security;
-    snapshot.stocks.push(summarizeStock(security, dayIndex));
-    for (const { column, computeValue } of metrics) column.push(computeValue(security, dayIndex));
+    const recent = selectRecentHistory(security);
+    const recentIndex = dayIndex - recent.dayOffset;
+    snapshot.stocks.push({ ...describeListing(security, dayIndex), ...summarizeDay(recent.security, recentIndex) });
+    for (const { column, computeValue } of metrics) column.push(computeValue(recent.security, recentIndex));
 
-    const lending = computeLendingFigures(security, lendingIndex, dayIndex);
+    const lending = computeLendingFigures(recent.security, lendingIndex - recent.dayOffset, recentIndex);
     for (const key of LENDING_KEYS) snapshot.lending[key].push(lending?.[key] ?? null);
 
     const yearlyYield = computeYearlyYield(security, dayIndex);

@@ -7,27 +7,28 @@ import { getIssuedShares } from "../metrics/volume";
 import type { StockSummary } from "../schemas/snapshot";
 import { roundFigure, toNullable } from "../utils/numbers";
 
+type Listing = Pick<StockSummary, "code" | "name" | "market" | "securityType" | "otherNames" | "industry">;
+
 /** The name and the market come from the newest quote record up to `dayIndex`. */
-export function summarizeStock(security: ScoredSecurity, dayIndex: number): StockSummary {
+export function describeListing(security: ScoredSecurity, dayIndex: number): Listing {
   const { code, securityType, index } = security;
   const company = security.records.companies[0];
   const newestFirst = security.days.slice(0, dayIndex + 1).reverse();
   const names = new Set([...newestFirst.map((day) => day.names[index]), company?.fullName, company?.englishName]);
   const [name = code, ...otherNames] = [...names].filter((text) => typeof text === "string");
+  const market = newestFirst.find((day) => day.markets[index])?.markets[index] ?? security.market;
+  return { code, name, market, securityType, otherNames, industry: company?.industry ?? null };
+}
+
+export function summarizeDay(security: ScoredSecurity, dayIndex: number): Omit<StockSummary, keyof Listing> {
   const closeIndex = findLastReportedIndex(security, "close", dayIndex);
   return {
-    code,
-    name,
-    market: newestFirst.find((day) => day.markets[index])?.markets[index] ?? security.market,
-    securityType,
     close: toNullable(getFigure(security, "close", closeIndex)),
-    closeDate: security.dates[closeIndex] ?? null,
     changePct: roundFigure(computeChangePct(security, dayIndex)),
-    restriction: findRestriction(security, dayIndex),
     change: roundFigure(computeChange(security, dayIndex)),
+    closeDate: security.dates[closeIndex] ?? null,
     priceLimit: findPriceLimit(security, dayIndex),
-    otherNames,
-    industry: company?.industry ?? null,
+    restriction: findRestriction(security, dayIndex),
     isQuoted: isQuoted(security, dayIndex),
     issuedShares: toNullable(getIssuedShares(security, dayIndex)),
     reasons: isQuoted(security, dayIndex) ? listReasons(security, dayIndex) : [],
