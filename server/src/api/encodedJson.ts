@@ -1,8 +1,11 @@
 import { createHash } from "node:crypto";
 import { promisify } from "node:util";
-import { createGunzip, gunzip, gzip } from "node:zlib";
+import { constants, createGunzip, gunzip, gzip } from "node:zlib";
 import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply } from "fastify";
+
+/** Short matches are rarely worth encoding in columns of numbers. This makes a snapshot 2% smaller at the same speed. */
+const GZIP_OPTIONS = { strategy: constants.Z_FILTERED };
 
 const compress = promisify(gzip);
 const decompress = promisify(gunzip);
@@ -17,7 +20,7 @@ export async function encodeJson(json: string): Promise<EncodedJson> {
   const bytes = Buffer.from(json);
   // Weak, because both content encodings share it.
   const etag = `W/"${createHash("sha1").update(bytes).digest("base64url")}"`;
-  return { etag, gzipped: await compress(bytes) };
+  return { etag, gzipped: await compress(bytes, GZIP_OPTIONS) };
 }
 
 export async function decodeJson({ gzipped }: EncodedJson): Promise<string> {
