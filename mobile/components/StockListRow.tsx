@@ -4,11 +4,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { layout } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
+import { useColumnScale } from "@/hooks/useLayout";
 import { openStockDetail, type StockSequence } from "@/services/stockNavigation";
 import { describeListing } from "@/utils/stockText";
 import { ColumnText } from "./AppText";
 import { RestrictionBadge } from "./Badge";
 import { Touchable, type TouchableProps } from "./Touchable";
+
+const RANK_COLUMN_WIDTH = 25;
 
 interface StockLabelProps {
   stock: Pick<StockRow, "code" | "name"> & Partial<StockRow>;
@@ -41,10 +44,26 @@ function StockLabel({ stock, nameAdornment, subtitle, badges }: StockLabelProps)
   );
 }
 
+function Rank({ rank, note }: { rank: number; note?: string }): ReactElement {
+  const scale = useColumnScale();
+  return (
+    <View style={[styles.rank, { minWidth: RANK_COLUMN_WIDTH * scale }]}>
+      <ColumnText variant="caption">{rank}</ColumnText>
+      {note !== undefined && (
+        <ColumnText variant="badge" color="primary">
+          {note}
+        </ColumnText>
+      )}
+    </View>
+  );
+}
+
 interface StockListRowProps extends PropsWithChildren<StockLabelProps>, Omit<TouchableProps, "children"> {
   /** The list that Stock Detail steps through. Unused when `onPress` replaces opening Stock Detail. */
   sequence?: StockSequence;
   rank?: number;
+  /** A short word under the rank. */
+  rankNote?: string;
   /** A full-width line under the name and the columns. */
   footer?: ReactNode;
   /** A control beside the row. Screen readers cannot reach one that is nested in it. */
@@ -53,7 +72,19 @@ interface StockListRowProps extends PropsWithChildren<StockLabelProps>, Omit<Tou
 
 /** A two-line row. `children` are its number columns, and the name wraps in the width that they leave. */
 export function StockListRow(props: StockListRowProps): ReactElement {
-  const { stock, sequence, rank, nameAdornment, subtitle, badges, footer, accessory, children, ...touchable } = props;
+  const {
+    stock,
+    sequence,
+    rank,
+    rankNote,
+    nameAdornment,
+    subtitle,
+    badges,
+    footer,
+    accessory,
+    children,
+    ...touchable
+  } = props;
   const colors = useColors();
   return (
     <View style={[styles.row, { borderColor: colors.border }]}>
@@ -64,11 +95,7 @@ export function StockListRow(props: StockListRowProps): ReactElement {
         style={[styles.target, touchable.style]}
       >
         <View style={styles.columns}>
-          {rank !== undefined && (
-            <ColumnText variant="caption" style={styles.rank}>
-              {rank}
-            </ColumnText>
-          )}
+          {rank !== undefined && <Rank rank={rank} note={rankNote} />}
           <StockLabel stock={stock} nameAdornment={nameAdornment} subtitle={subtitle} badges={badges} />
           {children}
         </View>
@@ -96,6 +123,6 @@ const styles = StyleSheet.create({
   target: { flex: 1, gap: 2, paddingVertical: 10 },
   columns: { flexDirection: "row", alignItems: "center", gap: 6 },
   header: { alignItems: "flex-end", paddingVertical: 6, borderBottomWidth: 1 },
-  rank: { minWidth: 18 },
+  rank: { alignItems: "center", marginLeft: -5, marginRight: -1 },
   line: { columnGap: 4 },
 });

@@ -3,7 +3,7 @@ import { countStoredDays } from "@/utils/listGaps";
 import { useListCall } from "./useListCall";
 import { useShownPublication } from "./useSync";
 
-const TOP_RANK_COUNT = 20;
+export const TOP_RANK_COUNT = 20;
 
 /** The codes that entered the top of the ranking since the trading day before. Empty while that day is unavailable. */
 export function useNewTopCodes(query: RankingsQuery): readonly string[] {

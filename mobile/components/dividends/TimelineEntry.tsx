@@ -53,7 +53,7 @@ export function TimelineDate({ heading, isPinned }: { heading: TimelineHeading; 
   );
 }
 
-function RecoveryLabel({ event }: { event: ScheduleRow }): ReactElement | null {
+function RecoveryBadge({ event }: { event: ScheduleRow }): ReactElement | null {
   const { t } = useTranslation();
   const label = describeRecovery(t, event);
   return label === null ? null : <Badge label={label} variant={event.recovery?.isRecovered ? "tinted" : "neutral"} />;
@@ -68,9 +68,13 @@ export function TimelineEntry({ event, sequence }: { event: ScheduleRow; sequenc
       <StockListRow
         stock={event}
         sequence={sequence}
-        nameAdornment={<WatchedMark code={code} />}
+        nameAdornment={
+          <>
+            <WatchedMark code={code} />
+            <RecoveryBadge event={event} />
+          </>
+        }
         subtitle={joinLabels([code, paymentDate && t("dividends.paymentDate", { date: formatMonthDay(paymentDate) })])}
-        badges={<RecoveryLabel event={event} />}
       >
         <DividendAmounts event={event} />
       </StockListRow>

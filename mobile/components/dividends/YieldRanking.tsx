@@ -1,7 +1,7 @@
 import type { MarketFilter, YieldRow } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText, ColumnText } from "@/components/AppText";
+import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { ChipRow } from "@/components/ChipRow";
 import { DataList } from "@/components/DataList";
@@ -19,20 +19,13 @@ import type { FilterProps } from "@/utils/listFilters";
 import { buildSequence } from "@/utils/stockSequence";
 
 const YIELD_COLUMN_WIDTH = 66;
+const TIMING_BADGES = { upcoming: "tinted", past: "neutral", stale: "warning" } as const;
 
 interface YieldListRowProps {
   row: YieldRow;
   rank: number;
   dataDate: string;
   sequence: StockSequence;
-}
-
-function YieldTimingLabel({ row, dataDate }: Pick<YieldListRowProps, "row" | "dataDate">): ReactElement {
-  const { t } = useTranslation();
-  const timing = getYieldTiming(row, dataDate);
-  const label = describeYieldTiming(t, row, dataDate);
-  if (timing === "past") return <ColumnText variant="caption">{label}</ColumnText>;
-  return <Badge label={label} variant={timing === "upcoming" ? "tinted" : "warning"} />;
 }
 
 function YieldListRow({ row, rank, dataDate, sequence }: YieldListRowProps): ReactElement {
@@ -44,7 +37,9 @@ function YieldListRow({ row, rank, dataDate, sequence }: YieldListRowProps): Rea
       rank={rank}
       nameAdornment={<WatchedMark code={row.code} />}
       subtitle={`${row.code} · ${describeYieldBasis(t, row)}`}
-      badges={<YieldTimingLabel row={row} dataDate={dataDate} />}
+      badges={
+        <Badge label={describeYieldTiming(t, row, dataDate)} variant={TIMING_BADGES[getYieldTiming(row, dataDate)]} />
+      }
     >
       <PriceColumn stock={row} dataDate={dataDate} />
       <NumberColumn

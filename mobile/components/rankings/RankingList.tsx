@@ -52,7 +52,7 @@ export function RankingList({
         </>
       }
       filterSummary={describeRankingsQuery(t, query)}
-      columnTitles={<RankingListHeader sort={sort} />}
+      columnTitles={<RankingListHeader sort={sort} hasNewRows={newTopCodes.length > 0} />}
       emptyState={renderEmptyState()}
       renderItem={({ item }) =>
         data && (

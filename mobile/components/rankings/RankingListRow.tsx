@@ -1,11 +1,13 @@
 import type { RankingRow, RankingSort, RankingsQuery } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ColumnText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { ColumnTitle, NumberColumn, PRICE_COLUMN_WIDTH, PriceColumn } from "@/components/NumberColumn";
 import { StockListHeader, StockListRow } from "@/components/StockListRow";
 import { WatchedMark } from "@/components/WatchedMark";
 import { useAmountFormat } from "@/hooks/useAmountFormat";
+import { TOP_RANK_COUNT } from "@/hooks/useNewTopCodes";
 import type { StockSequence } from "@/services/stockNavigation";
 import { formatSignedLots, formatSignedPercent } from "@/utils/formatNumber";
 import { describeStreak } from "@/utils/markerText";
@@ -21,11 +23,12 @@ const FLOW_COLUMNS = {
   CAPITAL_PCT: { value: "capital", detail: "lots" },
 } as const;
 
-export function RankingListHeader({ sort }: { sort: RankingSort }): ReactElement {
+export function RankingListHeader({ sort, hasNewRows }: { sort: RankingSort; hasNewRows: boolean }): ReactElement {
   const { t } = useTranslation();
   const { unitLabel } = useAmountFormat();
+  const legend = <ColumnText variant="caption">{t("rankings.newLegend", { rank: TOP_RANK_COUNT })}</ColumnText>;
   return (
-    <StockListHeader>
+    <StockListHeader title={hasNewRows ? legend : undefined}>
       <ColumnTitle width={PRICE_COLUMN_WIDTH} title={t("columns.close")} />
       <ColumnTitle width={FLOW_COLUMN_WIDTH} title={t(`rankings.sorts.${sort}.column`, { unit: unitLabel })} />
     </StockListHeader>
@@ -65,12 +68,8 @@ export function RankingListRow({
       stock={row}
       sequence={sequence}
       rank={row.rank}
-      nameAdornment={
-        <>
-          <WatchedMark code={row.code} />
-          {isNew && <Badge variant="filled" label={t("rankings.newToTop")} />}
-        </>
-      }
+      rankNote={isNew ? t("rankings.newToTop") : undefined}
+      nameAdornment={<WatchedMark code={row.code} />}
       subtitle={row.code}
       badges={hasStreakBadge && <Badge label={describeStreak(t, row.streakDays)} />}
     >
