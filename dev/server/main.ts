@@ -43,7 +43,7 @@ try {
     await server.close();
   });
   await server.runPipelineOnce();
-  await server.app.listen({ host: server.config.HOST, port: server.config.PORT });
+  await server.listen();
 } catch (error) {
   console.error(describeError(error));
   process.exit(1);

@@ -22,7 +22,7 @@ async function startApi(isLive: boolean): ReturnType<typeof createDevServer> {
     sources: isLive ? createExchangeSources() : createDefaultSampleSources(clock),
     clock,
   });
-  await server.app.listen({ host: server.config.HOST, port: server.config.PORT });
+  await server.listen();
   console.log(`API reference: http://localhost:${server.config.PORT}/docs`);
   server.startScheduler();
   return server;

@@ -15,6 +15,8 @@ import { type RunMode, runPipeline } from "./pipeline/runPipeline";
 import { isRunDue } from "./pipeline/schedule";
 
 const DEFAULT_POLL_INTERVAL_MS = 5000;
+/** One client's burst within the rate limit overflows Node's default of 511, which delays other clients by a second. */
+const CONNECTION_BACKLOG = 4096;
 
 export interface ServerOptions {
   config: Config;
@@ -29,6 +31,8 @@ export interface ServerOptions {
 
 export interface Server {
   app: FastifyInstance;
+  /** Loads the current publication, then listens on HOST and PORT. Resolves to the URL. */
+  listen: () => Promise<string>;
   /** Ingests the whole history, and resolves once the API serves the result. Never rejects. */
   runPipelineOnce: () => Promise<void>;
   /** Runs the pipeline now, at each scheduled time, and whenever any process has left a run unfinished. */
@@ -37,7 +41,7 @@ export interface Server {
   close: () => Promise<void>;
 }
 
-/** Migrates the database. The caller starts listening, which first loads the current publication. */
+/** Migrates the database. */
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { config, sources, clock, logger, pollIntervalMs = DEFAULT_POLL_INTERVAL_MS } = options;
   const shutdown = new AbortController();
@@ -92,6 +96,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
 
   return {
     app,
+    listen: () => app.listen({ host: config.HOST, port: config.PORT, backlog: CONNECTION_BACKLOG }),
     async runPipelineOnce() {
       await queueRun("WHOLE_HISTORY");
     },

@@ -30,6 +30,8 @@ export interface DatasetDefinition {
   fillDayCount?: number;
   /** The months whose reports a day's figures use, relative to that day's month. The default is that month alone. */
   monthOffsets?: { first: number; last: number };
+  /** How many earlier months the newest day's figures use. They are filled also when the history is shorter. */
+  lookbackMonthCount?: number;
   /**
    * For how many days after its end, or after its last record, a period can be revised. These are trading days when
    * `period` is `DAY`. A stored period is requested again until it has been fetched later than that.
@@ -37,15 +39,13 @@ export interface DatasetDefinition {
   revisionDayCount?: number;
 }
 
-/** A yield counts the 365 days before a latest payment that may be 455 days old. */
-const YIELD_MONTH_OFFSETS = { first: -27, last: 0 };
-
 const DAILY = { key: ["code"], period: "DAY" } as const;
-/** A payment date can change after its ex-date, so a year can be revised until the following March. */
 const CORPORATE_ACTIONS = {
   period: "YEAR",
   canBeEmpty: true,
-  monthOffsets: YIELD_MONTH_OFFSETS,
+  // A yield counts the 365 days before a latest payment that may be 455 days old.
+  lookbackMonthCount: 28,
+  // A payment date can change after its ex-date, so a year can be revised until the following March.
   revisionDayCount: 59,
 } as const;
 const RESTRICTIONS = { period: "MONTH", priority: 3, canBeEmpty: true, releaseTime: "18:30" } as const;
@@ -78,6 +78,8 @@ export const DATASETS = {
     recordSchema: records.dividendRecordSchema,
     key: ["code", "exDate", "announcedAt"],
     priority: 3,
+    // A dividend is listed under the year of its announcement.
+    monthOffsets: { first: -3, last: 0 },
   },
   marketTotals: {
     recordSchema: records.marketTotalRecordSchema,
@@ -116,8 +118,9 @@ export const DATASETS = {
     period: "MONTH",
     priority: 5,
     reportingDayCount: 10,
+    monthOffsets: { first: -2, last: -1 },
     // Thirteen reported months, also before the previous month's deadline.
-    monthOffsets: { first: -14, last: -1 },
+    lookbackMonthCount: 14,
     // A few financial companies report after the deadline.
     revisionDayCount: 45,
   },

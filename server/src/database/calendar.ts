@@ -18,9 +18,10 @@ export async function loadDates(database: Database, table: DateTable): Promise<s
 }
 
 export async function loadCalendar(database: Database): Promise<TradingCalendar> {
+  // pg_restore locks these tables in the same order, so the two cannot deadlock.
   const holidays = await database
-    .selectFrom("holidays")
-    .innerJoin("reports", "reports.id", "holidays.reportId")
+    .selectFrom("reports")
+    .innerJoin("holidays", "holidays.reportId", "reports.id")
     .where("isSuperseded", "=", false)
     .select("date")
     .execute();

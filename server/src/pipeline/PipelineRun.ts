@@ -17,8 +17,17 @@ import { ReportStore } from "./ReportStore";
 import { getNextFillPublicationAt } from "./schedule";
 
 const FILL_BATCH_DAY_COUNT = 20;
-/** While optional reports are still arriving, what is stored is published after each of these delays. */
-const INTERIM_PUBLICATION_DELAYS_MS = [5000, 120_000];
+/** How long stored quotes and flows wait for the other reports, so that a fast run computes one publication. */
+const OPTIONAL_REPORT_WAIT_MS = 5000;
+const INTERIM_PUBLICATION_INTERVAL_MS = 120_000;
+
+interface RunOptions {
+  lock: PipelineLock;
+  storedReports: readonly StoredReport[];
+  retryTimes: ReadonlyMap<string, Date>;
+  /** When optional reports and older days are left to the next run. Without it, the run leaves nothing for later. */
+  deadline: Date | undefined;
+}
 
 /** The steps of one run. Report failures are in its status; a database failure or an aborted signal is thrown. */
 export class PipelineRun {
@@ -28,19 +37,16 @@ export class PipelineRun {
 
   private readonly dependencies: PipelineDependencies;
   private readonly lock: PipelineLock;
+  private readonly deadline: Date | undefined;
   private readonly sources: readonly StoredSource[];
   private readonly fetcher: ReportFetcher;
   private readonly store: ReportStore;
   private readonly ingestor: ReportIngestor;
 
-  constructor(
-    dependencies: PipelineDependencies,
-    lock: PipelineLock,
-    storedReports: readonly StoredReport[],
-    retryTimes: ReadonlyMap<string, Date>,
-  ) {
+  constructor(dependencies: PipelineDependencies, { lock, storedReports, retryTimes, deadline }: RunOptions) {
     this.dependencies = dependencies;
     this.lock = lock;
+    this.deadline = deadline;
     this.sources = dependencies.sources.filter(isStoredSource);
     this.fetcher = new ReportFetcher(dependencies, retryTimes);
     this.calendar = new CalendarSync(dependencies, this.fetcher);
@@ -62,36 +68,28 @@ export class PipelineRun {
       unpublishedDates.length > dates.length ? unpublishedDates : dates,
     );
 
-    const canPostpone = dayCount < historyDays;
-    const ingestion = ingestor.ingestDays(sources, dates);
-    const settled = Promise.allSettled([ingestion]);
-    try {
-      for (const delayMs of INTERIM_PUBLICATION_DELAYS_MS) {
-        const hasEnded = await Promise.race([settled, sleep(delayMs, false, { ref: false })]);
-        if (!hasEnded) await this.publishStoredDays(canPostpone);
-      }
-    } finally {
-      await ingestion;
-    }
+    await this.publishWhileWaiting(ingestor.ingestDays(sources, dates, this.deadline));
     // The run may have stored the first holiday schedule.
     await calendar.reloadCalendar();
-    await this.publishStoredDays(canPostpone);
+    await this.publishStoredDays();
   }
 
   /** Stores the rest of the history, newest batch first, and calls `onProgress` after each batch with a request. */
-  async fillOlderDays(deadline: Date, onProgress: () => Promise<void>): Promise<void> {
+  async fillOlderDays(onProgress: () => Promise<void>): Promise<void> {
     const { clock, historyDays, logger } = this.dependencies;
-    for (let offset = RECENT_DAY_COUNT; offset < historyDays && clock() < deadline; offset += FILL_BATCH_DAY_COUNT) {
+    const { calendar, ingestor, sources, deadline } = this;
+    for (let offset = RECENT_DAY_COUNT; offset < historyDays; offset += FILL_BATCH_DAY_COUNT) {
+      if (deadline && clock() >= deadline) return;
       const dayCount = Math.min(offset + FILL_BATCH_DAY_COUNT, historyDays);
-      await this.calendar.extendBackward(dayCount);
-      const dates = this.calendar.tradingDates.slice(-dayCount, -offset);
+      await calendar.extendBackward(dayCount);
+      const dates = calendar.tradingDates.slice(-dayCount, -offset);
       if (dates.length === 0) return;
-      const requestCount = this.ingestor.countRequests();
-      await this.ingestor.ingestDays(this.sources.filter(isRequiredSource), dates, deadline);
-      await this.ingestor.ingestDays(this.sources, dates, deadline);
-      if (this.ingestor.countRequests() === requestCount) continue;
-      logger.info(`Filled back to ${dates[0]} (day ${dayCount} of ${historyDays})`);
-      await this.publishStoredDays(true);
+      const requestCount = ingestor.countRequests();
+      await ingestor.ingestDays(sources.filter(isRequiredSource), dates, deadline);
+      await ingestor.ingestDays(sources, dates, deadline);
+      if (ingestor.countRequests() === requestCount) continue;
+      logger.info(`Finished the batch from ${dates[0]} (day ${dayCount} of ${historyDays})`);
+      await this.publishStoredDays();
       await onProgress();
     }
   }
@@ -109,7 +107,20 @@ export class PipelineRun {
     return { reports, today, hasFailed: (request) => this.fetcher.hasFailed(request) };
   }
 
-  private async publishStoredDays(canPostpone: boolean): Promise<void> {
+  private async publishWhileWaiting(ingestion: Promise<void>): Promise<void> {
+    const settled = Promise.allSettled([ingestion]);
+    let delayMs = OPTIONAL_REPORT_WAIT_MS;
+    try {
+      while ((await Promise.race([settled, sleep(delayMs, "TIMEOUT", { ref: false })])) === "TIMEOUT") {
+        await this.publishStoredDays();
+        delayMs = INTERIM_PUBLICATION_INTERVAL_MS;
+      }
+    } finally {
+      await ingestion;
+    }
+  }
+
+  private async publishStoredDays(): Promise<void> {
     const { database, publisher, clock, historyDays } = this.dependencies;
     const { sources, calendar } = this;
     const current = await loadPublicationHeader(database);
@@ -129,7 +140,7 @@ export class PipelineRun {
     const plan = planPublication(dates, storedReports, context);
     const isFillOnly = current?.recentInputHash === plan.recentInputHash && current.inputHash !== plan.inputHash;
     this.postponedUntil =
-      canPostpone && isFillOnly ? getNextFillPublicationAt(storedReports, current.publishedAt, clock()) : null;
+      this.deadline && isFillOnly ? getNextFillPublicationAt(storedReports, current.publishedAt, clock()) : null;
     if (!this.postponedUntil) await publisher.publishPlan(plan, current, this.lock);
   }
 }

@@ -7,7 +7,7 @@ import type { Clock } from "./clock";
 import { needsFetch, type ReportRequest } from "./fetchPolicy";
 import type { ReportFetcher } from "./ReportFetcher";
 import { getSourceKey, type StoredSource } from "./ReportIndex";
-import { getDayPeriod, listPeriods, selectFilledDates } from "./reportPeriods";
+import { getDayPeriod, listPeriods } from "./reportPeriods";
 import type { ReportStore } from "./ReportStore";
 
 type Request = ReportRequest<StoredSource>;
@@ -39,10 +39,7 @@ export class ReportIngestor {
   /** Requests what the figures of `dates` need and this run has not requested yet. No request starts after `deadline`. */
   async ingestDays(sources: readonly StoredSource[], dates: readonly string[], deadline?: Date): Promise<void> {
     const requests = sources.flatMap((source) =>
-      listPeriods(source, selectFilledDates(source, dates, this.calendar.tradingDates)).map((period) => ({
-        source,
-        period,
-      })),
+      listPeriods(source, dates, this.calendar.tradingDates).map((period) => ({ source, period })),
     );
     await this.ingestReports(
       requests.filter((request) => this.claimRequest(request)),

@@ -15,4 +15,3 @@ export function getLastCutoffDate(cutoffTime: string, instant: Date): string {
   const date = getTaipeiDate(instant);
   return instant >= toTaipeiInstant(date, cutoffTime) ? date : shiftDate(date, -1);
 }
-export { getLastCutoffDate as getLatestDateReaching };

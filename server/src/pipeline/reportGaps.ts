@@ -2,7 +2,7 @@ import type { ReportGap } from "@lotwise/core";
 import { getReportPeriod, type ReportDescription } from "../exchanges/reportSource";
 import { getLastCoveredDate, isClosed, type ReportRequest } from "./fetchPolicy";
 import type { ReportIndex } from "./ReportIndex";
-import { getDependentRange, listPeriods, selectFilledDates } from "./reportPeriods";
+import { getDependentRange, listPeriods } from "./reportPeriods";
 
 export interface GapContext {
   reports: ReportIndex;
@@ -26,10 +26,10 @@ function listUncoveredDates(request: ReportRequest, dates: readonly string[], re
  */
 export function listReportGaps(source: ReportDescription, dates: readonly string[], context: GapContext): ReportGap[] {
   const { kind, market } = source;
-  const filledDates = getReportPeriod(source) === "DAY" ? dates.slice(-1) : selectFilledDates(source, dates, dates);
-  return listPeriods(source, filledDates).flatMap((period) => {
+  const checkedDates = getReportPeriod(source) === "DAY" ? dates.slice(-1) : dates;
+  return listPeriods(source, checkedDates).flatMap((period) => {
     const request = { source, period };
-    const uncoveredDates = listUncoveredDates(request, filledDates, context.reports);
+    const uncoveredDates = listUncoveredDates(request, checkedDates, context.reports);
     const [startDate, endDate] = [uncoveredDates[0], uncoveredDates.at(-1)];
     if (startDate === undefined || endDate === undefined) return [];
     const isLate = startDate === context.today && !context.hasFailed(request);

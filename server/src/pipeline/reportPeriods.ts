@@ -17,16 +17,14 @@ function getMonthStart(date: string, monthOffset: number): string {
   return formatISO(addMonths(parseISO(`${date.slice(0, 7)}-01`), monthOffset), { representation: "date" });
 }
 
-/** From the start of the month `firstOffset` after that of `startDate` to the end of the month `lastOffset` after that of `endDate`. */
-function shiftMonths({ startDate, endDate }: DateRange, firstOffset: number, lastOffset: number): DateRange {
-  return {
-    startDate: getMonthStart(startDate, firstOffset),
-    endDate: shiftDate(getMonthStart(endDate, lastOffset + 1), -1),
-  };
+function getMonthEnd(date: string, monthOffset: number): string {
+  return shiftDate(getMonthStart(date, monthOffset + 1), -1);
 }
 
-function getMonthOffsets({ kind }: ReportDescription): { first: number; last: number } {
-  return getDataset(kind).monthOffsets ?? { first: 0, last: 0 };
+/** `newestDayFirst` replaces `first` for the newest day. */
+function getMonthOffsets({ kind }: ReportDescription): Record<"first" | "newestDayFirst" | "last", number> {
+  const { monthOffsets = { first: 0, last: 0 }, lookbackMonthCount = 0 } = getDataset(kind);
+  return { ...monthOffsets, newestDayFirst: Math.min(monthOffsets.first, -lookbackMonthCount) };
 }
 
 export function getDayPeriod(date: string): ReportPeriod {
@@ -34,7 +32,7 @@ export function getDayPeriod(date: string): ReportPeriod {
 }
 
 export function getMonthPeriod(date: string): ReportPeriod {
-  return { key: date.slice(0, 7), ...shiftMonths(getDayPeriod(date), 0, 0) };
+  return { key: date.slice(0, 7), startDate: getMonthStart(date, 0), endDate: getMonthEnd(date, 0) };
 }
 
 function getYearPeriod(date: string): ReportPeriod {
@@ -42,40 +40,38 @@ function getYearPeriod(date: string): ReportPeriod {
   return { key: String(year), startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
 
-/** Those of `dates` that the data set is filled for, when `tradingDates` ends with the newest day. */
-export function selectFilledDates(
-  { kind }: ReportDescription,
+/** The periods to store for `dates`, which are among `historyDates`. All three lists are oldest first. */
+export function listPeriods(
+  source: ReportDescription,
   dates: readonly string[],
-  tradingDates: readonly string[],
-): string[] {
-  const oldestDate = tradingDates.at(-(getDataset(kind).fillDayCount ?? Infinity)) ?? "";
-  return dates.filter((date) => date >= oldestDate);
-}
-
-/** The periods that the figures of `dates` use. Both lists are oldest first. */
-export function listPeriods(source: ReportDescription, dates: readonly string[]): ReportPeriod[] {
+  historyDates: readonly string[] = dates,
+): ReportPeriod[] {
+  const oldestFilledDate = historyDates.at(-(getDataset(source.kind).fillDayCount ?? Infinity)) ?? "";
+  const filledDates = dates.filter((date) => date >= oldestFilledDate);
+  const [firstDate, lastDate] = [filledDates[0], filledDates.at(-1)];
+  if (firstDate === undefined || lastDate === undefined) return [];
   const periodType = getReportPeriod(source);
-  if (periodType === "DAY") return dates.map(getDayPeriod);
-  const [startDate, endDate] = [dates[0], dates.at(-1)];
-  if (startDate === undefined || endDate === undefined) return [];
-  if (periodType === "LATEST") return [{ key: "all", startDate, endDate }];
+  if (periodType === "DAY") return filledDates.map(getDayPeriod);
+  if (periodType === "LATEST") return [{ key: "all", startDate: firstDate, endDate: lastDate }];
 
-  const { first, last } = getMonthOffsets(source);
-  const range = shiftMonths({ startDate, endDate }, first, last);
+  const { first, newestDayFirst, last } = getMonthOffsets(source);
+  const startDate = getMonthStart(firstDate, first);
+  const lookbackDate = lastDate === historyDates.at(-1) ? getMonthStart(lastDate, newestDayFirst) : startDate;
   const getPeriod = periodType === "MONTH" ? getMonthPeriod : getYearPeriod;
   const periods: ReportPeriod[] = [];
-  let period = getPeriod(range.startDate);
-  while (period.startDate <= range.endDate) {
+  let period = getPeriod(lookbackDate < startDate ? lookbackDate : startDate);
+  while (period.startDate <= getMonthEnd(lastDate, last)) {
     periods.push(period);
     period = getPeriod(shiftDate(period.endDate, 1));
   }
   return periods;
 }
 
-/** The days whose figures use `period`: the inverse of `listPeriods`. */
+/** The days whose figures can use `period`: the inverse of `listPeriods`. */
 export function getDependentRange(source: ReportDescription, period: ReportPeriod): DateRange {
-  const { first, last } = getMonthOffsets(source);
-  return getReportPeriod(source) === "DAY" ? period : shiftMonths(period, -last, -first);
+  if (getReportPeriod(source) === "DAY") return period;
+  const { newestDayFirst, last } = getMonthOffsets(source);
+  return { startDate: getMonthStart(period.startDate, -last), endDate: getMonthEnd(period.endDate, -newestDayFirst) };
 }
 
 /** The range to send. It ends today at the latest, unless the data set lists future days. */
@@ -85,10 +81,11 @@ export function getRequestRange(
   today: string,
   historyDays: number,
 ): DateRange {
-  const { first, last } = getMonthOffsets(source);
+  const { first, newestDayFirst, last } = getMonthOffsets(source);
   if (getReportPeriod(source) === "LATEST") {
     // One response replaces the last, so each covers the whole history, whose calendar may not be stored yet.
-    const oldestDate = getMonthStart(today, first - Math.ceil(historyDays / MIN_TRADING_DAYS_PER_MONTH));
+    const historyMonthCount = Math.ceil(historyDays / MIN_TRADING_DAYS_PER_MONTH);
+    const oldestDate = getMonthStart(today, Math.min(first - historyMonthCount, newestDayFirst));
     return { startDate: getYearPeriod(oldestDate).startDate, endDate: today };
   }
   return { startDate: period.startDate, endDate: last > 0 || period.endDate < today ? period.endDate : today };

@@ -1,5 +1,6 @@
 import { addMinutes } from "date-fns/addMinutes";
 import { min } from "date-fns/min";
+import { loadCalendar } from "../database/calendar";
 import { loadRetryTimes } from "../database/exchangeBlocks";
 import { type PipelineLock, runWithPipelineLock } from "../database/pipelineLock";
 import { loadPipelineState, type PipelineState, savePipelineState } from "../database/pipelineState";
@@ -10,8 +11,8 @@ import { PipelineRun } from "./PipelineRun";
 import { RECENT_DAY_COUNT } from "./publicationPlan";
 import { getNextRunAt, isRunDue } from "./schedule";
 
-/** Filling stops this long before a scheduled run: enough for a request with its retries, and a publication. */
-const FILL_MARGIN_MINUTES = 5;
+/** From a run's deadline to the next scheduled run: enough for a request with its retries, and a publication. */
+const DEADLINE_MARGIN_MINUTES = 5;
 const FAILED_RUN_RETRY_MINUTES = 3;
 
 /**
@@ -31,12 +32,19 @@ async function runAndRecordState(dependencies: PipelineDependencies, lock: Pipel
 
   await saveState({ status: "RUNNING" });
   try {
-    const run = new PipelineRun(dependencies, lock, await listReports(database), await loadRetryTimes(database));
-    await run.updateNewestDays(mode === "WHOLE_HISTORY" ? historyDays : Math.min(RECENT_DAY_COUNT, historyDays));
-    const nextRunAt = getNextRunAt(run.calendar, lastRunAt);
-    if (mode !== "WHOLE_HISTORY") {
+    const nextRunAt = getNextRunAt(await loadCalendar(database), lastRunAt);
+    const run = new PipelineRun(dependencies, {
+      lock,
+      storedReports: await listReports(database),
+      retryTimes: await loadRetryTimes(database),
+      deadline: mode === "WHOLE_HISTORY" ? undefined : addMinutes(nextRunAt, -DEADLINE_MARGIN_MINUTES),
+    });
+    if (mode === "WHOLE_HISTORY") {
+      await run.updateNewestDays(historyDays);
+    } else {
+      await run.updateNewestDays(Math.min(RECENT_DAY_COUNT, historyDays));
       await saveState(run.getStatus());
-      await run.fillOlderDays(addMinutes(nextRunAt, -FILL_MARGIN_MINUTES), () => saveState(run.getStatus()));
+      await run.fillOlderDays(() => saveState(run.getStatus()));
     }
     const { status, reports } = run.getStatus();
     await saveState({ status, reports, dueAt: min([nextRunAt, run.postponedUntil ?? nextRunAt]) });
