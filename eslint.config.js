@@ -13,6 +13,8 @@ const DEV_IMPORTS = {
 const SERVER_IMPORTS = { group: ["@lotwise/server", "**/server/**"], message: "Share code through core." };
 const MOBILE_IMPORTS = { group: ["@lotwise/mobile", "**/mobile/**"], message: "Share code through core." };
 const PLATFORM_IMPORTS = { group: ["node:*", "react*", "expo*"], message: "core has no platform dependency." };
+const CORE_RESTRICTIONS = [DEV_IMPORTS, SERVER_IMPORTS, MOBILE_IMPORTS, PLATFORM_IMPORTS];
+const METRIC_IMPORTS = { group: ["**/metrics/**"], message: "history holds stored figures, and metrics read them." };
 
 function restrictImports(workspace, patterns) {
   return {
@@ -45,7 +47,8 @@ export default defineConfig(
     },
   },
   { files: UNTYPED_FILES, extends: [tseslint.configs.recommended] },
-  restrictImports("core", [DEV_IMPORTS, SERVER_IMPORTS, MOBILE_IMPORTS, PLATFORM_IMPORTS]),
+  restrictImports("core", CORE_RESTRICTIONS),
+  restrictImports("core/src/history", [...CORE_RESTRICTIONS, METRIC_IMPORTS]),
   restrictImports("server", [DEV_IMPORTS, MOBILE_IMPORTS]),
   restrictImports("mobile", [DEV_IMPORTS, SERVER_IMPORTS]),
   {

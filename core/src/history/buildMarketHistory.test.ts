@@ -1,6 +1,5 @@
 import { expect, test } from "vitest";
 import { buildTestDetail, buildTestSnapshot, repeatValue } from "../testing";
-import { ColumnIndex } from "./ColumnIndex";
 
 const NEW_LISTING = { code: "1101", isQuoted: [...repeatValue(false, 24), true], foreign: [3000], netSold: [1000] };
 
@@ -20,11 +19,11 @@ test("a renamed stock appears once, under its newest name", () => {
     { dayCount: 2 },
   );
 
-  expect(stocks).toMatchObject([{ name: "新名", formerNames: ["舊名"] }]);
+  expect(stocks).toMatchObject([{ name: "新名", otherNames: ["舊名"] }]);
 });
 
 test("a stock that moved between markets keeps one history", () => {
-  const { stocks } = buildTestSnapshot(
+  const { stocks, metrics } = buildTestSnapshot(
     [
       { market: "OTC", isQuoted: [true, false], foreign: [1000, 0] },
       { market: "LISTED", isQuoted: [false, true], foreign: [2000] },
@@ -32,7 +31,8 @@ test("a stock that moved between markets keeps one history", () => {
     { dayCount: 2 },
   );
 
-  expect(stocks).toMatchObject([{ market: "LISTED", streakDays: [2, 0, 0, 2] }]);
+  expect(stocks).toMatchObject([{ market: "LISTED" }]);
+  expect(metrics["streakDays:FOREIGN"]).toEqual([2]);
 });
 
 test.each(["push", "unshift"] as const)("the quoting market's row wins over another added by %s", (insert) => {
@@ -46,24 +46,26 @@ test.each(["push", "unshift"] as const)("the quoting market's row wins over anot
   expect(lending.at(-1)?.outstandingShares).toBe(50_000);
 });
 
-test("a halted stock keeps its latest close and has no change", () => {
+test("a halted stock keeps its latest close with its date, and has no change", () => {
   const { stock } = buildTestDetail({ close: [88, 0], isQuoted: [true, false] });
 
-  expect(stock).toMatchObject({ isQuoted: false, close: 88, changePct: null });
+  expect(stock).toMatchObject({ isQuoted: false, close: 88, closeDate: "2026-12-08", changePct: null });
 });
 
 test("the days before a code first appears count as zero in sums", () => {
-  const { stocks } = buildTestSnapshot([NEW_LISTING], { editDay: removeUnlistedRecords });
+  const { metrics } = buildTestSnapshot([NEW_LISTING], { editDay: removeUnlistedRecords });
 
-  expect(stocks[0].netShares[0]).toEqual([3000, 3000, 3000, 3000]);
+  expect(metrics["netShares:FOREIGN:20"]).toEqual([3000]);
 });
 
-test("columns assigned by an earlier history do not change the snapshot", () => {
+test("security indexes assigned by an earlier history do not change the snapshot", () => {
   const stocks = [{ foreign: [1000], netSold: [500] }, NEW_LISTING];
-  const columns = new ColumnIndex();
-  for (const code of ["9999", NEW_LISTING.code]) columns.assignColumn(code);
+  const securityIndexes = new Map([
+    ["9999", 0],
+    [NEW_LISTING.code, 1],
+  ]);
 
-  const snapshot = buildTestSnapshot(stocks, { editDay: removeUnlistedRecords, columns });
+  const snapshot = buildTestSnapshot(stocks, { editDay: removeUnlistedRecords, securityIndexes });
 
   expect(snapshot).toEqual(buildTestSnapshot(stocks, { editDay: removeUnlistedRecords }));
 });

@@ -7,6 +7,7 @@ import {
   type TestMarket,
   type TestStock,
 } from "../testing";
+import { compareReasons } from "./markers";
 
 function getReasons(stock: TestStock, market?: TestMarket) {
   return buildTestDetail(stock, market).stock.reasons;
@@ -14,7 +15,7 @@ function getReasons(stock: TestStock, market?: TestMarket) {
 
 test("a net of exactly 3 times the earlier average is a spike", () => {
   expect(getReasons({ foreign: [...repeatValue(2000, 20), 6000] })).toEqual([
-    { kind: "SPIKE", group: "FOREIGN", netShares: 6000, netAmount: 600_000, multiple: 3 },
+    { kind: "SPIKE", group: "FOREIGN", netShares: 6000, netAmount: 600_000, tradedValuePct: 60, multiple: 3 },
   ]);
 });
 
@@ -48,14 +49,30 @@ test.each([
   expect(getReasons({ foreign }, { dayCount: 2 })).toHaveLength(expectedCount);
 });
 
-test("spikes come before larger reversals", () => {
+test("a large reversal comes before spikes of a few lots", () => {
   const reasons = getReasons({ foreign: [...repeatValue(-900_000, 20), 900_000], trust: [-1000], dealer: [2000] });
 
   expect(reasons).toMatchObject([
+    { kind: "REVERSAL", group: "FOREIGN" },
     { kind: "SPIKE", group: "DEALER" },
     { kind: "SPIKE", group: "TRUST" },
-    { kind: "REVERSAL", group: "FOREIGN" },
   ]);
+});
+
+test.each([
+  [10_000_000, "SPIKE"],
+  [9_999_999, "REVERSAL"],
+])("against a larger reversal of a more traded stock, a spike of NT$%d puts the %s first", (netAmount, expected) => {
+  const reversal = {
+    kind: "REVERSAL",
+    group: "FOREIGN",
+    netShares: 151_000,
+    netAmount: 320_000_000,
+    tradedValuePct: 0.5,
+  };
+  const spike = { kind: "SPIKE", group: "TRUST", netShares: 100_000, netAmount, tradedValuePct: 30, multiple: 9 };
+
+  expect([reversal, spike].sort(compareReasons)[0].kind).toBe(expected);
 });
 
 test.each([

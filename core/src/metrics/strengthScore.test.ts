@@ -1,38 +1,44 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { buildSplit, buildTestSnapshot, repeatValue } from "../testing";
+import { buildSplit, buildTestHistory, listDates, repeatValue } from "../testing";
 import { PROPERTY_OPTIONS, stocksArbitrary } from "../testing/arbitraries";
+import { getStrengthScore } from "./strengthScore";
+
+function listScores(stocks, market?) {
+  const { securities, dates } = buildTestHistory(stocks, market);
+  return securities.map((security) => getStrengthScore(security, dates.length - 1));
+}
 
 test("each part is the stock's percentile times its weight", () => {
-  const { scores } = buildTestSnapshot([
+  const scores = listScores([
     { code: "1101", foreign: [5000], volume: [20_000] },
     { code: "1102", netSold: [3000] },
   ]);
 
   expect(scores).toEqual([
-    { code: "1101", score: 75, flowPart: 37.5, lendingPart: 18.75, volumePart: 18.75 },
-    { code: "1102", score: 25, flowPart: 12.5, lendingPart: 6.25, volumePart: 6.25 },
+    { score: 75, flowPart: 37.5, lendingPart: 18.75, volumePart: 18.75 },
+    { score: 25, flowPart: 12.5, lendingPart: 6.25, volumePart: 6.25 },
   ]);
 });
 
 test("equal stocks share the middle percentile", () => {
-  expect(
-    buildTestSnapshot([{ code: "1101" }, { code: "1102" }, { code: "1103" }]).scores.map(({ score }) => score),
-  ).toEqual([50, 50, 50]);
+  expect(listScores([{ code: "1101" }, { code: "1102" }, { code: "1103" }]).map(({ score }) => score)).toEqual([
+    50, 50, 50,
+  ]);
 });
 
 test("a sum of exactly one half rounds up", () => {
-  const { scores } = buildTestSnapshot([{ code: "1101", foreign: [5000] }, { code: "1102" }]);
+  const scores = listScores([{ code: "1101", foreign: [5000] }, { code: "1102" }]);
 
   expect(scores[0]).toMatchObject({ flowPart: 37.5, lendingPart: 12.5, volumePart: 12.5, score: 63 });
 });
 
 test("margin short sales count as selling pressure", () => {
-  expect(buildTestSnapshot([{ code: "1101", shortChange: [1000] }, { code: "1102" }]).scores[0].lendingPart).toBe(6.25);
+  expect(listScores([{ code: "1101", shortChange: [1000] }, { code: "1102" }])[0].lendingPart).toBe(6.25);
 });
 
 test("a split is not a volume surge", () => {
-  const { scores } = buildTestSnapshot([{ volume: [40_000] }, { code: "3000" }], {
+  const scores = listScores([{ volume: [40_000] }, { code: "3000" }], {
     priceEvents: [buildSplit("2026-12-09", 4)],
   });
 
@@ -45,23 +51,34 @@ test.each([
 ])("%d days of history give the score %s", (dayCount, expected) => {
   const isQuoted = [...repeatValue(false, 10), ...repeatValue(true, dayCount)];
 
-  expect(buildTestSnapshot([{ isQuoted }]).stocks[0].score).toBe(expected);
+  expect(listScores([{ isQuoted }])[0]?.score ?? null).toBe(expected);
 });
 
 test("while lending lags, its five days end on the lending date", () => {
-  const { scores } = buildTestSnapshot([{ code: "1101", netSold: [9000, 0, 0, 0, 0, 0] }, { code: "1102" }], {
+  const scores = listScores([{ code: "1101", netSold: [9000, 0, 0, 0, 0, 0] }, { code: "1102" }], {
     editDay: (records, date) => date === "2026-12-09" && (records.shortSales = []),
   });
 
   expect(scores[0].lendingPart).toBe(6.25);
 });
 
-test("a lending report missing inside the five days leaves the day unscored", () => {
-  const { scores } = buildTestSnapshot([{}], {
+test("a day without a lending report is replaced by the day before the five", () => {
+  const scores = listScores([{ code: "1101", netSold: [9000, 0, 0, 0, 0, 0] }, { code: "1102" }], {
     editDay: (records, date) => date === "2026-12-07" && (records.margins = []),
   });
 
-  expect(scores).toEqual([]);
+  expect(scores[0].lendingPart).toBe(6.25);
+});
+
+test.each([
+  [5, 50],
+  [6, null],
+])("with lending reports missing on the last %d days the score is %s", (dayCount, expected) => {
+  const scores = listScores([{}], {
+    editDay: (records, date) => listDates(dayCount).includes(date) && (records.margins = []),
+  });
+
+  expect(scores[0]?.score ?? null).toBe(expected);
 });
 
 test("scores are integers from 0 to 100", () => {
@@ -69,7 +86,7 @@ test("scores are integers from 0 to 100", () => {
 
   fc.assert(
     fc.property(stocksArbitrary, (stocks) => {
-      expect(buildTestSnapshot(stocks).scores.filter(isValidScore)).toHaveLength(stocks.length);
+      expect(listScores(stocks).filter(isValidScore)).toHaveLength(stocks.length);
     }),
     PROPERTY_OPTIONS,
   );

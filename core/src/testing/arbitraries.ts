@@ -1,6 +1,7 @@
 import fc from "fast-check";
-import { GROUPS, PERIODS } from "../schemas/enums";
-import { conditionSchema } from "../schemas/screen";
+import { METRIC_REFERENCES, SCREENER_METRIC_IDS } from "../metrics/registry";
+import { GROUPS } from "../schemas/enums";
+import { conditionSchema, CUM_AMOUNT_PERIODS } from "../schemas/screen";
 
 export const PROPERTY_OPTIONS = { seed: 20261209, numRuns: 100 };
 export const ARBITRARY_DAY_COUNT = 25;
@@ -40,9 +41,19 @@ const conditionArbitrary = fc
     n: fc.integer({ min: 2, max: 5 }),
     m: fc.integer({ min: 5, max: 20 }),
     amount: fc.integer({ min: 1, max: 2000 }),
-    days: fc.constantFrom(...PERIODS),
+    days: fc.constantFrom(...CUM_AMOUNT_PERIODS),
     score: fc.integer({ min: 0, max: 100 }),
   })
   .map((fields) => conditionSchema.parse(fields));
 
-export const conditionsArbitrary = fc.array(conditionArbitrary, { minLength: 1, maxLength: 3 });
+const metricConditionArbitrary = fc
+  .tuple(
+    fc.constantFrom(...METRIC_REFERENCES.filter(({ metric }) => SCREENER_METRIC_IDS.includes(metric))),
+    fc.constantFrom({ min: 0 }, { max: 0 }, { min: 1 }, { min: -20, max: 20 }),
+  )
+  .map(([reference, bounds]) => conditionSchema.parse({ type: "METRIC", ...reference, ...bounds }));
+
+export const conditionsArbitrary = fc.array(fc.oneof(conditionArbitrary, metricConditionArbitrary), {
+  minLength: 1,
+  maxLength: 3,
+});

@@ -184,6 +184,16 @@ export function buildSplit(date: string, ratio: number): PriceEventRecord {
   };
 }
 
+/** An ex-date of code 2330 from a close of 100. */
+export function buildExDate(date: string, referencePrice: number): PriceEventRecord {
+  return { ...buildSplit(date, 1), type: "EX_DATE", referencePrice, basePrice: referencePrice };
+}
+
+/** A failed report of the listed market, from `startDate` to the last day. */
+export function buildGap(kind: ReportGap["kind"], startDate: string, fields?: Partial<ReportGap>): ReportGap {
+  return { kind, market: "LISTED", startDate, endDate: "2026-12-09", status: "MISSING", ...fields };
+}
+
 export function repeatValue<Value>(value: Value, count: number): Value[] {
   return Array(count).fill(value);
 }
