@@ -6,7 +6,7 @@ test("a screen is built, saved, reopened after a reload and backtested", async (
   await page.goto("/screener");
 
   await tapButton("Condition");
-  await page.getByRole("radio", { name: "Net as % of issued shares" }).tap();
+  await page.getByRole("radio", { name: "Net / shares" }).tap();
   await page.getByLabel("Minimum (%)").pressSequentially("0.2");
   await tapButton("Save");
   await page.getByLabel("Name").fill("Heavy buying");

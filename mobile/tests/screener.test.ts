@@ -20,7 +20,7 @@ async function addCondition(name) {
 }
 
 async function changeCondition(name) {
-  await pressButton("Consecutive net buying");
+  await pressButton("Net buying streak");
   await selectOption(name);
 }
 
@@ -60,7 +60,7 @@ describe("the builder", () => {
   beforeEach(() => launchApp("/screener"));
 
   test("AND returns the stocks with both 3 buying days and a score of at least 70", async () => {
-    await addCondition("Minimum strength score");
+    await addCondition("Strength score");
 
     await pressButton(/^Run/);
 
@@ -68,7 +68,7 @@ describe("the builder", () => {
   });
 
   test("OR also returns the stocks that meet only one condition", async () => {
-    await addCondition("Minimum strength score");
+    await addCondition("Strength score");
 
     await selectOption("Any (OR)");
     await pressButton(/^Run/);
@@ -79,14 +79,14 @@ describe("the builder", () => {
   test("the market and type filters narrow the count on Run", async () => {
     await pressButton(/^Market:/);
     await selectOption("Listed");
-    await pressButton(/^Type:/);
+    await pressButton(/^Security type:/);
     await selectOption("ETFs");
 
     expect(getRunButton()).toHaveTextContent("Run (2 stocks)");
   });
 
   test("6 buying days out of 4 shows an inline error and disables Run until the period is corrected", async () => {
-    await changeCondition("Net buying on N of M days");
+    await changeCondition("Buying N of M days");
     await enterText("Days (N)", "6");
     await enterText("Out of (M)", "4");
 
@@ -130,7 +130,7 @@ describe("the builder", () => {
   });
 
   test("an amount is shown in the unit in which it was typed", async () => {
-    await changeCondition("Cumulative net buy amount");
+    await changeCondition("Net buy amount");
 
     await enterText("Amount (NT$M)", "1,000");
     await pressButton(/^Run/);
@@ -139,7 +139,7 @@ describe("the builder", () => {
   });
 
   test("a stepper continues from the typed number", async () => {
-    await changeCondition("Minimum strength score");
+    await changeCondition("Strength score");
     await enterText("Score", "73");
 
     await pressButton("Increase Score");
@@ -149,13 +149,22 @@ describe("the builder", () => {
 
   test("a double tap in the picker adds one condition", async () => {
     await pressButton("Condition");
-    const option = screen.getByRole("radio", { name: "All three groups buying" });
+    const option = screen.getByRole("radio", { name: "All three groups buy" });
 
     act(() => {
       fireEvent.press(option);
       fireEvent.press(option);
     });
     await flushUpdates();
+
+    expect(screen.getAllByTestId("condition-card")).toHaveLength(2);
+  });
+
+  test("a double tap removes one condition", async () => {
+    await pressButton("New high on volume");
+
+    await pressButton("Remove condition 1");
+    await pressButton("Remove condition 1");
 
     expect(screen.getAllByTestId("condition-card")).toHaveLength(2);
   });

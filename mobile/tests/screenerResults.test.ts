@@ -37,7 +37,7 @@ describe("results", () => {
   test("mark the conditions that a row meets under OR", async () => {
     await openResults([STREAK, LOSS], { logic: "OR" });
 
-    expect(getRow("5274")).toHaveTextContent(/✕ Foreign streak .*✓ 5-day return −5\.49%$/);
+    expect(getRow("5274")).toHaveTextContent(/✕ Foreign Selling 3d✓ 5-day return −5\.49%$/);
   });
 
   test("start with the lowest value of a metric that has only a maximum", async () => {
@@ -59,7 +59,7 @@ describe("results", () => {
 
   test.each([
     ["New 1", ["1301"]],
-    ["Exited 1", ["3264"]],
+    ["Exited 2", ["3264", "8069"]],
   ])("can be narrowed to %s", async (view, expectedCodes) => {
     await openResults([LOSS]);
 
@@ -102,7 +102,7 @@ describe("results", () => {
 });
 
 describe("a report that is missing for two days", () => {
-  const message = "Data is missing (margin trading), so no stock can be checked.";
+  const message = "Data is missing (margin trading), so the condition cannot be checked.";
 
   beforeEach(() => launchWithScreen([SHORT_RATIO], { api: createApiWithoutMargins(["2026-12-08", "2026-12-09"]) }));
 
@@ -131,7 +131,7 @@ describe("a late report", () => {
   beforeEach(() => openResults([SHORT_RATIO], { api: createApiWithoutMargins(["2026-12-09"]) }));
 
   test("gives its column the date of its values", () => {
-    expect(screen.getByText(/^Short \/ margin \(12\/08\)/)).toBeVisible();
+    expect(screen.getByText(/\(12\/08\)\sShort-to-margin ratio$/)).toBeVisible();
   });
 
   test("leaves the entries of a screen that depends only on it unknown", async () => {
@@ -194,7 +194,7 @@ describe("the backtest", () => {
     expect(screen.getByText(/–2026\/12\/09$/)).toBeVisible();
 
     await pressButton("Back");
-    expect(screen.getByText(/^2026\/12\/09/)).toBeVisible();
+    expect(screen.getByText(/^Wed 2026\/12\/09/)).toBeVisible();
   });
 
   test("loads on Retry after a failed request", async () => {

@@ -4,6 +4,10 @@ import type { TFunction } from "i18next";
 import { formatDecimal, formatSigned } from "./formatNumber";
 import { formatFieldText } from "./screenForm";
 
+const INTEGER_UNITS: readonly MetricUnit[] = ["SHARES", "DAYS", "SCORE"];
+/** From this value up, decimals would not fit a result's column. */
+const MIN_ROUNDED_VALUE = 1000;
+
 /** An amount is in NT$ million in English and in 億 in Chinese. Shares are in lots. */
 export function getUnitScale(unit: MetricUnit, language: string): number {
   if (unit === "AMOUNT") return language === "en" ? 1e6 : 1e8;
@@ -18,7 +22,7 @@ export function formatBound(t: TFunction, language: string, unit: MetricUnit, bo
 }
 
 export function formatMetricMagnitude(t: TFunction, language: string, unit: MetricUnit, magnitude: number): string {
-  const decimalCount = ["SHARES", "DAYS", "SCORE"].includes(unit) ? 0 : 2;
-  const value = formatDecimal(magnitude / getUnitScale(unit, language), decimalCount);
-  return t(`conditions.units.${unit}.value`, { value });
+  const value = magnitude / getUnitScale(unit, language);
+  const hasDecimals = !INTEGER_UNITS.includes(unit) && value < MIN_ROUNDED_VALUE;
+  return t(`conditions.units.${unit}.value`, { value: formatDecimal(value, hasDecimals ? 2 : 0) });
 }

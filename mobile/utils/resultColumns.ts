@@ -13,7 +13,7 @@ import {
 } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import { isMetricKind } from "./conditionKinds";
-import { describeMetric } from "./conditionText";
+import { describeMetric, describePeriod } from "./conditionText";
 import { formatMonthDay } from "./formatDate";
 import { formatSigned, MISSING_VALUE } from "./formatNumber";
 import { describeStreak } from "./markerText";
@@ -27,7 +27,16 @@ export interface SortKey {
   defaultDirection: SortDirection;
 }
 
-export interface ResultColumn extends SortKey {
+interface ColumnTexts {
+  /** In the sort sheet and the exported file. */
+  title: string;
+  /** Above the column: the parameters, then the name on its own line. */
+  heading: string;
+  /** Before a value that is outside the column. */
+  label: string;
+}
+
+export interface ResultColumn extends SortKey, ColumnTexts {
   reference: MetricReference;
 }
 
@@ -49,16 +58,19 @@ export function formatResultValue(
   return isSigned ? formatSigned(value, formatMagnitude) : formatMagnitude(value);
 }
 
-function getColumnTitle(t: TFunction, { metric, group, days }: MetricReference): string {
-  if (isMetricKind(metric)) return describeMetric(t, { metric, group, days });
-  if (metric !== "streakDays" && metric !== "buyingDayCount") return t("screener.columns.score");
-  return t(`screener.columns.${metric}`, { group: group && t(`groups.${group}`), days });
-}
-
-/** A value from before the data date carries its own date, on screen and in the exported file. */
-function appendLateDate(t: TFunction, title: string, gaps: readonly DataGap[]): string {
-  const date = gaps.find((gap) => gap.type === "LATE")?.date;
-  return date === undefined ? title : t("screener.columns.dated", { title, date: formatMonthDay(date) });
+/** With `lateDate`, each text names the day that the values describe. */
+function buildColumnTexts(t: TFunction, reference: MetricReference, lateDate: string | undefined): ColumnTexts {
+  const { metric, group, days } = reference;
+  const groupName = group && t(`groups.${group}`);
+  const date = lateDate && `(${formatMonthDay(lateDate)})`;
+  const qualifiers = [groupName, days && describePeriod(t, days), date].filter(Boolean).join(" ");
+  if (!isMetricKind(metric)) {
+    const name = t(metric === "streakDays" ? "screener.columns.streak" : "screener.columns.buyingDays");
+    return { title: `${qualifiers} ${name}`, heading: `${qualifiers}\n${name}`, label: groupName ?? name };
+  }
+  const name = t(`metrics.${metric}.name`);
+  const title = [describeMetric(t, { metric, group, days }), date].filter(Boolean).join(" ");
+  return { title, heading: `${qualifiers}\n${name}`.trim(), label: title };
 }
 
 /** A condition with only an upper bound sorts its lowest values first. */
@@ -71,14 +83,15 @@ export function listConditionColumns(t: TFunction, { conditions }: Screen, gaps:
   const columns = conditions.flatMap((condition, index): ResultColumn[] => {
     const reference = getShownMetric(condition);
     if (!reference || reference.metric === "close" || reference.metric === "score") return [];
-    const title = appendLateDate(
-      t,
-      getColumnTitle(t, reference),
-      gaps.filter((gap) => gap.conditionIndex === index),
-    );
-    const getValue = (row: ScreenRow): number | null => row.conditionValues[index] ?? null;
+    const lateGap = gaps.filter((gap) => gap.type === "LATE").find((gap) => gap.conditionIndex === index);
     return [
-      { id: getMetricKey(reference), title, reference, getValue, defaultDirection: getDefaultDirection(condition) },
+      {
+        ...buildColumnTexts(t, reference, lateGap?.date),
+        id: getMetricKey(reference),
+        reference,
+        getValue: (row) => row.conditionValues[index] ?? null,
+        defaultDirection: getDefaultDirection(condition),
+      },
     ];
   });
   return keepLastByKey(columns, ({ id }) => id).sort(
@@ -87,11 +100,13 @@ export function listConditionColumns(t: TFunction, { conditions }: Screen, gaps:
 }
 
 export function createScoreColumn(t: TFunction): ResultColumn {
-  const reference = { metric: "score" } as const;
+  const title = t("screener.columns.score");
   return {
     id: "score",
-    title: getColumnTitle(t, reference),
-    reference,
+    title,
+    heading: title,
+    label: title,
+    reference: { metric: "score" },
     getValue: (row) => row.score,
     defaultDirection: "DESC",
   };

@@ -32,7 +32,7 @@ test.each([MARGIN_CHANGE, SCORE])("%j names the date of its figures while a repo
 });
 
 test.each([
-  [undefined, ["Data is missing (margin trading), so listed stocks cannot be checked."]],
+  [undefined, ["Data is missing (margin trading), so the condition cannot be checked for listed stocks."]],
   ["OTC", []],
 ])("a listed report missing inside the period gives a screen of the market %s the gaps %j", (market, expected) => {
   const missingReports = [{ kind: "margins", market: "LISTED", dates: ["2026-12-07"] }];
@@ -44,13 +44,13 @@ test("a score that is withheld names the missing lending report", () => {
   const dates = getFakePublication({}).getSnapshot().recentDates.slice(-10);
 
   expect(listGapMessages(SCORE, { missingReports: [{ kind: "shortSales", dates }] })).toEqual([
-    "Data is missing (borrowed shares sold), so no stock can be checked.",
+    "Data is missing (borrowed shares sold), so the condition cannot be checked.",
   ]);
 });
 
 test("a weekly change without two stored weeks is insufficient data", () => {
   expect(listGapMessages(LARGE_HOLDER_CHANGE, { reference: { shareholdings: [] } })).toEqual([
-    "Not enough data has been collected yet (large holders), so no stock can be checked.",
+    "Not enough data has been collected yet (large holders), so the condition cannot be checked.",
   ]);
 });
 

@@ -8,6 +8,7 @@ import {
   isDailyKind,
   listBounds,
   type Market,
+  MARKETS,
   type ReportKind,
   type Screen,
 } from "@lotwise/core";
@@ -15,6 +16,9 @@ import type { TFunction } from "i18next";
 import type { ShownPublication } from "@/hooks/useSync";
 import { formatMonthDay } from "./formatDate";
 import { selectMissingReports } from "./missingReports";
+
+/** Three days in one direction, and the day of the switch. */
+const SWITCH_WINDOW_DAY_COUNT = 4;
 
 type GapCause =
   | { type: "SHORT_HISTORY"; requiredDayCount: number; storedDayCount: number }
@@ -28,6 +32,7 @@ export type DataGap = GapCause & { condition: Condition; conditionIndex: number 
 
 function getRequiredDayCount(condition: Condition): number {
   if (condition.type === "MIN_SCORE") return FULL_HISTORY_DAY_COUNT;
+  if (condition.type === "SELL_TO_BUY" || condition.type === "BUY_TO_SELL") return SWITCH_WINDOW_DAY_COUNT;
   if ("m" in condition) return condition.m;
   if ("n" in condition) return condition.n;
   return "days" in condition ? (condition.days ?? 1) : 1;
@@ -66,7 +71,7 @@ function listGapCauses(
   const missingDataset = kinds.find((kind) => reports.some((report) => report.kind === kind));
   const dataset = missingDataset ?? kinds[0];
   const date = getValueDate(publication, condition);
-  const hasValues = uncoveredMarkets.length < (market ? 1 : 2);
+  const hasValues = uncoveredMarkets.length < (market ? 1 : MARKETS.length);
 
   const causes: GapCause[] = [];
   if (uncoveredMarkets.length > 0) {

@@ -17,7 +17,7 @@ export default function ScreenerScreen(): ReactElement {
 
   function editScreen(screen: SavedScreen): void {
     editor.startEditing(screen);
-    scrollRef.current?.scrollTo({ y: savedListHeight.current });
+    scrollRef.current?.scrollTo({ y: savedListHeight.current, animated: false });
   }
 
   return (

@@ -86,7 +86,7 @@ export function ConditionCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 4, paddingTop: 2, paddingBottom: 10, paddingHorizontal: 13 },
-  titleRow: { marginRight: -10, marginBottom: -6 },
+  card: { gap: 0, paddingTop: 2, paddingBottom: 10, paddingHorizontal: 13 },
+  titleRow: { marginRight: -10, marginBottom: -4 },
   titleEnd: { flexDirection: "row", alignItems: "center" },
 });

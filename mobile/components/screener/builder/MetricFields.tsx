@@ -5,15 +5,15 @@ import { useTranslation } from "react-i18next";
 import { type KeyboardTypeOptions, Platform, StyleSheet, View } from "react-native";
 import { AppText, ColumnText } from "@/components/AppText";
 import { FieldError } from "@/components/TextField";
-import { layout, RADIUS } from "@/constants/layout";
-import { useColumnScale } from "@/hooks/useLayout";
+import { layout } from "@/constants/layout";
 import { getUnitScale } from "@/utils/metricUnits";
+import { InputFrame } from "./InputFrame";
 import { NumberInput } from "./NumberInput";
 import { GroupChip, PeriodChip } from "./ParameterChips";
 
 /** No numeric keypad of iOS has a minus key. */
 const SIGNED_KEYBOARD: KeyboardTypeOptions = Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
-const INPUT_WIDTH = 58;
+const INPUT_WIDTH = 54;
 
 interface MetricFieldsProps {
   /** Of the condition. */
@@ -27,7 +27,6 @@ export function MetricFields({ index, metric }: MetricFieldsProps): ReactElement
   const { control } = useFormContext<Screen>();
   const min = useController({ control, name: `conditions.${index}.min` });
   const max = useController({ control, name: `conditions.${index}.max` });
-  const width = INPUT_WIDTH * useColumnScale();
   const { parameters, unit, isSigned } = getScreenerMetric(metric);
   const error = min.fieldState.error ?? max.fieldState.error;
   const hasBound = typeof (min.field.value ?? max.field.value) === "number";
@@ -38,16 +37,17 @@ export function MetricFields({ index, metric }: MetricFieldsProps): ReactElement
   }
 
   const renderBound = (label: string, { field, fieldState }: typeof min | typeof max): ReactElement => (
-    <NumberInput
-      label={label}
-      placeholder={t("conditions.unbounded")}
-      keyboardType={isSigned ? SIGNED_KEYBOARD : "decimal-pad"}
-      isInvalid={fieldState.invalid}
-      value={field.value ?? null}
-      scale={getUnitScale(unit, i18n.language)}
-      onChange={field.onChange}
-      style={[styles.input, { width }]}
-    />
+    <InputFrame isInvalid={fieldState.invalid}>
+      <NumberInput
+        label={label}
+        placeholder={t("conditions.unbounded")}
+        keyboardType={isSigned ? SIGNED_KEYBOARD : "decimal-pad"}
+        value={field.value ?? null}
+        scale={getUnitScale(unit, i18n.language)}
+        onChange={field.onChange}
+        minWidth={INPUT_WIDTH}
+      />
+    </InputFrame>
   );
 
   const unitName = t(`conditions.units.${unit}.name`);
@@ -71,5 +71,4 @@ export function MetricFields({ index, metric }: MetricFieldsProps): ReactElement
 
 const styles = StyleSheet.create({
   bounds: { gap: 4 },
-  input: { paddingHorizontal: 2, borderRadius: RADIUS.chip, textAlign: "center" },
 });

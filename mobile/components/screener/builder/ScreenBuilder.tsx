@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Section } from "@/components/Section";
+import { useDoubleTapCheck } from "@/hooks/useDoubleTapCheck";
 import type { ScreenEditor } from "@/hooks/useScreenEditor";
 import { type ConditionKind, createCondition, getConditionKind } from "@/utils/conditionKinds";
 import { findPresetId, isSameScreen } from "@/utils/screenForm";
@@ -17,12 +18,18 @@ export function ScreenBuilder({ editor }: { editor: ScreenEditor }): ReactElemen
   const { t } = useTranslation();
   const { form, screen, editedScreen } = editor;
   const { fields, append, update, remove } = useFieldArray({ control: form.control, name: "conditions" });
+  const isDoubleTap = useDoubleTapCheck();
   const canAddCondition = fields.length < MAX_CONDITION_COUNT;
   const isSaved = screen && editedScreen && isSameScreen(screen, editedScreen);
 
   function addCondition(kind: ConditionKind): void {
     // `fields` is from the render that opened the picker, so a second tap in that picker finds a longer list.
     if (form.getValues("conditions").length === fields.length) append(createCondition(kind), { shouldFocus: false });
+  }
+
+  /** The next card moves under the finger, where a second tap would remove it too. */
+  function removeCondition(index: number): void {
+    if (!isDoubleTap()) remove(index);
   }
 
   const stopButton = editedScreen && (
@@ -48,7 +55,7 @@ export function ScreenBuilder({ editor }: { editor: ScreenEditor }): ReactElemen
             kind={getConditionKind(field)}
             isOnlyCondition={fields.length === 1}
             onChangeKind={(kind) => update(index, createCondition(kind, form.getValues(`conditions.${index}`)))}
-            onRemove={() => remove(index)}
+            onRemove={() => removeCondition(index)}
           />
         ))}
         {!canAddCondition && (

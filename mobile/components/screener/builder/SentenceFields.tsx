@@ -12,7 +12,7 @@ import {
 import type { ReactElement } from "react";
 import { useFormContext, useFormState } from "react-hook-form";
 import { Trans, useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { ColumnText } from "@/components/AppText";
 import { FieldError } from "@/components/TextField";
 import { layout } from "@/constants/layout";
@@ -62,7 +62,7 @@ export function SentenceFields({ index, type }: SentenceFieldsProps): ReactEleme
   };
   return (
     <>
-      <View style={[layout.wrappingRow, styles.sentence]}>
+      <View style={layout.wrappingRow}>
         <Trans t={t} i18nKey={`conditions.types.${type}.form`} components={components} />
       </View>
       {[...new Set(listKeys(ranges).flatMap(listErrorMessages))].map((message) => (
@@ -71,7 +71,3 @@ export function SentenceFields({ index, type }: SentenceFieldsProps): ReactEleme
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  sentence: { rowGap: 4 },
-});

@@ -2,13 +2,13 @@ import type { Screen } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
-import { RADIUS } from "@/constants/layout";
-import { useColors } from "@/contexts/theme-context";
+import { TOUCH_TARGET } from "@/constants/layout";
 import { getUnitScale } from "@/utils/metricUnits";
 import { getSteppedValue, type StepRange } from "@/utils/screenForm";
+import { InputFrame } from "./InputFrame";
 import { NumberInput } from "./NumberInput";
 
 export type StepperName = "n" | "m" | "amount" | "score";
@@ -23,7 +23,6 @@ interface StepperProps {
 /** A typed number between a minus and a plus button. */
 export function Stepper({ index, name, range }: StepperProps): ReactElement {
   const { t, i18n } = useTranslation();
-  const colors = useColors();
   const { control } = useFormContext<Screen>();
   const { field, fieldState } = useController({ control, name: `conditions.${index}.${name}` });
   const label = t(`conditions.fields.${name}`);
@@ -36,16 +35,15 @@ export function Stepper({ index, name, range }: StepperProps): ReactElement {
         aria-label={t(direction === 1 ? "common.increase" : "common.decrease", { label })}
         disabled={steppedValue === null}
         onPress={() => field.onChange(steppedValue)}
-        style={styles.button}
+        style={direction === 1 ? styles.increaseButton : styles.decreaseButton}
       >
         <Icon name={direction === 1 ? "add" : "remove"} size={16} />
       </Touchable>
     );
   }
 
-  const borderColor = fieldState.invalid ? colors.danger : colors.border;
   return (
-    <View style={[styles.stepper, { backgroundColor: colors.background, borderColor }]}>
+    <InputFrame isInvalid={fieldState.invalid}>
       {renderButton(-1)}
       <NumberInput
         label={label}
@@ -53,16 +51,15 @@ export function Stepper({ index, name, range }: StepperProps): ReactElement {
         value={field.value}
         scale={isAmount ? getUnitScale("AMOUNT", i18n.language) : 1}
         onChange={field.onChange}
-        style={[styles.input, isAmount && styles.wideInput]}
+        minWidth={TOUCH_TARGET}
       />
       {renderButton(1)}
-    </View>
+    </InputFrame>
   );
 }
 
+// The touch targets extend past the frame, over the gaps between the sentence's parts.
 const styles = StyleSheet.create({
-  stepper: { flexDirection: "row", borderWidth: 1, borderRadius: RADIUS.chip },
-  button: { alignItems: "center" },
-  input: { width: 44, paddingHorizontal: 0, borderWidth: 0, textAlign: "center" },
-  wideInput: { width: 64 },
+  decreaseButton: { alignItems: "center", marginLeft: -6 },
+  increaseButton: { alignItems: "center", marginRight: -6 },
 });

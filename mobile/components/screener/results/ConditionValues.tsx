@@ -17,7 +17,7 @@ function LabelledValue({ row, column }: { row: ScreenRow; column: ResultColumn }
   const { t, i18n } = useTranslation();
   return (
     <>
-      {column.title}{" "}
+      {column.label}{" "}
       <ColumnText variant="caption" color="text">
         {formatResultValue(t, i18n.language, column.reference, column.getValue(row))}
       </ColumnText>
@@ -38,18 +38,25 @@ export function ConditionValues({ row, columns }: ConditionValuesProps): ReactEl
   );
 }
 
-/** Marks each condition as met or not. One without a column is shown as its sentence. */
-export function ConditionChecklist(props: ConditionValuesProps & { conditions: readonly Condition[] }): ReactElement {
-  const { row, columns, conditions } = props;
+interface ConditionChecklistProps extends ConditionValuesProps {
+  conditions: readonly Condition[];
+  isDeparted: boolean;
+}
+
+/** Marks each value as met or not. A condition without a value is listed when it explains the match or the exit. */
+export function ConditionChecklist({ row, columns, conditions, isDeparted }: ConditionChecklistProps): ReactElement {
   const { t, i18n } = useTranslation();
 
-  function renderCondition(condition: Condition, index: number): ReactElement {
+  function renderCondition(condition: Condition, index: number): ReactElement | null {
     const isMet = row.matchedConditions.includes(index);
     const reference = getShownMetric(condition);
     const column = reference && columns.find(({ id }) => id === getMetricKey(reference));
+    const explainsRow = isDeparted ? !isMet : isMet;
+    if (!column && !explainsRow) return null;
+    const isUnknown = column?.getValue(row) === null;
     return (
       <ColumnText key={index} variant="caption" color={isMet ? "primary" : "secondaryText"} style={layout.shrink}>
-        {isMet ? "✓ " : "✕ "}
+        {!isUnknown && (isMet ? "✓ " : "✕ ")}
         {column ? <LabelledValue row={row} column={column} /> : describeCondition(t, i18n.language, condition)}
       </ColumnText>
     );

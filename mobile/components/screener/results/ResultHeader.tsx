@@ -38,18 +38,20 @@ export function ResultColumnTitles({
   sort: ResultSort;
 }): ReactElement {
   const { t } = useTranslation();
-  const sortedTitle = { title: `${selectedKey.title}\u00A0${SORT_ARROWS[direction]}`, color: "primary" } as const;
   const isSortedByPrice = selectedKey.id !== mainColumn.id;
+  const sortedHeading = isSortedByPrice ? selectedKey.title : mainColumn.heading;
+  const sortedTitle = { title: `${SORT_ARROWS[direction]}${sortedHeading}`, color: "primary" } as const;
   return (
     <StockListHeader>
       <ColumnTitle width={PRICE_COLUMN_WIDTH} {...(isSortedByPrice ? sortedTitle : { title: t("columns.close") })} />
-      <ColumnTitle width={VALUE_COLUMN_WIDTH} {...(isSortedByPrice ? { title: mainColumn.title } : sortedTitle)} />
-      <View style={styles.starColumn} />
+      <View style={styles.valueColumn}>
+        <ColumnTitle width={VALUE_COLUMN_WIDTH} {...(isSortedByPrice ? { title: mainColumn.heading } : sortedTitle)} />
+      </View>
     </StockListHeader>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: 6, paddingTop: 2 },
-  starColumn: { width: STAR_COLUMN_WIDTH },
+  valueColumn: { marginRight: STAR_COLUMN_WIDTH },
 });

@@ -15,9 +15,9 @@ import { findDetailColumn, formatResultValue, type ResultColumn } from "@/utils/
 import { getSignColor } from "@/utils/signColor";
 import { ConditionChecklist, ConditionValues } from "./ConditionValues";
 
-export const VALUE_COLUMN_WIDTH = 84;
-/** The star's touch target extends past this on both sides. */
-export const STAR_COLUMN_WIDTH = 26;
+export const VALUE_COLUMN_WIDTH = 88;
+/** The star's touch target extends past this, into the screen margin. */
+export const STAR_COLUMN_WIDTH = 34;
 
 interface ScreenResultRowProps {
   row: ScreenRow;
@@ -47,7 +47,12 @@ export function ScreenResultRow({ row, screen, view, sort, dataDate, sequence }:
       subtitle={t("screener.rowSubtitle", { code: row.code, score: formatDecimal(row.score) })}
       footer={
         hasChecklist ? (
-          <ConditionChecklist row={row} conditions={screen.conditions} columns={conditionColumns} />
+          <ConditionChecklist
+            row={row}
+            conditions={screen.conditions}
+            columns={conditionColumns}
+            isDeparted={view === "departed"}
+          />
         ) : (
           <ConditionValues row={row} columns={otherColumns} />
         )
@@ -70,5 +75,5 @@ export function ScreenResultRow({ row, screen, view, sort, dataDate, sequence }:
 }
 
 const styles = StyleSheet.create({
-  star: { marginHorizontal: (STAR_COLUMN_WIDTH - TOUCH_TARGET) / 2 },
+  star: { alignSelf: "flex-start", marginTop: 7, marginRight: STAR_COLUMN_WIDTH - TOUCH_TARGET },
 });
