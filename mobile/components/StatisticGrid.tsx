@@ -3,17 +3,22 @@ import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/constants/colors";
 import { AppText, NumberText } from "./AppText";
 
-interface Statistic {
+export interface Statistic {
   label: string;
   value: string;
   color?: ColorName;
 }
 
-export function StatisticGrid({ statistics }: { statistics: readonly Statistic[] }): ReactElement {
+interface StatisticGridProps {
+  statistics: readonly Statistic[];
+  columnCount?: number;
+}
+
+export function StatisticGrid({ statistics, columnCount = 2 }: StatisticGridProps): ReactElement {
   return (
     <View style={styles.grid}>
       {statistics.map(({ label, value, color }) => (
-        <View key={label} accessible style={styles.cell}>
+        <View key={label} accessible style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
           <AppText variant="caption">{label}</AppText>
           <NumberText variant="row" color={color}>
             {value}
@@ -26,5 +31,5 @@ export function StatisticGrid({ statistics }: { statistics: readonly Statistic[]
 
 const styles = StyleSheet.create({
   grid: { flexDirection: "row", flexWrap: "wrap", rowGap: 10 },
-  cell: { width: "50%", paddingRight: 8, alignItems: "flex-start" },
+  cell: { paddingRight: 4, alignItems: "flex-start", justifyContent: "space-between" },
 });

@@ -1,65 +1,52 @@
 import {
-  type MarketApi,
   MarketApiError,
+  MAX_CHART_DAY_COUNT,
+  type PublishedStockDetail,
+  publishedStockDetailSchema,
   queryPartialStockDetail,
   type StockDetail,
-  stockDetailSchema,
 } from "@lotwise/core";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
-import { CACHE_PREFIX, listKeys, readCacheEntry, removeKeys } from "./cache";
-import type { MarketSync } from "./MarketSync";
-
-const MAX_CACHED_DETAILS = 30;
-const ENTRY_PREFIX = `${CACHE_PREFIX}stock/`;
-const RECENT_KEYS_KEY = `${CACHE_PREFIX}recent-stocks`;
-
-const entrySchema = z.object({ publicationId: z.string().optional(), detail: stockDetailSchema });
+import { parseJson } from "@/utils/parseJson";
+import type { AppServices } from "./appServices";
 
 export interface StockDetailResult {
+  /** Of the publication on screen. It has only the snapshot's figures until that publication's download succeeds. */
   detail: StockDetail;
   /**
-   * OUTDATED quotes and flows are from an earlier visit. MISSING means that only the snapshot's figures
-   * are present.
+   * The latest download, which supplies the charts and the daily, weekly and monthly rows. It is `detail` itself, or
+   * one of another publication.
    */
-  dailyHistory: "CURRENT" | "OUTDATED" | "MISSING";
+  history: PublishedStockDetail | null;
+  /** Why the download failed. */
+  error: Error | null;
 }
 
-async function storeEntry(key: string, entry: z.infer<typeof entrySchema>): Promise<void> {
-  const previousKeys = (await readCacheEntry(RECENT_KEYS_KEY, z.array(z.string()))) ?? [];
-  const recentKeys = [...new Set([key, ...previousKeys])].slice(0, MAX_CACHED_DETAILS);
-  await removeKeys((await listKeys(ENTRY_PREFIX)).filter((storedKey) => !recentKeys.includes(storedKey)));
-  await AsyncStorage.setItem(key, JSON.stringify(entry));
-  await AsyncStorage.setItem(RECENT_KEYS_KEY, JSON.stringify(recentKeys));
+export function isUnknownCodeError(error: unknown): boolean {
+  return error instanceof MarketApiError && error.kind === "NOT_FOUND";
 }
 
-/** Prefers a cached detail of the current publication, then the server, then whatever the device has. */
+/** Prefers a cached detail of the publication on screen, then the server, then whatever the device has. */
 export async function loadStockDetail(
-  api: MarketApi,
-  marketSync: MarketSync,
+  { api, marketSync, stockFiles }: Pick<AppServices, "api" | "marketSync" | "stockFiles">,
   code: string,
 ): Promise<StockDetailResult> {
   const { publication } = marketSync.getState();
-  const key = ENTRY_PREFIX + code;
-  const cached = await readCacheEntry(key, entrySchema);
-  if (publication && cached?.publicationId === publication.publicationId) {
-    return { detail: cached.detail, dailyHistory: "CURRENT" };
+  const cached = parseJson(await stockFiles.readText(code), publishedStockDetailSchema);
+  if (cached && cached.publicationId === publication?.publicationId) {
+    return { detail: cached, history: cached, error: null };
   }
 
   try {
-    const detail = await api.getStockDetail(code);
-    // A failed cache write costs only a later download.
-    await Promise.allSettled([storeEntry(key, { publicationId: publication?.publicationId, detail })]);
-    return { detail, dailyHistory: "CURRENT" };
+    // The longest range is always requested, so that changing the range is instant and works offline.
+    const detail = await marketSync.requestPublished(() =>
+      api.getStockDetail(code, { chartDays: MAX_CHART_DAY_COUNT }),
+    );
+    void stockFiles.writeText(code, JSON.stringify(detail));
+    return { detail, history: detail, error: null };
   } catch (error) {
-    if (error instanceof MarketApiError && error.kind === "NOT_FOUND") throw error;
-    marketSync.reportFailure();
-    const partial = publication && queryPartialStockDetail(publication.snapshot, code);
-    if (cached) {
-      const { quotes, flows } = cached.detail;
-      return { detail: { ...(partial ?? cached.detail), quotes, flows }, dailyHistory: "OUTDATED" };
-    }
-    if (partial) return { detail: partial, dailyHistory: "MISSING" };
+    if (!(error instanceof Error) || isUnknownCodeError(error)) throw error;
+    const detail = publication ? queryPartialStockDetail(publication.snapshot, code) : cached;
+    if (detail) return { detail, history: cached, error };
     throw publication ? new MarketApiError("NOT_FOUND", `The snapshot has no code ${code}`, { cause: error }) : error;
   }
 }

@@ -1,46 +1,48 @@
-import { setStringAsync } from "expo-clipboard";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Share } from "react-native";
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
+import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
 import { ScrollContent } from "@/components/ScrollContent";
+import { SegmentedControl } from "@/components/SegmentedControl";
 import { StackScreen } from "@/components/StackScreen";
+import { HistoryPlaceholder } from "@/components/stock/HistoryPlaceholder";
+import { PromptActions } from "@/components/stock/PromptActions";
 import { StockDetailLoader } from "@/components/stock/StockDetailLoader";
-import { layout } from "@/constants/layout";
-import { useShowToast } from "@/contexts/toast-context";
-import { buildAiPrompt } from "@/utils/aiPrompt";
+import type { StockDetailResult } from "@/services/stockDetails";
+import { buildAiPrompt, type Question, QUESTIONS } from "@/utils/aiPrompt";
+import { formatDate } from "@/utils/formatDate";
 
-function PromptPreview({ prompt }: { prompt: string }): ReactElement {
-  const { t } = useTranslation();
-  const showToast = useShowToast();
-  const showFailure = (): void => showToast({ message: t("askAi.failed") });
-  const showCopyResult = (isCopied: boolean): void =>
-    isCopied ? showToast({ message: t("askAi.copied") }) : showFailure();
-  const copyPrompt = (): void => void setStringAsync(prompt).then(showCopyResult, showFailure);
-  // expo-sharing accepts only files.
-  const sharePrompt = (): void => void Share.share({ message: prompt }).catch(showFailure);
-
-  const actions = (
-    <>
-      <Button variant="outlined" icon="copy-outline" label={t("askAi.copy")} onPress={copyPrompt} style={layout.fill} />
-      <Button icon="share-outline" label={t("askAi.share")} onPress={sharePrompt} style={layout.fill} />
-    </>
-  );
+/** The prompt comes from one download alone, so that its date, rows and totals agree. */
+function PromptPreview({ detail, history, error }: StockDetailResult): ReactElement {
+  const { t, i18n } = useTranslation();
+  const [question, setQuestion] = useState<Question>("positioning");
+  const prompt = history ? buildAiPrompt({ t, language: i18n.language }, history, question) : "";
   return (
-    <StackScreen title={t("askAi.title")} actions={actions}>
+    <StackScreen title={t("askAi.title")} subtitle={`${detail.stock.code} ${detail.stock.name}`} actions={<PromptActions prompt={prompt} />}>
       <ScrollContent>
-        <AppText color="secondaryText">{t("askAi.hint")}</AppText>
-        <Card>
-          <AppText selectable>{prompt}</AppText>
-        </Card>
+        {history && history !== detail && (
+          <Banner icon="time-outline" message={t("askAi.outdated", { date: formatDate(history.dataDate) })} />
+        )}
+        <SegmentedControl
+          values={QUESTIONS}
+          selected={question}
+          getLabel={(value) => t(`askAi.questions.${value}`)}
+          onSelect={setQuestion}
+        />
+        <AppText variant="caption">{t("askAi.hint")}</AppText>
+        {history ? (
+          <Card>
+            <AppText selectable>{prompt}</AppText>
+          </Card>
+        ) : (
+          <HistoryPlaceholder error={error} height={420} />
+        )}
       </ScrollContent>
     </StackScreen>
   );
 }
 
 export default function AskAiScreen(): ReactElement {
-  const { t } = useTranslation();
-  return <StockDetailLoader>{(detail) => <PromptPreview prompt={buildAiPrompt(t, detail)} />}</StockDetailLoader>;
+  return <StockDetailLoader>{(result) => <PromptPreview {...result} />}</StockDetailLoader>;
 }

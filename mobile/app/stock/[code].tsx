@@ -1,52 +1,46 @@
-import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { Stack } from "expo-router";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/AppText";
+import { View } from "react-native";
 import { Button } from "@/components/Button";
-import { ScrollContent } from "@/components/ScrollContent";
 import { StackScreen } from "@/components/StackScreen";
-import { DividendHistory } from "@/components/stock/DividendHistory";
-import { FlowTable } from "@/components/stock/FlowTable";
-import { LendingDetail } from "@/components/stock/LendingDetail";
-import { PositionStatistics } from "@/components/stock/PositionStatistics";
-import { PriceSection } from "@/components/stock/PriceSection";
-import { ReasonList } from "@/components/ReasonList";
-import { ScoreCard } from "@/components/stock/ScoreCard";
+import { PriceHeadline } from "@/components/stock/PriceHeadline";
 import { StockDetailLoader } from "@/components/stock/StockDetailLoader";
 import { StockHeader } from "@/components/stock/StockHeader";
+import { StockPager } from "@/components/stock/StockPager";
+import { type StockTab, StockTabs } from "@/components/stock/StockTabs";
 import { layout } from "@/constants/layout";
+import { useStockSequence } from "@/hooks/useStockSequence";
+import { openAskAi } from "@/services/stockNavigation";
 
-function openAskAi(code: string): void {
-  router.navigate({ pathname: "/ask-ai/[code]", params: { code } });
-}
+/** From iOS 26, a drag to the right anywhere on a screen goes back by default, which competes with the crosshair. */
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export default function StockDetailScreen(): ReactElement {
   const { t } = useTranslation();
+  const [selectedTab, setSelectedTab] = useState<StockTab>("overview");
+  const sequence = useStockSequence();
+  const pager = sequence ? <StockPager {...sequence} /> : undefined;
   return (
-    <StockDetailLoader>
-      {(detail, dailyHistory) => (
+    <StockDetailLoader fallbackActions={pager}>
+      {(result) => (
         <StackScreen
-          title={<StockHeader stock={detail.stock} />}
+          title={<StockHeader stock={result.detail.stock} />}
           actions={
-            <Button
-              icon="sparkles"
-              label={t("askAi.title")}
-              onPress={() => openAskAi(detail.stock.code)}
-              style={layout.fill}
-            />
+            <>
+              {pager ?? <View style={layout.fill} />}
+              <Button
+                variant="outlined"
+                icon="sparkles"
+                label={t("askAi.title")}
+                onPress={() => openAskAi(result.detail.stock.code)}
+              />
+            </>
           }
         >
-          <ScrollContent>
-            <PriceSection detail={detail} dailyHistory={dailyHistory} />
-            <ReasonList reasons={detail.stock.reasons} />
-            <ScoreCard detail={detail} />
-            <FlowTable detail={detail} />
-            <PositionStatistics detail={detail} />
-            <LendingDetail lending={detail.lending} />
-            <DividendHistory detail={detail} />
-            <AppText variant="caption">{t("common.source")}</AppText>
-            <AppText variant="caption">{t("common.disclaimer")}</AppText>
-          </ScrollContent>
+          <Stack.Screen options={SCREEN_OPTIONS} />
+          <PriceHeadline detail={result.detail} />
+          <StockTabs result={result} selectedTab={selectedTab} onSelect={setSelectedTab} />
         </StackScreen>
       )}
     </StockDetailLoader>

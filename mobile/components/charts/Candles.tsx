@@ -1,68 +1,45 @@
-import type { DailyQuote } from "@lotwise/core";
-import { scaleLinear } from "d3-scale";
-import { Fragment, type ReactElement } from "react";
-import { G, Line, Rect } from "react-native-svg";
+import { roundTo } from "@lotwise/core";
+import type { ReactElement } from "react";
+import { Path } from "react-native-svg";
 import { useColors } from "@/contexts/theme-context";
-import { formatDecimal } from "@/utils/formatNumber";
+import type { Candle } from "@/utils/chartDays";
 import { getSignColor } from "@/utils/signColor";
-import { AxisLabel } from "./AxisLabel";
 import { createDayScale } from "./dayScale";
 
-const TICK_COUNT = 5;
-const VERTICAL_PADDING = 8;
-
-interface Candle {
-  index: number;
-  open: number;
-  high: number;
-  low: number;
-  close: number;
-  /** A candle without a body, such as a day locked at its price limit, takes the sign of the day's change. */
-  sign: number | null;
-}
-
-function listAdjustedCandles(quotes: readonly DailyQuote[]): Candle[] {
-  return quotes.flatMap(({ open, high, low, close, changePct, adjustmentRatio: ratio }, index) => {
-    if (open === null || high === null || low === null || close === null || ratio === null) return [];
-    const sign = close === open ? changePct : close - open;
-    return [{ index, open: open / ratio, high: high / ratio, low: low / ratio, close: close / ratio, sign }];
-  });
-}
+const SIGNS = [-1, 0, 1];
 
 interface CandlesProps {
-  quotes: readonly DailyQuote[];
+  /** Null leaves the slot empty. */
+  candles: readonly (Candle | null)[];
   width: number;
-  height: number;
-  valueAxisWidth: number;
+  getY: (price: number) => number;
 }
 
-export function Candles({ quotes, width, height, valueAxisWidth }: CandlesProps): ReactElement {
+/** The candles of one color are one SVG node, whatever their count. */
+export function Candles({ candles, width, getY }: CandlesProps): ReactElement {
   const colors = useColors();
-  const candles = listAdjustedCandles(quotes);
-  const { barWidth, getCenter } = createDayScale(quotes.length, width);
-  const priceRange = [Math.min(...candles.map(({ low }) => low)), Math.max(...candles.map(({ high }) => high))];
-  const getY = scaleLinear(priceRange, [height - VERTICAL_PADDING, VERTICAL_PADDING]);
+  const { barWidth, getCenter } = createDayScale(candles.length, width);
+  const wickWidth = Math.min(1, barWidth * 0.6);
+  // The stroke that draws the wick also outlines the body, which keeps a body of no height visible.
+  const bodyWidth = roundTo(barWidth - wickWidth, 2);
+
+  function buildOutline({ open, high, low, close }: Candle, index: number): string {
+    const x = roundTo(getCenter(index), 2);
+    const wick = `M${x} ${getY(high)}V${getY(low)}`;
+    return `${wick}M${x} ${getY(open)}h${bodyWidth / 2}V${getY(close)}h${-bodyWidth}V${getY(open)}Z`;
+  }
+
   return (
     <>
-      {getY.ticks(TICK_COUNT).map((price) => (
-        <Fragment key={price}>
-          <Line x1={0} x2={width} y1={getY(price)} y2={getY(price)} stroke={colors.border} strokeDasharray="3 3" />
-          <AxisLabel x={width + valueAxisWidth} y={getY(price) + 4} textAnchor="end">
-            {formatDecimal(price, 0, 3)}
-          </AxisLabel>
-        </Fragment>
-      ))}
-      {candles.map(({ index, open, high, low, close, sign }) => (
-        <G key={index} testID="candle" fill={colors[getSignColor(sign)]}>
-          <Rect x={getCenter(index) - 0.5} y={getY(high)} width={1} height={getY(low) - getY(high)} />
-          <Rect
-            x={getCenter(index) - barWidth / 2}
-            y={getY(Math.max(open, close))}
-            width={barWidth}
-            height={Math.max(Math.abs(getY(open) - getY(close)), 1)}
-            rx={1}
-          />
-        </G>
+      {SIGNS.map((sign) => (
+        <Path
+          key={sign}
+          testID="candles"
+          d={candles.map((candle, index) => (candle?.sign === sign ? buildOutline(candle, index) : "")).join("")}
+          fill={colors[getSignColor(sign)]}
+          stroke={colors[getSignColor(sign)]}
+          strokeWidth={wickWidth}
+        />
       ))}
     </>
   );

@@ -1,4 +1,4 @@
-import { SCORE_WEIGHTS, type StockDetail } from "@lotwise/core";
+import { SCORE_WEIGHTS } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +10,7 @@ import { IconButton } from "@/components/IconButton";
 import { CARD_PADDING, layout } from "@/constants/layout";
 import { useSheet } from "@/contexts/sheet-context";
 import { useContentWidth } from "@/hooks/useLayout";
+import type { StockDetailResult } from "@/services/stockDetails";
 import { formatDecimal } from "@/utils/formatNumber";
 
 const PARTS = ["flowPart", "lendingPart", "volumePart"] as const;
@@ -29,11 +30,11 @@ function ScoreMethod(): ReactElement {
   );
 }
 
-export function ScoreCard({ detail: { dataDate, scores } }: { detail: StockDetail }): ReactElement {
+export function ScoreCard({ detail, history }: StockDetailResult): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const width = useContentWidth() - 2 * CARD_PADDING;
-  const current = scores.find(({ date }) => date === dataDate);
+  const current = detail.scores.find(({ date }) => date === detail.dataDate);
   return (
     <Card style={styles.card}>
       <View style={layout.spreadRow}>
@@ -52,7 +53,9 @@ export function ScoreCard({ detail: { dataDate, scores } }: { detail: StockDetai
           {formatDecimal(current?.score ?? null)}
         </NumberText>
       </View>
-      {scores.length > 1 && <ScoreTrend scores={scores.map(({ score }) => score)} width={width} />}
+      {history?.chart && history.scores.length > 1 && (
+        <ScoreTrend scores={history.scores} tradingDates={history.chart.dates} width={width} />
+      )}
       {current ? (
         <View style={layout.row}>
           {PARTS.map((part) => (

@@ -1,4 +1,4 @@
-import { MarketApiError, securityCodeSchema, type StockDetail } from "@lotwise/core";
+import { securityCodeSchema } from "@lotwise/core";
 import { router, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,18 +7,18 @@ import { Skeleton } from "@/components/Skeleton";
 import { StackScreen } from "@/components/StackScreen";
 import { LoadError, StateMessage } from "@/components/StateMessage";
 import { useStockDetail } from "@/hooks/useStockDetail";
-import type { StockDetailResult } from "@/services/stockDetails";
-
-export type DailyHistoryState = StockDetailResult["dailyHistory"] | "LOADING";
+import { isUnknownCodeError, type StockDetailResult } from "@/services/stockDetails";
 
 interface StockDetailLoaderProps {
-  children: (detail: StockDetail, dailyHistory: DailyHistoryState) => ReactElement;
+  children: (result: StockDetailResult) => ReactElement;
+  /** The bottom bar of the screens that replace `children`. */
+  fallbackActions?: ReactElement;
 }
 
-function UnknownStock({ code }: { code: string }): ReactElement {
+function UnknownStock({ code, actions }: { code: string; actions?: ReactElement }): ReactElement {
   const { t } = useTranslation();
   return (
-    <StackScreen title={t("common.appName")}>
+    <StackScreen title={t("common.appName")} actions={actions}>
       <StateMessage
         icon="search-outline"
         title={t("stock.notFound", { code })}
@@ -29,13 +29,12 @@ function UnknownStock({ code }: { code: string }): ReactElement {
   );
 }
 
-function ValidCodeLoader({ code, children }: StockDetailLoaderProps & { code: string }): ReactElement {
-  const { data, error, isPlaceholderData } = useStockDetail(code);
-  const isHistoryLoading = isPlaceholderData && data.dailyHistory === "MISSING";
-  if (data) return children(data.detail, isHistoryLoading ? "LOADING" : data.dailyHistory);
-  if (error instanceof MarketApiError && error.kind === "NOT_FOUND") return <UnknownStock code={code} />;
+function ValidCodeLoader({ code, children, fallbackActions }: StockDetailLoaderProps & { code: string }): ReactElement {
+  const { data, error } = useStockDetail(code);
+  if (data) return children(data);
+  if (isUnknownCodeError(error)) return <UnknownStock code={code} actions={fallbackActions} />;
   return (
-    <StackScreen title={code}>
+    <StackScreen title={code} actions={fallbackActions}>
       <ScrollContent>{error ? <LoadError error={error} /> : <Skeleton rowCount={3} rowHeight={180} />}</ScrollContent>
     </StackScreen>
   );

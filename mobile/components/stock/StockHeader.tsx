@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ColumnText } from "@/components/AppText";
-import { PriceColumn } from "@/components/NumberColumn";
 import { WatchStar } from "@/components/WatchStar";
 import { layout } from "@/constants/layout";
 import { appendFlagSymbols } from "@/utils/markerText";
@@ -22,7 +21,6 @@ export function StockHeader({ stock }: { stock: StockProfile }): ReactElement {
           {stock.industry === null ? listing : `${listing} · ${translateIndustry(t, stock.industry)}`}
         </ColumnText>
       </View>
-      <PriceColumn stock={stock} />
       <WatchStar code={stock.code} name={stock.name} />
     </View>
   );

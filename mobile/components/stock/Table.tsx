@@ -1,27 +1,32 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { ColumnText, NumberText } from "@/components/AppText";
+import { ExpandableList } from "@/components/ExpandableList";
 import type { ColorName } from "@/constants/colors";
 import { useColors } from "@/contexts/theme-context";
 import { useColumnScale, useContentWidth } from "@/hooks/useLayout";
+import { getSignColor } from "@/utils/signColor";
 
 const LABEL_WIDTH = 46;
 /** "−213,781" in the body size, with a gap before it. */
 const WIDEST_CELL_WIDTH = 68;
 
-export interface TableCell {
+interface TableCell {
   text: string;
   color?: ColorName;
 }
 
-interface TableRowProps {
+interface TableRow {
   label: string;
   cells: readonly TableCell[];
-  isHeader?: boolean;
+}
+
+export function buildSignedCell(value: number | null, formatValue: (value: number | null) => string): TableCell {
+  return { text: formatValue(value), color: getSignColor(value) };
 }
 
 /** Columns share the width equally, and their text grows with the user's font size for as long as it fits. */
-export function TableRow({ label, cells, isHeader }: TableRowProps): ReactElement {
+function Row({ label, cells, isHeader }: TableRow & { isHeader?: boolean }): ReactElement {
   const colors = useColors();
   const fittingScale = Math.max(1, useContentWidth() / (LABEL_WIDTH + cells.length * WIDEST_CELL_WIDTH));
   const scale = Math.max(1, Math.min(useColumnScale(), fittingScale));
@@ -46,6 +51,26 @@ export function TableRow({ label, cells, isHeader }: TableRowProps): ReactElemen
           {text}
         </NumberText>
       ))}
+    </View>
+  );
+}
+
+interface TableProps {
+  /** The first is the title of the row labels. */
+  titles: readonly string[];
+  rows: readonly TableRow[];
+  collapsedCount?: number;
+}
+
+export function Table({ titles: [label = "", ...titles], rows, collapsedCount = Infinity }: TableProps): ReactElement {
+  return (
+    <View>
+      <Row isHeader label={label} cells={titles.map((text) => ({ text }))} />
+      <ExpandableList
+        items={rows}
+        collapsedCount={collapsedCount}
+        renderItem={(row) => <Row key={row.label} {...row} />}
+      />
     </View>
   );
 }

@@ -1,0 +1,39 @@
+import type { ShareholdingWeek } from "@lotwise/core";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/AppText";
+import { formatMonthDay } from "@/utils/formatDate";
+import { formatDecimal, formatPercent } from "@/utils/formatNumber";
+import { formatSignedPoints } from "@/utils/profileMetrics";
+import { buildSignedCell, Table } from "./Table";
+
+const COLUMNS = ["large", "change", "small", "count"] as const;
+const COLLAPSED_WEEK_COUNT = 4;
+
+export function Shareholdings({ weeks }: { weeks: readonly ShareholdingWeek[] }): ReactElement {
+  const { t } = useTranslation();
+  const latest = weeks.at(-1);
+  if (!latest) return <AppText color="secondaryText">{t("holders.none")}</AppText>;
+  const rows = weeks.map((week) => ({
+    label: formatMonthDay(week.date),
+    cells: [
+      { text: formatPercent(week.over1000LotsPct) },
+      buildSignedCell(week.largeHolderChangePoints, formatSignedPoints),
+      { text: formatPercent(week.under10LotsPct) },
+      { text: formatDecimal(week.holderCount) },
+    ],
+  }));
+  return (
+    <>
+      <Table
+        titles={[t("stock.date"), ...COLUMNS.map((column) => t(`holders.columns.${column}`))]}
+        rows={rows.reverse()}
+        collapsedCount={COLLAPSED_WEEK_COUNT}
+      />
+      {weeks.length === 1 && <AppText color="secondaryText">{t("holders.singleWeek")}</AppText>}
+      <AppText variant="caption">
+        {t("holders.note", { date: formatMonthDay(latest.date), percent: formatPercent(latest.over400LotsPct) })}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { ColumnText } from "@/components/AppText";
+import { AreaLine } from "@/components/charts/AreaLine";
+import { AxisLabel } from "@/components/charts/AxisLabel";
+import { Bars } from "@/components/charts/Bars";
+import { CrosshairPlot, useCrosshair } from "@/components/charts/Crosshair";
+import { getPane, type PaneName } from "@/constants/chartPanes";
+import { TOUCH_TARGET } from "@/constants/layout";
+import { getAdjustedShares } from "@/utils/chartDays";
+import { describeDay, formatPaneValue, listPaneItems, summarizePane } from "@/utils/chartText";
+import { formatMonthDay } from "@/utils/formatDate";
+import { getSignColor } from "@/utils/signColor";
+import { type PaneProps, VALUE_AXIS_WIDTH } from "./ChartFrame";
+import { Readout } from "./Readout";
+
+const DEFAULT_HEIGHT = 46;
+const HEADER_HEIGHT = 26;
+
+interface SeriesProps extends PaneProps {
+  name: PaneName;
+}
+
+function SeriesPlot({ name, days, plotWidth, height }: SeriesProps & { height: number }): ReactElement | null {
+  const { type } = getPane(name);
+  const hasBars = type === "VOLUME" || type === "FLOW";
+  // A balance stays as reported, because a stock dividend does not change it on the ex-date.
+  const values = days.map((day) => (hasBars ? getAdjustedShares(day, name) : day[name]));
+  const knownValues = values.filter((value) => value !== null);
+  if (knownValues.length === 0) return null;
+
+  const bars = days.map((day, index) => ({
+    value: values[index] ?? null,
+    color: getSignColor(type === "VOLUME" ? day.changePct : day[name]),
+  }));
+  const axisValues = hasBars ? [0, ...knownValues] : knownValues;
+  const [lowest, highest] = [Math.min(...axisValues), Math.max(...axisValues)];
+  return (
+    <>
+      {hasBars ? (
+        <Bars bars={bars} width={plotWidth} height={height} />
+      ) : (
+        <AreaLine values={values} width={plotWidth} height={height} />
+      )}
+      <AxisLabel x={plotWidth + VALUE_AXIS_WIDTH} y={9} textAnchor="end">
+        {formatPaneValue(name, highest)}
+      </AxisLabel>
+      {type !== "VOLUME" && (
+        <AxisLabel x={plotWidth + VALUE_AXIS_WIDTH} y={height - 2} textAnchor="end">
+          {formatPaneValue(name, lowest)}
+        </AxisLabel>
+      )}
+    </>
+  );
+}
+
+/** Without a crosshair, shows the latest reported value, after its date when that is not the chart's last day. */
+function SeriesReadout({ name, days }: Omit<SeriesProps, "plotWidth">): ReactElement {
+  const { t } = useTranslation();
+  const { selectedIndex } = useCrosshair();
+  const day = selectedIndex === null ? days.findLast((candidate) => candidate[name] !== null) : days[selectedIndex];
+  if (!day) return <Readout items={[{ text: t("chart.noData") }]} />;
+  const isEarlier = selectedIndex === null && day !== days.at(-1);
+  const dateItems = isEarlier ? [{ text: formatMonthDay(day.date), color: "warningText" as const }] : [];
+  return <Readout testID={`${name}-readout`} items={[...dateItems, ...listPaneItems(t, name, day)]} />;
+}
+
+interface SeriesPaneProps extends SeriesProps {
+  /** Replaces the pane's name. */
+  title?: ReactNode;
+  height?: number;
+}
+
+export function SeriesPane({ title, height = DEFAULT_HEIGHT, ...series }: SeriesPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, days } = series;
+  return (
+    <>
+      <View style={styles.header}>
+        {title ?? <ColumnText variant="label">{t(`chart.panes.${name}`)}</ColumnText>}
+        <SeriesReadout name={name} days={days} />
+      </View>
+      <CrosshairPlot
+        summary={summarizePane(t, name, days)}
+        describeSlot={(index) => describeDay(days[index], (day) => listPaneItems(t, name, day))}
+        height={height}
+      >
+        <SeriesPlot {...series} height={height} />
+      </CrosshairPlot>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Overlaps the plots above and below, so that a button in it has a full touch target.
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    minHeight: TOUCH_TARGET,
+    marginVertical: (HEADER_HEIGHT - TOUCH_TARGET) / 2,
+    zIndex: 1,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,70 @@
+import type { Market, StockChart } from "@lotwise/core";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/AppText";
+import { Banner } from "@/components/Banner";
+import { InlineButton } from "@/components/InlineButton";
+import { MissingDataNotice } from "@/components/MissingDataNotice";
+import { OptionList } from "@/components/OptionList";
+import { getPane, SELECTABLE_PANES } from "@/constants/chartPanes";
+import { useSheet } from "@/contexts/sheet-context";
+import { useChartPreference } from "@/hooks/useChartPreference";
+import { formatDate } from "@/utils/formatDate";
+import { ChartFrame, type PaneProps, usePaneProps } from "./ChartFrame";
+import { EventLegend } from "./EventMarks";
+import { PricePane } from "./PricePane";
+import { SeriesPane } from "./SeriesPane";
+
+function SelectablePane({ position, ...paneProps }: PaneProps & { position: "upperPane" | "lowerPane" }): ReactElement {
+  const { t } = useTranslation();
+  const { openSheet } = useSheet();
+  const [preference, changePreference] = useChartPreference();
+  const name = preference[position];
+  const options = (
+    <OptionList
+      values={SELECTABLE_PANES}
+      selected={name}
+      getLabel={(value) => t(`chart.panes.${value}`)}
+      onSelect={(value) => changePreference({ [position]: value })}
+    />
+  );
+  const title = (
+    <InlineButton
+      label={t(`chart.panes.${name}`)}
+      aria-label={`${t(`chart.${position}`)}: ${t(`chart.panes.${name}`)}`}
+      onPress={() => openSheet(t(`chart.${position}`), options)}
+    />
+  );
+  return <SeriesPane name={name} title={title} {...paneProps} />;
+}
+
+function AdjustmentNote({ days }: Pick<PaneProps, "days">): ReactElement | null {
+  const { t } = useTranslation();
+  const lastWithheldDay = days.findLast(({ adjustmentRatio }) => adjustmentRatio === null);
+  if (lastWithheldDay) {
+    const message = t("chart.withheld", { date: formatDate(lastWithheldDay.date) });
+    return <Banner icon="alert-circle-outline" message={message} />;
+  }
+  const isAdjusted = days.some(({ adjustmentRatio }) => adjustmentRatio !== 1);
+  return isAdjusted ? <AppText variant="caption">{t("chart.adjusted")}</AppText> : null;
+}
+
+/** Candles, volume and the two panes that the user chose. */
+export function StockChartPanel({ chart, market }: { chart: StockChart; market: Market }): ReactElement {
+  const [{ upperPane, lowerPane, dayCount }] = useChartPreference();
+  const paneProps = usePaneProps(chart);
+  const datasets = [upperPane, lowerPane].map((name) => getPane(name).dataset);
+  return (
+    <>
+      <ChartFrame {...paneProps}>
+        <PricePane {...paneProps} />
+        <SeriesPane name="volume" {...paneProps} />
+        <SelectablePane position="upperPane" {...paneProps} />
+        <SelectablePane position="lowerPane" {...paneProps} />
+      </ChartFrame>
+      <EventLegend days={paneProps.days} />
+      <AdjustmentNote days={paneProps.days} />
+      <MissingDataNotice kinds={datasets} dayCount={dayCount} market={market} />
+    </>
+  );
+}
