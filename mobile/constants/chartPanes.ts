@@ -1,10 +1,11 @@
-import { type ChartColumn, listKeys, type ReportKind } from "@lotwise/core";
+import { listKeys, type ReportKind } from "@lotwise/core";
+import type { ChartFigure } from "@/utils/chartDays";
 
-export interface PaneDefinition {
+interface PaneDefinition {
   /** A day's activity is drawn as bars, and a holding or a balance as a line. */
   type: "VOLUME" | "FLOW" | "HOLDING" | "BALANCE";
   /** The figure that follows the pane's own in its readout. */
-  detailColumn?: ChartColumn;
+  detailColumn?: ChartFigure;
   dataset: ReportKind;
 }
 
@@ -15,12 +16,12 @@ const PANES = {
   dealerNetShares: { type: "FLOW", detailColumn: "dealerStreakDays", dataset: "flows" },
   allNetShares: { type: "FLOW", detailColumn: "allStreakDays", dataset: "flows" },
   foreignHoldingPct: { type: "HOLDING", dataset: "holdings" },
-  marginBalance: { type: "BALANCE", detailColumn: "marginChange5d", dataset: "margins" },
-  shortBalance: { type: "BALANCE", detailColumn: "shortChange5d", dataset: "margins" },
-  outstandingShares: { type: "BALANCE", detailColumn: "net5d", dataset: "shortSales" },
-} satisfies Partial<Record<ChartColumn, PaneDefinition>>;
+  marginBalance: { type: "BALANCE", detailColumn: "marginBalanceChange", dataset: "margins" },
+  shortBalance: { type: "BALANCE", detailColumn: "shortBalanceChange", dataset: "margins" },
+  outstandingShares: { type: "BALANCE", detailColumn: "outstandingSharesChange", dataset: "shortSales" },
+} satisfies Partial<Record<ChartFigure, PaneDefinition>>;
 
-/** A pane is named after the chart column that it draws. */
+/** A pane is named after the figure that it draws. */
 export type PaneName = keyof typeof PANES;
 
 /** Volume is always shown. */

@@ -1,9 +1,18 @@
-import { buildRecord, type ChartColumn, type ChartEvent, groupBy, listKeys, type StockChart } from "@lotwise/core";
+import { type ChartColumn, type ChartEvent, computeSum, mapValues, type StockChart, toNullable } from "@lotwise/core";
 
-/** One day of a stock's chart, as reported. */
-export interface ChartDay extends Record<ChartColumn, number | null> {
+export const BALANCE_CHANGE_DAY_COUNT = 5;
+
+type BalanceColumn = "marginBalance" | "shortBalance" | "outstandingShares";
+
+/** A column of the chart, or a figure derived from its columns. A balance's change is over five days. */
+export type ChartFigure = ChartColumn | "allNetShares" | `${BalanceColumn}Change`;
+
+/** One day of a stock's chart, in that day's shares. */
+export interface ChartDay extends Record<ChartFigure, number | null> {
   date: string;
   events: ChartEvent[];
+  /** Like `adjustmentRatio` without stock dividends, which do not change a balance on their ex-date. */
+  balanceRatio: number;
 }
 
 /** In NT$ per current share. */
@@ -25,15 +34,34 @@ export const MOVING_AVERAGES = [
   { dayCount: 60, column: "movingAverage60", color: "longAverage" },
 ] as const;
 
-/** The last `dayCount` days, oldest first. */
-export function listChartDays({ dates, columns, events }: StockChart, dayCount: number): ChartDay[] {
-  const names = listKeys(columns);
-  const eventsByDate = groupBy(events, ({ date }) => date);
-  return [...dates.entries()].slice(-dayCount).map(([index, date]) => ({
-    ...buildRecord(names, (name) => columns[name][index] ?? null),
+function buildChartDay({ dates, columns, events }: StockChart, index: number, date: string): ChartDay {
+  const figures = mapValues(columns, (column) => column[index] ?? null);
+  const nets = [figures.foreignNetShares, figures.trustNetShares, figures.dealerNetShares];
+  const shareChanges = events.filter((event) => event.kind === "SHARE_CHANGE");
+  const earlierIndex = index - BALANCE_CHANGE_DAY_COUNT;
+  const hasComparableShares =
+    columns.adjustmentRatio[earlierIndex] !== null &&
+    !shareChanges.some((event) => event.date > (dates[earlierIndex] ?? "") && event.date <= date);
+
+  function computeChange(name: BalanceColumn): number | null {
+    return hasComparableShares ? toNullable((figures[name] ?? NaN) - (columns[name][earlierIndex] ?? NaN)) : null;
+  }
+
+  return {
+    ...figures,
     date,
-    events: eventsByDate.get(date) ?? [],
-  }));
+    events: events.filter((event) => event.date === date),
+    balanceRatio: shareChanges.filter((event) => event.date > date).reduce((product, { ratio }) => product * ratio, 1),
+    allNetShares: nets.every((net) => net !== null) ? computeSum(nets) : null,
+    marginBalanceChange: computeChange("marginBalance"),
+    shortBalanceChange: computeChange("shortBalance"),
+    outstandingSharesChange: computeChange("outstandingShares"),
+  };
+}
+
+/** The last `dayCount` days, oldest first. */
+export function listChartDays(chart: StockChart, dayCount: number): ChartDay[] {
+  return [...chart.dates.entries()].slice(-dayCount).map(([index, date]) => buildChartDay(chart, index, date));
 }
 
 /** The exchanges omit a halted security from the day's quotes. */
@@ -45,12 +73,6 @@ export function isHalted({ volume }: ChartDay): boolean {
 export function getAdjustedPrice(day: ChartDay, column: ChartColumn): number | null {
   const price = day[column];
   return price === null || day.adjustmentRatio === null ? null : price / day.adjustmentRatio;
-}
-
-/** In current shares. Null like `getAdjustedPrice`. */
-export function getAdjustedShares(day: ChartDay, column: ChartColumn): number | null {
-  const shares = day[column];
-  return shares === null || day.adjustmentRatio === null ? null : shares * day.adjustmentRatio;
 }
 
 export function buildCandle(day: ChartDay): Candle | null {

@@ -1,8 +1,15 @@
-import { BALANCE_CHANGE_DAY_COUNT, type ChartEvent, computeGrowthPct, toNullable } from "@lotwise/core";
+import { type ChartEvent, computeGrowthPct, toNullable } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import { getPane, type PaneName } from "@/constants/chartPanes";
 import type { ColorName } from "@/constants/colors";
-import { type ChartDay, findPriceExtremes, isHalted, MOVING_AVERAGES, PRICE_COLUMNS } from "./chartDays";
+import {
+  BALANCE_CHANGE_DAY_COUNT,
+  type ChartDay,
+  findPriceExtremes,
+  isHalted,
+  MOVING_AVERAGES,
+  PRICE_COLUMNS,
+} from "./chartDays";
 import { formatDate } from "./formatDate";
 import {
   formatDecimal,
@@ -73,7 +80,7 @@ export function formatPaneValue(name: PaneName, value: number): string {
   return type === "FLOW" ? formatSignedLots(value) : formatLots(value);
 }
 
-export function describePaneValue(t: TFunction, name: PaneName, value: number | null): string {
+function describePaneValue(t: TFunction, name: PaneName, value: number | null): string {
   if (value === null) return MISSING_VALUE;
   const text = formatPaneValue(name, value);
   return getPane(name).type === "HOLDING" ? text : t("units.lots", { value: text });

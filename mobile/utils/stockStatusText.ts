@@ -1,19 +1,9 @@
 // What Stock Detail and the prompt both say about a stock's state on the data date.
-import {
-  type DividendEvent,
-  type Flag,
-  getFlag,
-  type Institution,
-  type Reason,
-  reasonSchema,
-  type StockDetail,
-  type StockProfile,
-} from "@lotwise/core";
+import type { DividendEvent, StockDetail, StockProfile } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import { describeDividend } from "./dividendText";
 import { formatMonthDay } from "./formatDate";
 import { formatDecimal, formatSigned, formatSignedPercent } from "./formatNumber";
-import { describeReason } from "./markerText";
 
 /** +0.5 (+0.22%) */
 export function formatPriceChange({ change, changePct }: StockProfile): string {
@@ -48,23 +38,11 @@ export function isUpcoming({ exDate }: DividendEvent, dataDate: string): boolean
 export function describeNextExDate(t: TFunction, { dividends, dataDate }: StockDetail): string | null {
   const event = dividends.findLast((candidate) => isUpcoming(candidate, dataDate));
   if (!event) return null;
-  return t("stock.nextExDate", {
+  // The data date's session has closed, so a purchase cannot be made on it.
+  const isTooLate = (event.lastBuyDate ?? event.exDate) <= dataDate;
+  return t(isTooLate ? "stock.nextExDate.tooLate" : "stock.nextExDate.open", {
     exDate: formatMonthDay(event.exDate),
     amounts: describeDividend(t, event).join(" · "),
     lastBuyDate: formatMonthDay(event.lastBuyDate),
   });
-}
-
-/** A trade that is both a spike and a reversal is one line. A kind that a newer server added is left out. */
-export function listReasonLines(t: TFunction, reasons: readonly Reason[]): { flag: Flag; text: string }[] {
-  const hasReason = (kind: "SPIKE" | "REVERSAL", group: Institution): boolean =>
-    reasons.some((reason) => reason.kind === kind && reason.group === group);
-  return reasons
-    .filter((reason) => reasonSchema.safeParse(reason).success)
-    .filter((reason) => reason.kind !== "REVERSAL" || !hasReason("SPIKE", reason.group))
-    .map((reason) => {
-      const line = { flag: getFlag(reason), text: describeReason(t, reason) };
-      if (reason.kind !== "SPIKE" || !hasReason("REVERSAL", reason.group)) return line;
-      return { ...line, text: t(`stock.withReversal.${reason.netShares > 0 ? "BUY" : "SELL"}`, { spike: line.text }) };
-    });
 }

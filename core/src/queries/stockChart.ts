@@ -6,18 +6,15 @@ import {
   listDayIndexes,
   type SecurityHistory,
 } from "../history/marketHistory";
-import { buildPrefixSums, sumWindow } from "../history/prefixSums";
-import { getFigure, getHistoryLength, isQuoted, readActivitySeries } from "../history/series";
+import { getFigure, getHistoryLength, isQuoted } from "../history/series";
 import { getStreakDays, sumNetShares } from "../metrics/flows";
-import { sumMarginChange, sumNetSoldShares } from "../metrics/lending";
 import { computeChangePct } from "../metrics/priceChange";
 import { computeMovingAverage } from "../metrics/prices";
 import { getAdjustmentRatio } from "../metrics/shareAdjustments";
 import { computeDayTradePct } from "../metrics/volume";
 import type { Group } from "../schemas/enums";
-import { BALANCE_CHANGE_DAY_COUNT, type ChartColumn, type ChartEvent, type StockChart } from "../schemas/stockChart";
+import { type ChartColumn, type ChartEvent, type StockChart } from "../schemas/stockChart";
 import { keepLastByKey, mapValues } from "../utils/collections";
-import { memoizeLast } from "../utils/memoize";
 import { roundToCents, toNullable } from "../utils/numbers";
 import { compareText } from "../utils/text";
 
@@ -40,10 +37,6 @@ function bindStreakDays(group: Group): ColumnReader {
   return (security, dayIndex) => getStreakDays(security, group, dayIndex);
 }
 
-const getShortChangeSums = memoizeLast((security: SecurityHistory) =>
-  buildPrefixSums(readActivitySeries(security, "margins", ["shortChange"])),
-);
-
 const COLUMN_READERS: Record<ChartColumn, ColumnReader> = {
   open: bindFigure("open"),
   high: bindFigure("high"),
@@ -59,18 +52,14 @@ const COLUMN_READERS: Record<ChartColumn, ColumnReader> = {
   foreignNetShares: bindNetShares("FOREIGN"),
   trustNetShares: bindNetShares("TRUST"),
   dealerNetShares: bindNetShares("DEALER"),
-  allNetShares: bindNetShares("ALL"),
   foreignStreakDays: bindStreakDays("FOREIGN"),
   trustStreakDays: bindStreakDays("TRUST"),
   dealerStreakDays: bindStreakDays("DEALER"),
   allStreakDays: bindStreakDays("ALL"),
   foreignHoldingPct: bindFigure("foreignHoldingPct"),
   marginBalance: bindFigure("marginBalance"),
-  marginChange5d: (security, dayIndex) => sumMarginChange(security, dayIndex, BALANCE_CHANGE_DAY_COUNT),
   shortBalance: bindFigure("shortBalance"),
-  shortChange5d: (security, dayIndex) => sumWindow(getShortChangeSums(security), dayIndex, BALANCE_CHANGE_DAY_COUNT),
   outstandingShares: bindFigure("outstandingShares"),
-  net5d: (security, dayIndex) => sumNetSoldShares(security, dayIndex, BALANCE_CHANGE_DAY_COUNT),
 };
 
 /** Either the exchange's price event or the company's announcement is enough to mark an ex-date. */

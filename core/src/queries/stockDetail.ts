@@ -29,7 +29,7 @@ import { buildDetailHeader, selectFigures } from "./stockProfile";
 export { getReportedMonth } from "../metrics/company";
 
 const DETAIL_DAY_COUNT = 30;
-const SHAREHOLDING_WEEK_COUNT = 52;
+const SHAREHOLDING_WEEK_COUNT = 26;
 /** A year and one month, so that the latest month can be compared with the same month a year earlier. */
 export const REVENUE_MONTH_COUNT = 13;
 

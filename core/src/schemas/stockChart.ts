@@ -4,8 +4,6 @@ import { parseTypedNumber } from "../utils/text";
 import { isoDateSchema, nullableNumberSchema } from "./figures";
 
 export const MAX_CHART_DAY_COUNT = 250;
-/** The length of the change that accompanies each balance, in trading days. */
-export const BALANCE_CHANGE_DAY_COUNT = 5;
 
 export const stockDetailQuerySchema = z.object({
   chartDays: z.preprocess(parseTypedNumber, z.int().min(1).max(MAX_CHART_DAY_COUNT)).optional(),
@@ -27,18 +25,14 @@ const CHART_COLUMNS = [
   "foreignNetShares",
   "trustNetShares",
   "dealerNetShares",
-  "allNetShares",
   "foreignStreakDays",
   "trustStreakDays",
   "dealerStreakDays",
   "allStreakDays",
   "foreignHoldingPct",
   "marginBalance",
-  "marginChange5d",
   "shortBalance",
-  "shortChange5d",
   "outstandingShares",
-  "net5d",
 ] as const;
 export type ChartColumn = (typeof CHART_COLUMNS)[number];
 

@@ -14,7 +14,7 @@ import { PositionStatistics } from "./PositionStatistics";
 import { buildSignedCell, Table } from "./Table";
 
 const DEALER_COLUMNS = ["DEALER_OWN", "DEALER_HEDGE", "DEALER"] as const;
-const COLLAPSED_DAY_COUNT = 5;
+const COLLAPSED_DAY_COUNT = 10;
 
 function DailyFlows({ flows }: { flows: readonly DailyFlow[] }): ReactElement {
   const { t } = useTranslation();
@@ -66,9 +66,9 @@ export function FlowsTab({ detail, history, error }: StockDetailResult): ReactEl
   return (
     <>
       {edition === "PRELIMINARY" && <Banner icon="time-outline" message={t("stock.preliminary")} />}
-      {!history && <HistoryPlaceholder error={error} height={320} />}
-      {history && history.flows.length > 0 && <DailyFlows flows={history.flows} />}
       <PeriodFlows detail={detail} />
+      {!history && <HistoryPlaceholder error={error} height={510} />}
+      {history && history.flows.length > 0 && <DailyFlows flows={history.flows} />}
       <PositionStatistics detail={detail} />
     </>
   );

@@ -7,34 +7,33 @@ import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { layout } from "@/constants/layout";
 import { FLAG_SYMBOLS } from "@/utils/markerText";
-import { describeNextExDate, listReasonLines } from "@/utils/stockStatusText";
+import { type Highlight, listHighlights } from "@/utils/stockHighlights";
 
-/** Why the stock has its markers, and its next ex-date. */
+function HighlightSymbol({ kind }: Pick<Highlight, "kind">): ReactElement {
+  const { t } = useTranslation();
+  if (kind === "NOTE") return <Icon name="pulse-outline" size={18} color="primary" />;
+  if (kind === "EX_DATE") return <Icon name="calendar-outline" size={18} color="primary" />;
+  return <AppText aria-label={t(`flags.${kind}`)}>{FLAG_SYMBOLS[kind]}</AppText>;
+}
+
 export function Highlights({ detail }: { detail: StockDetail }): ReactElement | null {
   const { t } = useTranslation();
-  const lines = listReasonLines(t, detail.stock.reasons);
-  const nextExDate = describeNextExDate(t, detail);
-  if (lines.length === 0 && nextExDate === null) return null;
+  const highlights = listHighlights(t, detail);
+  if (highlights.length === 0) return null;
   return (
-    <Card testID="highlights">
-      {lines.map(({ flag, text }) => (
+    <Card>
+      {highlights.map(({ kind, text }) => (
         <View key={text} accessible style={layout.row}>
-          <AppText aria-label={t(`flags.${flag}`)} style={styles.symbol}>
-            {FLAG_SYMBOLS[flag]}
-          </AppText>
+          <View style={styles.symbol}>
+            <HighlightSymbol kind={kind} />
+          </View>
           <AppText style={layout.fill}>{text}</AppText>
         </View>
       ))}
-      {nextExDate !== null && (
-        <View style={layout.row}>
-          <Icon name="calendar-outline" color="primary" />
-          <AppText style={layout.fill}>{nextExDate}</AppText>
-        </View>
-      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  symbol: { minWidth: 20, textAlign: "center" },
+  symbol: { minWidth: 20, alignItems: "center" },
 });

@@ -10,6 +10,7 @@ import { LENDING_SECTIONS } from "@/constants/lending";
 import type { StockDetailResult } from "@/services/stockDetails";
 import { formatDate } from "@/utils/formatDate";
 import { formatLendingValueWithUnit } from "@/utils/lendingText";
+import { AdjustmentNote } from "./chart/AdjustmentNote";
 import { ChartFrame, usePaneProps } from "./chart/ChartFrame";
 import { SeriesPane } from "./chart/SeriesPane";
 import { HistoryPlaceholder } from "./HistoryPlaceholder";
@@ -20,18 +21,16 @@ const PANE_HEIGHT = 96;
 const SUM_DAY_COUNT = 10;
 
 function BalanceTrends({ chart }: { chart: StockChart }): ReactElement | null {
-  const { t } = useTranslation();
   const paneProps = usePaneProps(chart);
   const { marginBalance, outstandingShares } = chart.columns;
   if ([...marginBalance, ...outstandingShares].every((balance) => balance === null)) return null;
-  const hasShareChange = paneProps.days.some(({ events }) => events.some(({ kind }) => kind === "SHARE_CHANGE"));
   return (
     <>
       <ChartFrame {...paneProps}>
         <SeriesPane name="marginBalance" height={PANE_HEIGHT} {...paneProps} />
         <SeriesPane name="outstandingShares" height={PANE_HEIGHT} {...paneProps} />
       </ChartFrame>
-      {hasShareChange && <AppText variant="caption">{t("chart.balancesUnadjusted")}</AppText>}
+      <AdjustmentNote days={paneProps.days} />
     </>
   );
 }

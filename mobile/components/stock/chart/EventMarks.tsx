@@ -8,7 +8,7 @@ import { createDayScale } from "@/components/charts/dayScale";
 import type { ColorName } from "@/constants/colors";
 import { useColors } from "@/contexts/theme-context";
 import { type ChartDay, isHalted } from "@/utils/chartDays";
-import { formatDate } from "@/utils/formatDate";
+import { formatMonthDay } from "@/utils/formatDate";
 
 /** The strip at the bottom of the price pane that the marks occupy. */
 export const MARK_SIZE = 10;
@@ -64,7 +64,15 @@ export function EventMarks({ days, width, height, marks = MARKS }: EventMarksPro
   );
 }
 
-/** Names each kind of mark that `days` has, with its latest date. */
+/** The latest run of consecutive days that have `mark`, as one date or as a range. */
+function formatLatestRun(days: readonly ChartDay[], mark: Mark): string {
+  const endIndex = days.findLastIndex((day) => hasMark(day, mark));
+  const startIndex = days.slice(0, endIndex).findLastIndex((day) => !hasMark(day, mark)) + 1;
+  const dates = [...new Set([startIndex, endIndex])].map((index) => formatMonthDay(days[index]?.date ?? null));
+  return dates.join("–");
+}
+
+/** Names each kind of mark that `days` has. */
 export function EventLegend({ days }: Pick<EventMarksProps, "days">): ReactElement | null {
   const { t } = useTranslation();
   const entries = MARKS.flatMap((mark) => {
@@ -79,7 +87,7 @@ export function EventLegend({ days }: Pick<EventMarksProps, "days">): ReactEleme
           <Svg width={MARK_SIZE} height={MARK_SIZE}>
             <EventMarks days={[day]} marks={[mark]} width={MARK_SIZE} height={MARK_SIZE} />
           </Svg>
-          <ColumnText variant="caption">{`${t(`chart.marks.${mark.kind}`)} ${formatDate(day.date)}`}</ColumnText>
+          <ColumnText variant="caption">{`${t(`chart.marks.${mark.kind}`)} ${formatLatestRun(days, mark)}`}</ColumnText>
         </View>
       ))}
     </View>

@@ -130,7 +130,7 @@ export function PricePane({ days, plotWidth }: PaneProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plot: { justifyContent: "center" },
+  plot: { justifyContent: "center", marginTop: 2 },
   events: { position: "absolute", top: 4, alignItems: "flex-start", pointerEvents: "none" },
   empty: { position: "absolute", textAlign: "center", pointerEvents: "none" },
 });

@@ -8,7 +8,7 @@ import { Bars } from "@/components/charts/Bars";
 import { CrosshairPlot, useCrosshair } from "@/components/charts/Crosshair";
 import { getPane, type PaneName } from "@/constants/chartPanes";
 import { TOUCH_TARGET } from "@/constants/layout";
-import { getAdjustedShares } from "@/utils/chartDays";
+import type { ChartDay } from "@/utils/chartDays";
 import { describeDay, formatPaneValue, listPaneItems, summarizePane } from "@/utils/chartText";
 import { formatMonthDay } from "@/utils/formatDate";
 import { getSignColor } from "@/utils/signColor";
@@ -22,11 +22,19 @@ interface SeriesProps extends PaneProps {
   name: PaneName;
 }
 
+/** Quantities are in current shares, so that a split makes no step. Null when the adjustment is unknown. */
+function getPlottedValue(name: PaneName, day: ChartDay): number | null {
+  const { type } = getPane(name);
+  const value = day[name];
+  if (type === "HOLDING") return value;
+  if (value === null || day.adjustmentRatio === null) return null;
+  return value * (type === "BALANCE" ? day.balanceRatio : day.adjustmentRatio);
+}
+
 function SeriesPlot({ name, days, plotWidth, height }: SeriesProps & { height: number }): ReactElement | null {
   const { type } = getPane(name);
   const hasBars = type === "VOLUME" || type === "FLOW";
-  // A balance stays as reported, because a stock dividend does not change it on the ex-date.
-  const values = days.map((day) => (hasBars ? getAdjustedShares(day, name) : day[name]));
+  const values = days.map((day) => getPlottedValue(name, day));
   const knownValues = values.filter((value) => value !== null);
   if (knownValues.length === 0) return null;
 

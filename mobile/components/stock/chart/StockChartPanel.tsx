@@ -1,15 +1,13 @@
 import type { Market, StockChart } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/AppText";
-import { Banner } from "@/components/Banner";
 import { InlineButton } from "@/components/InlineButton";
 import { MissingDataNotice } from "@/components/MissingDataNotice";
 import { OptionList } from "@/components/OptionList";
 import { getPane, SELECTABLE_PANES } from "@/constants/chartPanes";
 import { useSheet } from "@/contexts/sheet-context";
 import { useChartPreference } from "@/hooks/useChartPreference";
-import { formatDate } from "@/utils/formatDate";
+import { AdjustmentNote } from "./AdjustmentNote";
 import { ChartFrame, type PaneProps, usePaneProps } from "./ChartFrame";
 import { EventLegend } from "./EventMarks";
 import { PricePane } from "./PricePane";
@@ -38,19 +36,9 @@ function SelectablePane({ position, ...paneProps }: PaneProps & { position: "upp
   return <SeriesPane name={name} title={title} {...paneProps} />;
 }
 
-function AdjustmentNote({ days }: Pick<PaneProps, "days">): ReactElement | null {
-  const { t } = useTranslation();
-  const lastWithheldDay = days.findLast(({ adjustmentRatio }) => adjustmentRatio === null);
-  if (lastWithheldDay) {
-    const message = t("chart.withheld", { date: formatDate(lastWithheldDay.date) });
-    return <Banner icon="alert-circle-outline" message={message} />;
-  }
-  const isAdjusted = days.some(({ adjustmentRatio }) => adjustmentRatio !== 1);
-  return isAdjusted ? <AppText variant="caption">{t("chart.adjusted")}</AppText> : null;
-}
-
 /** Candles, volume and the two panes that the user chose. */
 export function StockChartPanel({ chart, market }: { chart: StockChart; market: Market }): ReactElement {
+  const { t } = useTranslation();
   const [{ upperPane, lowerPane, dayCount }] = useChartPreference();
   const paneProps = usePaneProps(chart);
   const datasets = [upperPane, lowerPane].map((name) => getPane(name).dataset);
@@ -64,7 +52,7 @@ export function StockChartPanel({ chart, market }: { chart: StockChart; market: 
       </ChartFrame>
       <EventLegend days={paneProps.days} />
       <AdjustmentNote days={paneProps.days} />
-      <MissingDataNotice kinds={datasets} dayCount={dayCount} market={market} />
+      <MissingDataNotice kinds={datasets} dayCount={dayCount} market={market} effect={t("chart.missingEffect")} />
     </>
   );
 }
