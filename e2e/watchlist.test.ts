@@ -2,13 +2,10 @@ import { expect } from "vitest";
 import { dragWithTouch, listRowCodes, test } from "./support/appTest";
 
 test.beforeEach(async ({ page }) => {
-  await page.goto("/search?mode=add");
-  for (const code of ["2330", "1301", "2412"]) {
-    await page.getByRole("textbox").fill(code);
-    await page.getByTestId(`stock-row-${code}`).tap();
-    await page.getByRole("button", { name: /^Remove/ }).waitFor();
-  }
   await page.goto("/watchlist");
+  await page.getByRole("button", { name: "Import stocks" }).tap();
+  await page.getByRole("textbox").fill("台積電、1301 2412.TW");
+  await page.getByRole("button", { name: "Add 3 stocks" }).tap();
   await page.getByTestId("daily-summary").waitFor();
 });
 
@@ -18,11 +15,12 @@ test("a swipe deletes a stock", async ({ page }) => {
   await expect.poll(() => listRowCodes(page)).toEqual(["2330", "2412"]);
 });
 
-test("a long press and a drag reorder the list for good", async ({ page }) => {
-  await dragWithTouch(page.getByTestId("stock-row-2330"), { holdMs: 1000, deltaY: 230 });
-  await page.waitForFunction(() => JSON.parse(localStorage.getItem("user/watchlist/v1"))[0].code !== "2330");
+test.for([2, 1.8])("a long press and a drag by %s row heights store the new order", async (rowCount, { page }) => {
+  const row = page.getByRole("button").and(page.getByTestId("stock-row-2330"));
+  const { height } = await row.boundingBox();
 
-  await page.reload();
+  await dragWithTouch(row, { holdMs: 1000, deltaY: rowCount * height });
 
+  await page.waitForFunction(() => JSON.parse(localStorage.getItem("user/watchlist/v2")).items[2].code === "2330");
   await expect.poll(() => listRowCodes(page)).toEqual(["1301", "2412", "2330"]);
 });

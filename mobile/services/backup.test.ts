@@ -1,5 +1,5 @@
 import { androidStorage } from "../tests/support/androidStorage";
-import { BACKUP } from "../tests/watchlistSupport";
+import { BACKUP } from "../tests/watchlist/files";
 import { buildBackupFile, parseBackup, restoreBackup } from "./backup";
 import { createSavedScreenStore } from "./savedScreens";
 import { createSettingsStore } from "./settings";

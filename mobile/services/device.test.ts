@@ -1,6 +1,6 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { providePickedFile, readSharedFile } from "../tests/watchlistSupport";
+import { providePickedFile, readSharedFile } from "../tests/watchlist/files";
 import { nativeDevice } from "./device";
 import { pickTextFile } from "./textFile";
 

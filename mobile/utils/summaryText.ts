@@ -1,7 +1,7 @@
 import type { SummaryFact, UpcomingEvent } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import { formatMonthDay } from "./formatDate";
-import { formatDecimal } from "./formatNumber";
+import { formatDecimal, formatSignedLots } from "./formatNumber";
 import { describeNetFlow, describeReason, formatStreakLength } from "./markerText";
 
 export interface FactText {
@@ -12,17 +12,33 @@ export interface FactText {
 
 interface FactTextOptions {
   dataDate: string;
-  /** Gives the flow of a spike or a reversal without saying why it is unusual. */
+  /** The short wording of a headline, in place of a sentence. */
   isBrief?: boolean;
 }
 
-function describeFlowFact(t: TFunction, fact: Extract<SummaryFact, { netShares: number }>, isBrief = false): FactText {
-  const values = { group: t(`groups.${fact.group}`), flow: describeNetFlow(t, fact.netShares) };
-  const highlight = { text: values.flow, sign: fact.netShares };
-  if (fact.kind === "STREAK") {
-    return { text: t("summary.streak", { ...values, days: formatStreakLength(fact.streakDays) }), highlight };
-  }
-  return { text: isBrief ? t("summary.briefFlow", values) : describeReason(t, fact), highlight };
+type FlowFact = Extract<SummaryFact, { netShares: number }>;
+
+function describeFlowBriefly(t: TFunction, fact: FlowFact): FactText {
+  const group = t(`groups.${fact.group}`);
+  const side = fact.netShares > 0 ? "BUY" : "SELL";
+  const flow =
+    fact.kind === "STREAK"
+      ? t(`summary.brief.streak.${side}`, { days: formatStreakLength(fact.streakDays) })
+      : t("summary.brief.lots", { lots: formatSignedLots(fact.netShares) });
+  const highlight = { text: flow, sign: fact.netShares };
+  if (fact.kind === "STREAK") return { text: t("summary.brief.groupStreak", { group, flow }), highlight };
+  if (fact.kind === "REVERSAL") return { text: t(`summary.brief.reversal.${side}`, { group, flow }), highlight };
+  if (fact.multiple === null) return { text: t("summary.brief.firstActivity", { group, flow }), highlight };
+  return { text: t("summary.brief.spike", { group, flow, multiple: formatDecimal(fact.multiple, 0, 1) }), highlight };
+}
+
+function describeFlowFully(t: TFunction, fact: FlowFact): FactText {
+  const flow = describeNetFlow(t, fact.netShares);
+  const text =
+    fact.kind === "STREAK"
+      ? t("summary.streak", { group: t(`groups.${fact.group}`), flow, days: formatStreakLength(fact.streakDays) })
+      : describeReason(t, fact);
+  return { text, highlight: { text: flow, sign: fact.netShares } };
 }
 
 export function describeFact(t: TFunction, fact: SummaryFact, { dataDate, isBrief }: FactTextOptions): FactText {
@@ -37,10 +53,11 @@ export function describeFact(t: TFunction, fact: SummaryFact, { dataDate, isBrie
       return { text, highlight: { text: values.change, sign: fact.changePct } };
     }
     case "HIGH_SCORE":
+      return { text: isBrief ? t("summary.brief.highScore", { score: fact.score }) : describeReason(t, fact) };
     case "ALL_THREE_BUYING":
-      return { text: describeReason(t, fact) };
+      return { text: isBrief ? t("summary.brief.allThreeBuying") : describeReason(t, fact) };
     default:
-      return describeFlowFact(t, fact, isBrief);
+      return isBrief ? describeFlowBriefly(t, fact) : describeFlowFully(t, fact);
   }
 }
 

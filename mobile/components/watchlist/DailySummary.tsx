@@ -1,4 +1,4 @@
-import { type List, listEventLines, listSummaryLines, type WatchRow } from "@lotwise/core";
+import { FULL_HISTORY_DAY_COUNT, type List, listEventLines, listSummaryLines, type WatchRow } from "@lotwise/core";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +10,7 @@ import { layout, TOUCH_TARGET } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
 import { useMissingReports } from "@/hooks/useMissingReports";
 import { useNewScreenMatches } from "@/hooks/useNewScreenMatches";
+import { useShownPublication } from "@/hooks/useSync";
 import { ScreenLine, StockLine, UpcomingEventLine } from "./SummaryLines";
 
 const COLLAPSED_LINE_COUNTS = { stocks: 5, events: 3, screens: 2 };
@@ -25,7 +26,9 @@ export function DailySummary({ summary: { dataDate, rows } }: { summary: List<Wa
   const { t } = useTranslation();
   const colors = useColors();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isIncomplete = useMissingReports(SOURCE_REPORTS).length > 0;
+  const missingReports = useMissingReports(SOURCE_REPORTS);
+  const { historyDayCount } = useShownPublication();
+  const isIncomplete = missingReports.length > 0 || (historyDayCount ?? 0) < FULL_HISTORY_DAY_COUNT;
   const { entries: screenEntries, isUnknown: areScreenEntriesUnknown } = useNewScreenMatches();
   const stockLines = listSummaryLines(rows);
   const eventLines = listEventLines(rows);
@@ -36,7 +39,6 @@ export function DailySummary({ summary: { dataDate, rows } }: { summary: List<Wa
     stockLines.slice(lineCounts.stocks).length +
     eventLines.slice(lineCounts.events).length +
     screenEntries.slice(lineCounts.screens).length;
-  const hasHiddenFacts = stockLines.some(({ facts }) => facts.length > 1);
   const expandLabel = hiddenLineCount > 0 ? t("summary.more", { total: hiddenLineCount }) : t("summary.details");
 
   return (
@@ -47,7 +49,7 @@ export function DailySummary({ summary: { dataDate, rows } }: { summary: List<Wa
           <ColumnText role="heading" variant="section" color="heroText">
             {t("summary.title")}
           </ColumnText>
-          {(isExpanded || hiddenLineCount > 0 || hasHiddenFacts) && (
+          {(isExpanded || hiddenLineCount > 0 || stockLines.length > 0) && (
             <InlineButton
               aria-expanded={isExpanded}
               variant="caption"

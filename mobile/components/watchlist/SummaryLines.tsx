@@ -59,13 +59,12 @@ interface StockLineProps {
   sequence: StockSequence;
 }
 
+/** Collapsed, it is a headline. Expanded, it has every fact as a sentence of its own. */
 export function StockLine({ line, dataDate, isExpanded, sequence }: StockLineProps): ReactElement {
   const { t } = useTranslation();
   const { row } = line;
   const facts = isExpanded ? line.facts : line.headlineFacts;
-  const factTexts = facts.map((fact) =>
-    describeFact(t, fact, { dataDate, isBrief: !isExpanded && fact !== line.mainReason }),
-  );
+  const factTexts = facts.map((fact) => describeFact(t, fact, { dataDate, isBrief: !isExpanded }));
   if (line.isThinlyTraded) factTexts.push({ text: t("summary.thinTrading", { lots: formatLots(row.volume) }) });
   const flags = isExpanded || !line.mainReason ? row.flags : [getFlag(line.mainReason)];
   const markers = flags.map((flag) => (
@@ -81,7 +80,7 @@ export function StockLine({ line, dataDate, isExpanded, sequence }: StockLinePro
     >
       {factTexts.map((factText, index) => (
         <Fragment key={factText.text}>
-          {index > 0 && t("summary.separator")}
+          {isExpanded ? "\n" : index > 0 && t("summary.separator")}
           <HighlightedFact {...factText} />
         </Fragment>
       ))}
@@ -119,6 +118,6 @@ export function ScreenLine({ screen, codes }: { screen: SavedScreen; codes: read
 }
 
 const styles = StyleSheet.create({
-  line: { paddingVertical: 3 },
+  line: { paddingVertical: 4 },
   symbol: { minWidth: 20, alignItems: "center" },
 });

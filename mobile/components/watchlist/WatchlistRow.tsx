@@ -134,7 +134,7 @@ export function WatchlistRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: "wrap" },
+  row: { width: "100%", flexWrap: "wrap" },
   deleteAction: {
     flex: 1,
     flexDirection: "row",
