@@ -1,10 +1,9 @@
-import { type ReactElement, useRef } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useDoubleTapCheck } from "@/hooks/useDoubleTapCheck";
 import { useIsWatched, useWatchlistActions } from "@/hooks/useWatchlist";
 import type { NamedStock, WatchGroup } from "@/services/watchlist";
 import { IconButton } from "./IconButton";
-
-const DOUBLE_TAP_INTERVAL_MS = 350;
 
 interface WatchStarProps extends NamedStock {
   /** Draws the round background. */
@@ -19,13 +18,10 @@ export function WatchStar({ code, name, isFilled = true, isAddOnly, group }: Wat
   const { t } = useTranslation();
   const isWatched = useIsWatched(code, group?.id);
   const { addStocks, removeStock } = useWatchlistActions(group);
-  // With `code`, because a list reuses this component for another stock.
-  const lastPress = useRef<{ code: string; time: number }>(null);
+  const isDoubleTap = useDoubleTapCheck();
 
   function toggleStock(): void {
-    const time = Date.now();
-    if (lastPress.current?.code === code && time - lastPress.current.time < DOUBLE_TAP_INTERVAL_MS) return;
-    lastPress.current = { code, time };
+    if (isDoubleTap(code)) return;
     void (isWatched ? removeStock(code) : addStocks([{ code, name }]));
   }
 

@@ -44,7 +44,7 @@ export function ReorderableWatchlist({
   const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(PAN_ACTIVATION_DELAY_MS));
   // On Android, dragging a row downward would also pull the refresh indicator.
   const [isDragging, setIsDragging] = useState(false);
-  const [pendingDrop, setPendingDrop] = useState<ReorderableListReorderEvent | null>(null);
+  const [pendingDrop, setPendingDrop] = useState<{ code: string; toIndex: number } | null>(null);
   const [remountCount, setRemountCount] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [isHeaderHidden, setIsHeaderHidden] = useState(false);
@@ -53,6 +53,11 @@ export function ReorderableWatchlist({
   });
   useScrollToTop(listRef);
 
+  function endDrag({ from, to }: ReorderableListReorderEvent): void {
+    setIsDragging(false);
+    if (from !== to && items[from]) setPendingDrop({ code: items[from].code, toIndex: to });
+  }
+
   function storeDrop({ from, to }: ReorderableListReorderEvent): void {
     setPendingDrop(null);
     if (items[from]) onMove(items[from].code, to);
@@ -60,13 +65,13 @@ export function ReorderableWatchlist({
 
   // react-native-reorderable-list skips `onReorder` for a row that is released exactly on another slot. Its cells then
   // keep their drag translation until they are mounted again.
-  const storeSkippedDrop = useEffectEvent((drop: ReorderableListReorderEvent) => {
-    storeDrop(drop);
+  const storeSkippedDrop = useEffectEvent((code: string, toIndex: number) => {
+    onMove(code, toIndex);
     setRemountCount(remountCount + 1);
   });
   useEffect(() => {
     if (!pendingDrop) return;
-    const timer = setTimeout(() => storeSkippedDrop(pendingDrop), REORDER_EVENT_TIMEOUT_MS);
+    const timer = setTimeout(() => storeSkippedDrop(pendingDrop.code, pendingDrop.toIndex), REORDER_EVENT_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [pendingDrop]);
 
@@ -90,8 +95,7 @@ export function ReorderableWatchlist({
         }}
         onDragEnd={(drop) => {
           "worklet";
-          scheduleOnRN(setIsDragging, false);
-          if (drop.from !== drop.to) scheduleOnRN(setPendingDrop, drop);
+          scheduleOnRN(endDrag, drop);
         }}
         onReorder={storeDrop}
         onScroll={scrollHandler}

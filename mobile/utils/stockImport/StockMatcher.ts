@@ -53,8 +53,12 @@ export class StockMatcher {
         isCertain: stocks.length === 1,
       };
     }
-    const candidates = this.findByCode(text);
-    return { text, candidates, isCertain: kind === "code" && candidates.length === 1 && candidates[0]?.code === text };
+    const candidates = this.findByCode(text).filter(({ code }) => kind !== "ticker" || code === text);
+    return {
+      text,
+      candidates,
+      isCertain: kind !== "embeddedCode" && candidates.length === 1 && candidates[0]?.code === text,
+    };
   }
 
   /** A current name wins over another company's former, full or English name. */

@@ -13,6 +13,7 @@ const stocks = [
   ["2881", "富邦金", "富邦金融控股"],
   ["6208", "日揚"],
   ["6415", "矽力*-KY"],
+  ["912000", "晨訊科-DR"],
 ].map(([code, name, ...otherNames]) => ({ code, name, otherNames, isQuoted: true }));
 const snapshot = { stocks, metrics: {} };
 
@@ -49,6 +50,8 @@ test.each([
   ["6208 富邦台50", "006208"],
   ["日揚 6208", "6208"],
   ["6208", "006208? 6208?"],
+  ["6208.TWO", "6208"],
+  ["912000", "912000"],
   ["50", "0050?"],
   ["富邦金控", "2881?"],
   ["9999", "!9999"],
@@ -80,15 +83,18 @@ test.each([
   ["a name column only", "商品,股數\n鴻海,2002", ["2317"]],
   ["a code and a name in one cell", '成本,股票\n"2,330",鴻海(2317)', ["2317"]],
   ["an unknown name beside a code", "Symbol,Name\n2317,Foxconn Technology Group", ["2317"]],
+  ["a number in a name", "代號,名稱\n0050,Taiwan Top 55", ["0050"]],
+  ["an unknown code beside a name", "代號,名稱\n9999,中鋼", ["2002?"]],
   ["a name that contradicts the code", "代號,名稱\n2317,中鋼", ["2317? 2002?"]],
   ["a second header with other columns", "代號,股數\n2317,2002\n股數,代號\n2002,2330", ["2317", "2330"]],
   ["an unclosed quote", '代號,名稱\n2317,"鴻海\n2330,台積電', ["2317", "2330"]],
-])("a table with %s", (_description, text, expected) => {
+])("a table with %s (%j) gives %j", (_description, text, expected) => {
   expect(describeEntries(text)).toEqual(expected);
 });
 
 test.each([
   ["2317 鴻海 2002 215.5", ["2317", "2002?", "!215.5"]],
+  ["2330\t2002\n2317\t500\n2881\t35", ["2330", "2002?", "2317", "!500", "2881", "!35"]],
   ["2317,1000,2330", ["2317", "!1000", "2330?"]],
   ["鴻海 2002\n富邦金 2330", ["2317", "2002?", "2881", "2330?"]],
 ])("in the headerless rows %j, a number beside the stock is left to the user", (text, expected) => {

@@ -36,28 +36,27 @@ function matchTokens(matcher: StockMatcher, tokens: readonly Token[]): LineEntry
 /** A row's code decides when its name is unknown, such as a broker's abbreviation. Otherwise the two must agree. */
 function matchTableRow(matcher: StockMatcher, rowText: string): ImportEntry[] {
   const tokens = splitTokens(rowText);
-  const [code, ...otherCodes] = tokens.filter(isCodeToken);
+  const [code, ...otherCodes] = tokens.filter(
+    (token) => isCodeToken(token) && matcher.matchToken(token).candidates.length > 0,
+  );
   const nameParts = tokens.filter(({ kind }) => kind === "name").map(({ text }) => text);
-  if (!code || otherCodes.length > 0 || nameParts.length === 0) return matchTokens(matcher, tokens);
+  if (otherCodes.length > 0 || nameParts.length === 0) return matchTokens(matcher, tokens);
 
   const name: Token = { text: nameParts.join(" "), kind: "name" };
+  const nameEntry = matcher.matchToken(name);
+  const text = tokens.map((token) => token.text).join(" ");
+  if (!code) return [{ ...nameEntry, text, isCertain: nameEntry.isCertain && !tokens.some(isCodeToken) }];
   const pair = matchPair(matcher, code, name);
   if (pair) return [pair];
-  const [codeEntry, nameEntry] = [matcher.matchToken(code), matcher.matchToken(name)];
-  const text = `${code.text} ${name.text}`;
+  const codeEntry = matcher.matchToken(code);
   if (!nameEntry.isCertain) return [{ ...codeEntry, text }];
   return [{ text, candidates: [...codeEntry.candidates, ...nameEntry.candidates], isCertain: false }];
 }
 
-/** "台積電 2002 2330": a stock with its name, then only numbers. */
-function isStockWithNumbers([first, ...others]: readonly LineEntry[]): boolean {
-  return (
-    first !== undefined &&
-    first.isCertain &&
-    !first.isBareNumber &&
-    others.length > 0 &&
-    others.every(({ isBareNumber }) => isBareNumber)
-  );
+/** A stock followed only by numbers, where the stock has its name ("台積電 2002") or a number is no code ("2330 500"). */
+function resemblesTableRow([first, ...others]: readonly LineEntry[]): boolean {
+  if (!first?.isCertain || others.length === 0 || !others.every(({ isBareNumber }) => isBareNumber)) return false;
+  return !first.isBareNumber || others.some(({ candidates }) => candidates.length === 0);
 }
 
 /** In a table row without a header, any number beside the row's stock may be its price or its quantity. */
@@ -69,14 +68,22 @@ function markNumbersUncertain(entries: readonly LineEntry[]): ImportEntry[] {
   );
 }
 
+function matchLine(matcher: StockMatcher, line: string): { entries: LineEntry[]; hasFigure: boolean } {
+  const tokens = splitTokens(line).filter(({ text, kind }) => kind !== "name" || !isStockColumnTitle(text));
+  const entries = matchTokens(matcher, tokens);
+  const hasRoundLots = entries.some(({ text, candidates }) => candidates.length === 0 && text.endsWith("000"));
+  return { entries, hasFigure: hasRoundLots || tokens.some(({ kind }) => kind === "figure") };
+}
+
+/** A line with a figure is a table row. So is every line when several, and at least half, resemble one. */
 function matchFreeText(matcher: StockMatcher, lines: readonly string[]): ImportEntry[] {
-  const parsedLines = lines.map((line) => {
-    const tokens = splitTokens(line).filter(({ text, kind }) => kind !== "name" || !isStockColumnTitle(text));
-    return { entries: matchTokens(matcher, tokens), hasFigure: tokens.some(({ kind }) => kind === "figure") };
-  });
-  const hasRepeatedRows = parsedLines.filter(({ entries }) => isStockWithNumbers(entries)).length > 1;
-  return parsedLines.flatMap(({ entries, hasFigure }) =>
-    hasFigure || (hasRepeatedRows && isStockWithNumbers(entries)) ? markNumbersUncertain(entries) : entries,
+  const matchedLines = [...new Set(lines)]
+    .map((line) => matchLine(matcher, line))
+    .filter(({ entries }) => entries.length > 0);
+  const rowCount = matchedLines.filter(({ entries }) => resemblesTableRow(entries)).length;
+  const isTable = rowCount > 1 && rowCount >= matchedLines.length / 2;
+  return matchedLines.flatMap(({ entries, hasFigure }) =>
+    isTable || hasFigure ? markNumbersUncertain(entries) : entries,
   );
 }
 

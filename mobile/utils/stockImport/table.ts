@@ -3,6 +3,7 @@ import Papa from "papaparse";
 
 const DELIMITERS = ["\t", ",", ";", "|", "，"];
 const MAX_TITLE_ROW_COUNT = 50;
+const NUMBER_CELL_PATTERN = /^\s*\d[\d,.]*\s*$/;
 
 // The patterns match the output of `normalizeName`.
 const SUBJECT = "股票|證券|商品|標的|個股|公司|ETF|STOCK|SECURITY|COMPANY";
@@ -20,9 +21,10 @@ export function isStockColumnTitle(text: string): boolean {
 }
 
 function isHeaderRow(cells: readonly string[]): boolean {
+  if (cells.some((cell) => NUMBER_CELL_PATTERN.test(cell))) return false;
   const titles = cells.map(normalizeName).filter((title) => title !== "");
   const hasTitle = (pattern: RegExp): boolean => titles.some((title) => pattern.test(title));
-  if (titles.length < 2 || hasTitle(/^\d{4,6}$/)) return false;
+  if (titles.length < 2) return false;
   return hasTitle(STOCK_TITLE_PATTERN) || (hasTitle(SUBJECT_TITLE_PATTERN) && hasTitle(FIGURE_TITLE_PATTERN));
 }
 
@@ -39,15 +41,15 @@ function parseTable(lines: readonly string[]): string[][] | null {
 }
 
 /**
- * For each row under a header, the text of its code and name cells. Empty when `lines` are not a table. A later header
+ * For each distinct row under a header, the text of its code and name cells. Empty when `lines` are not a table. A later header
  * starts another table, as in a statement with one section per account.
  */
 export function readStockCells(lines: readonly string[]): string[] {
-  const rowTexts: string[] = [];
+  const rowTexts = new Set<string>();
   let isStockColumn: boolean[] = [];
   for (const cells of parseTable(lines) ?? []) {
     if (isHeaderRow(cells)) isStockColumn = cells.map(isStockColumnTitle);
-    else rowTexts.push(cells.filter((_cell, index) => isStockColumn[index]).join(" "));
+    else rowTexts.add(cells.filter((_cell, index) => isStockColumn[index]).join(" "));
   }
-  return rowTexts.filter((text) => normalizeName(text) !== "" && !TOTAL_ROW_PATTERN.test(normalizeName(text)));
+  return [...rowTexts].filter((text) => normalizeName(text) !== "" && !TOTAL_ROW_PATTERN.test(normalizeName(text)));
 }
