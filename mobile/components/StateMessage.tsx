@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useServices } from "@/contexts/services-context";
+import { useStore } from "@/hooks/useStore";
 import { convertToFailure, describeFailure, isOfflineFailure } from "@/utils/failureText";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -34,15 +35,16 @@ export function StateMessage({ icon, title, hint, action }: StateMessageProps): 
 
 export function LoadError({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation();
-  const { refreshMarketData } = useServices();
+  const { marketSync, refreshMarketData } = useServices();
+  const hasPipelineError = useStore(marketSync, ({ meta }) => meta?.pipeline.status === "ERROR");
   const action = { label: t("common.retry"), onPress: () => void refreshMarketData() };
   const failure = convertToFailure(error);
-  const hint = describeFailure(t, error);
   if (failure.kind === "NOT_PUBLISHED") {
+    const hint = hasPipelineError ? t("states.exchangeFailedHint") : describeFailure(t, error);
     return <StateMessage icon="hourglass-outline" title={t("states.notPublished")} hint={hint} action={action} />;
   }
   const icon = isOfflineFailure(failure) ? "cloud-offline-outline" : "warning-outline";
-  return <StateMessage icon={icon} title={t("states.error")} hint={hint} action={action} />;
+  return <StateMessage icon={icon} title={t("states.error")} hint={describeFailure(t, error)} action={action} />;
 }
 
 const styles = StyleSheet.create({
