@@ -38,11 +38,13 @@ export function isUpcoming({ exDate }: DividendEvent, dataDate: string): boolean
 export function describeNextExDate(t: TFunction, { dividends, dataDate }: StockDetail): string | null {
   const event = dividends.findLast((candidate) => isUpcoming(candidate, dataDate));
   if (!event) return null;
-  // The data date's session has closed, so a purchase cannot be made on it.
-  const isTooLate = (event.lastBuyDate ?? event.exDate) <= dataDate;
-  return t(isTooLate ? "stock.nextExDate.tooLate" : "stock.nextExDate.open", {
-    exDate: formatMonthDay(event.exDate),
+  const { exDate, lastBuyDate } = event;
+  const text = t("stock.nextExDate.text", {
+    date: formatMonthDay(exDate),
     amounts: describeDividend(t, event).join(" · "),
-    lastBuyDate: formatMonthDay(event.lastBuyDate),
   });
+  if (lastBuyDate === null) return text;
+  // The data date's session has closed, so a purchase cannot be made on it.
+  if (lastBuyDate <= dataDate) return t("stock.nextExDate.tooLate", { text });
+  return t("stock.nextExDate.lastBuy", { text, date: formatMonthDay(lastBuyDate) });
 }
