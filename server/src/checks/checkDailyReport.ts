@@ -1,32 +1,23 @@
-import type { DailyKind, Market, RecordOf } from "@lotwise/core";
+import { findMissingFigures, findRowsMissingFromEdition } from "./completeness";
+import { type DailyReport, loadReports, type ReportKey, type StoredReports } from "./dailyReport";
+import { listFaults } from "./faults";
 
-export interface ReportKey<Kind extends DailyKind = DailyKind> {
-  kind: Kind;
-  /** Null for a report that covers both markets. */
-  market: Market | null;
-  date: string;
-}
-
-export interface DailyReport<Kind extends DailyKind = DailyKind> extends ReportKey<Kind> {
-  records: readonly RecordOf<Kind>[];
-}
-
-export interface StoredReports {
-  /** Oldest first. */
-  tradingDates: readonly string[];
-  /** Empty when the report is not stored. */
-  loadRecords: <Kind extends DailyKind>(
-    kind: Kind,
-    market: Market | null,
-    date: string,
-  ) => Promise<readonly RecordOf<Kind>[]>;
-}
+export type { DailyReport };
 
 export type Verdict =
-  { isAccepted: false; reason: string } | { isAccepted: true; disproved: (ReportKey & { reason: string })[] };
+  | { isAccepted: false; reason: string }
+  /** `disproved` has the stored reports that the accepted one shows to be wrong. */
+  | { isAccepted: true; disproved: (ReportKey & { reason: string })[] };
 
+/** Judges a well-formed report against its stored edition, the adjacent trading days and the day's other reports. */
 export async function checkDailyReport(report: DailyReport, stored: StoredReports): Promise<Verdict> {
-  const earlierEdition = await stored.loadRecords(report.kind, report.market, report.date);
-  if (report.records.length >= 0.7 * earlierEdition.length) return { isAccepted: true, disproved: [] };
-  return { isAccepted: false, reason: `${report.records.length} rows would replace ${earlierEdition.length}` };
+  const [earlierEdition] = await loadReports(stored, [report]);
+  const defect = findMissingFigures(report) ?? (earlierEdition && findRowsMissingFromEdition(report, earlierEdition));
+  if (defect) return { isAccepted: false, reason: defect };
+
+  const faults = await listFaults(report, stored);
+  const ownFault = faults.find((fault) => fault.report === report);
+  if (ownFault) return { isAccepted: false, reason: ownFault.reason };
+  const disproved = faults.map(({ report: { kind, market, date }, reason }) => ({ kind, market, date, reason }));
+  return { isAccepted: true, disproved };
 }
