@@ -54,14 +54,13 @@ export function createSampleSources(securities: readonly SampleSecurity[], clock
       definition ===
       REPORT_DEFINITIONS.find(({ kind, market }) => kind === definition.kind && market === definition.market),
   );
-  return firstDefinitions.map(({ kind, market, exchange, coverage }) => {
+  return firstDefinitions.map(({ kind, market, exchange }) => {
     const covered = securities.filter((security) => market === null || security.market === market);
     return {
       name: SAMPLE_REPORT_PREFIX + kind,
       kind,
       market,
       exchange,
-      coverage,
       fetchReport: (range) => Promise.resolve({ records: generateRecords(kind, covered, range, clock()) }),
     };
   });

@@ -4,6 +4,8 @@ import { ReportFormatError } from "./errors";
 
 /** An ROC (Minguo) year is the Western year minus this. */
 export const ROC_YEAR_OFFSET = 1911;
+/** Of a cell in an error message. */
+export const MAX_QUOTED_LENGTH = 40;
 
 const INTEGER_PATTERN = /^[+-]?\d{1,15}$/;
 const DECIMAL_PATTERN = /^[+-]?\d{1,15}(\.\d+)?$/;
@@ -15,7 +17,9 @@ const ROC_DATE_PATTERN = /^(\d{2,3})[/.年]?(\d\d)[/.月]?(\d\d)日?$/;
 const WESTERN_DATE_PATTERN = /^(\d{4})\/?(\d\d)\/?(\d\d)$/;
 
 function createCellError(expectedForm: string, cell: unknown): ReportFormatError {
-  return new ReportFormatError(`expected ${expectedForm}, received ${JSON.stringify(cell ?? null).slice(0, 40)}`);
+  return new ReportFormatError(
+    `expected ${expectedForm}, received ${JSON.stringify(cell ?? null).slice(0, MAX_QUOTED_LENGTH)}`,
+  );
 }
 
 export function parseText(cell: unknown): string {

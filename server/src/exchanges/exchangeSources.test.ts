@@ -1,11 +1,13 @@
+import { isDailyKind } from "@lotwise/core";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { ReportFormatError } from "./errors";
 import { EXAMPLES } from "./testing/examples";
 import { buildResponse, getDefinition, parseResponse } from "./testing/responses";
+import { twseTradingDays } from "./twse/indices";
 
 const NAMES = Object.keys(EXAMPLES);
-const DAILY_NAMES = NAMES.filter((name) => getDefinition(name).coverage === "DAY");
+const DAILY_NAMES = NAMES.filter((name) => isDailyKind(getDefinition(name).kind));
 
 function buildExample(name, tableFields?) {
   return buildResponse(name, [EXAMPLES[name].row], tableFields);
@@ -37,6 +39,8 @@ describe("accepted responses", () => {
     ["TWT93U", "|合計|7|0|0|0|7|0|1|0|0|0|1|0| "],
     ["TWT72U", "合計|　|1|0|0|1|　|0|整體市場"],
     ["T86", EXAMPLES.T86.row.replace("2330", "030001")],
+    ["disposal", "2|115/12/07||||||本日無處置資料"],
+    ["attention", EXAMPLES.attention.row.replace("5274", "52741")],
   ])("%s skips the row %s", (name, row) => {
     expect(parseRows(name, [EXAMPLES[name].row, row])).toHaveLength(1);
   });
@@ -96,10 +100,43 @@ describe("accepted responses", () => {
     expect(parseResponse("etfExDiv", text).records).toEqual([]);
   });
 
-  test("a company's industry code becomes its name", () => {
-    expect(parseResponse("t187ap03_L", '[{"公司代號":"2330","產業別":"24"}]').records).toEqual([
-      { code: "2330", industry: "半導體業" },
+  test("a listed company has its industry, full name and English name", () => {
+    const company = { 公司代號: "2330", 產業別: "24", 公司名稱: "台灣積體電路製造股份有限公司", 英文簡稱: "TSMC" };
+
+    expect(parseResponse("t187ap03_L", JSON.stringify([company])).records).toEqual([
+      { code: "2330", industry: "半導體業", fullName: "台灣積體電路製造", englishName: "TSMC" },
     ]);
+  });
+
+  test("an OTC company's blank English name is null", () => {
+    const company = {
+      SecuritiesCompanyCode: "4506",
+      SecuritiesIndustryCode: "05",
+      CompanyName: "崇友實業(股)公司",
+      Symbol: "　",
+    };
+
+    expect(parseResponse("mopsfin_t187ap03_O", JSON.stringify([company])).records).toEqual([
+      { code: "4506", industry: "電機機械", fullName: "崇友實業", englishName: null },
+    ]);
+  });
+
+  test.each(["-", "N/A", "null", "0"])("the price-earnings ratio %j is unknown", (cell) => {
+    expect(parseRows("peQryDate", [EXAMPLES.peQryDate.row.replace("85.10", cell)])).toMatchObject([
+      { priceEarningsRatio: null },
+    ]);
+  });
+
+  test("a T86 row without its foreign-dealer cells is read", () => {
+    expect(parseRows("T86", [EXAMPLES.T86.row.replace("|0|0|0", "")])).toEqual([EXAMPLES.T86.record]);
+  });
+
+  test("the calendar is read although an index column is renamed", () => {
+    const text = buildExample("FMTQIK").replace("漲跌點數", "新欄位");
+
+    const report = twseTradingDays.parseResponse(text, { startDate: "2026-12-01", endDate: "2026-12-31" });
+
+    expect(report.records).toEqual([{ date: "2026-12-09" }]);
   });
 
   test("one inconsistent row in a hundred is kept and reported", () => {
@@ -114,11 +151,34 @@ describe("accepted responses", () => {
   });
 });
 
-describe("rejected responses", () => {
-  test.each([...DAILY_NAMES, "TWT49U", "exDailyQ"])("%s for another date", (name) => {
-    expect(() => parseResponse(name, buildExample(name).replaceAll("20261209", "20171218"))).toThrow(
-      /response date 20171218.* does not match requested date 20261209/,
+describe("a parser rejects", () => {
+  test.each([...DAILY_NAMES, "TWT49U", "exDailyQ", "notice", "attention", "disposal"])(
+    "%s for another date",
+    (name) => {
+      expect(() => parseResponse(name, buildExample(name).replaceAll("20261209", "20171218"))).toThrow(
+        /response date 20171218.* does not match requested date 20261209/,
+      );
+    },
+  );
+
+  test.each([
+    ["FMTQIK", "response date 2026-12 does not match requested date 2026-11"],
+    ["inx", "response date 2026-12 does not match requested date 2026-11"],
+    ["punish", "response date 2026-12-09 does not match requested date 2026-11-01"],
+  ])("%s for another month", (name, message) => {
+    expect(() => parseResponse(name, buildExample(name), { startDate: "2026-11-01", endDate: "2026-11-30" })).toThrow(
+      message,
     );
+  });
+
+  test("a T86 row without its trust cells", () => {
+    expect(() => parseRows("T86", [EXAMPLES.T86.row.replace("|200|700|-500", "")])).toThrow(
+      "code 2330: row has 16 cells and its arithmetic fails",
+    );
+  });
+
+  test("two rows for one security", () => {
+    expect(() => parseRows("T86", [EXAMPLES.T86.row, EXAMPLES.T86.row])).toThrow("code 2330: more than one row");
   });
 
   test("a title with another date", () => {

@@ -25,8 +25,6 @@ export interface ReportDescription<Kind extends ReportKind = ReportKind> {
   exchange: "TWSE" | "TPEx" | "MOPS" | "TAIFEX" | "TDCC";
   /** What one request covers, when it differs from the period of the data set. */
   period?: DatasetDefinition["period"];
-  /** What one request covers. */
-  coverage: "DAY" | "MONTH" | "YEAR" | "ALL";
 }
 
 /** What the pipeline reads from. The exchanges and the development sample both implement it. */

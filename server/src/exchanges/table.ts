@@ -1,7 +1,7 @@
 // What the exchanges' tables share: a header, rows of cells, and a row count.
 import { getSecurityType } from "@lotwise/core";
 import { z } from "zod";
-import { parseText } from "./cells";
+import { MAX_QUOTED_LENGTH, parseText } from "./cells";
 import { ReportFormatError } from "./errors";
 import type { DateRange } from "./reportSource";
 
@@ -61,7 +61,9 @@ export function assertHeader(fields: readonly string[], header: Header): void {
   header.forEach((expectedName, index) => {
     const name = fields[index]?.replace(/\s/g, "") ?? "";
     if (expectedName !== null && name !== expectedName) {
-      throw new ReportFormatError(`column ${index} is "${name}", expected "${expectedName}"`);
+      throw new ReportFormatError(
+        `column ${index} is "${name.slice(0, MAX_QUOTED_LENGTH)}", expected "${expectedName}"`,
+      );
     }
   });
 }

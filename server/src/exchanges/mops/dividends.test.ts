@@ -64,11 +64,24 @@ test.each([
 
 test.each([
   ["114年", 2025, "ANNUAL"],
-  ["115年第1季", 2026, "INTERIM"],
-  ["114年後半年度", 2025, "INTERIM"],
+  ["115年第1季", 2026, "Q1"],
+  ["115年第2季", 2026, "Q2"],
+  ["115年第3季", 2026, "Q3"],
+  ["114年第4季", 2025, "Q4"],
+  ["115年前半年度", 2026, "H1"],
+  ["115年上半年度", 2026, "H1"],
+  ["114年後半年度", 2025, "H2"],
+  ["114年下半年度", 2025, "H2"],
+  ["114年及以前年度", 2025, null],
+  ["113年度及114年上半年", 2024, null],
+  ["現金股利114年上半年度，股票股利113年下半年度", 2025, null],
   ["不適用", null, null],
-])("the period %s is %s %s", (period, fiscalYear, fiscalPeriod) => {
+])("the text %s gives fiscal year %s and fiscal period %s", (period, fiscalYear, fiscalPeriod) => {
   expect(parseAnnouncement({ period })).toMatchObject([{ fiscalYear, fiscalPeriod }]);
+});
+
+test("the no-data page is a year without announcements", () => {
+  expect(parseResponse("t108sb27", "<html>查無符合條件之資料</html>").records).toEqual([]);
 });
 
 test("a truncated page is rejected", () => {

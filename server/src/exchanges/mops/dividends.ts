@@ -142,7 +142,6 @@ function defineReport(market: Market, marketParameter: string): ReportDefinition
     kind: "dividends",
     exchange: "MOPS",
     market,
-    coverage: "YEAR",
     noDataMessage: "查無符合條件之資料",
     buildRequest: ({ startDate }) => ({
       url: "https://mopsov.twse.com.tw/mops/web/ajax_t108sb27",

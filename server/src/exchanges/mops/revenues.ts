@@ -45,7 +45,6 @@ function defineReport(market: Market, directory: string): ReportDefinition<"reve
     kind: "revenues",
     exchange: "MOPS",
     market,
-    coverage: "MONTH",
     buildRequest: ({ startDate }) => ({
       url: "https://mopsov.twse.com.tw/server-java/FileDownLoad",
       form: {

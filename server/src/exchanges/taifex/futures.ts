@@ -49,7 +49,6 @@ export const taifexFutures: ReportDefinition<"futures"> = {
   kind: "futures",
   exchange: "TAIFEX",
   market: null,
-  coverage: "MONTH",
   encoding: "big5",
   noDataMessage: "查無資料",
   buildRequest: ({ startDate, endDate }) => ({

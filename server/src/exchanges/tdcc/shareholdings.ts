@@ -65,7 +65,6 @@ export const tdccShareholdings: ReportDefinition<"shareholdings"> = {
   kind: "shareholdings",
   exchange: "TDCC",
   market: null,
-  coverage: "ALL",
   buildRequest: () => ({ url: "https://opendata.tdcc.com.tw/getOD.ashx", searchParams: { id: "1-5" } }),
   parseResponse: parseWeek,
 };

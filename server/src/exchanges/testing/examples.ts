@@ -14,6 +14,7 @@ const FLOW = {
 };
 const MARGIN = { marginBalance: 1_007_000, marginChange: 7000, shortBalance: 52_000, shortChange: 2000 };
 const SHORT_SALE = { soldShares: 3000, returnedShares: 1000, outstandingShares: 51_500 };
+const DISPOSITION = { announcedDate: "2026-12-08", startDate: "2026-12-09", endDate: "2027-01-04" };
 const PRICE_EVENT = { date: "2026-12-08", previousClose: 1200, referencePrice: 299.8, basePrice: 300 };
 
 export const EXAMPLES = {
@@ -65,7 +66,34 @@ export const EXAMPLES = {
     record: { ...LISTED, issuedShares: 25_000_000_000, foreignHoldingPct: 68 },
   },
   qfii: { row: "1|5274|信驊|30,000|0|20,000|33.33%|66.66%", record: { ...OTC, foreignHoldingPct: 66.66 } },
-  FMTQIK: { row: "115/12/01|1,000", record: { date: "2026-12-01" } },
+  TWTB4U: { row: "2330|台積電||5,840,000|90,536,250", record: { ...LISTED, dayTradeShares: 5_840_000 } },
+  intraday_stat: { row: "5274|信驊| |313,000|3,271,920", record: { ...OTC, dayTradeShares: 313_000 } },
+  BWIBBU_d: {
+    row: "2330|台積電|2,120.00|1.04|114|1,024.50|8.25|115/3",
+    record: { ...LISTED, priceEarningsRatio: 1024.5, priceBookRatio: 8.25 },
+  },
+  peQryDate: {
+    row: "5274|信驊  |85.10|52.00000000|114|0.42|41.30",
+    record: { ...OTC, priceEarningsRatio: 85.1, priceBookRatio: 41.3 },
+  },
+  notice: { row: "1|2330|台積電|1|漲幅過大|115.12.09|2,120.00|-----", record: { code: "2330", date: "2026-12-09" } },
+  attention: { row: "1|5274|信驊|3|漲幅過大|115/12/09|12440.00|N/A", record: { code: "5274", date: "2026-12-09" } },
+  punish: {
+    row: "1|115/12/08|2330|台積電|1|連續三次|115/12/09～116/01/04|第一次處置",
+    record: { code: "2330", ...DISPOSITION },
+  },
+  disposal: {
+    row: "1|115/12/08|5274|信驊(./detail.html)|1|115/12/09~116/01/04||",
+    record: { code: "5274", ...DISPOSITION },
+  },
+  FMTQIK: {
+    row: "115/12/09|7,000|566,731,023,392|3|38,633.29|-343.52",
+    record: { date: "2026-12-09", market: "LISTED", close: 38_633.29, change: -343.52, tradedValue: 566_731_023_392 },
+  },
+  inx: {
+    row: "2026/12/09|304.00|305.00|301.00|302.13|-2.26",
+    record: { date: "2026-12-09", market: "OTC", close: 302.13, change: -2.26, tradedValue: null },
+  },
   holidaySchedule: { row: "2026-12-25|行憲紀念日|", record: { date: "2026-12-25" } },
   TWT49U: {
     row: "115年12月08日|2330|台積電|1,200.00|299.80|0|權|0|0|300.00",

@@ -1,5 +1,6 @@
 // The exchanges' column names and envelopes, for building responses from small tables.
 import { REPORT_DEFINITIONS } from "../exchangeSources";
+import { getReportPeriod, parseReportBody } from "../reportSource";
 
 const FIELDS = {
   MI_INDEX:
@@ -14,7 +15,11 @@ const FIELDS = {
   MI_QFIIS:
     "證券代號|證券名稱|國際證券編碼|發行股數|外資及陸資尚可投資股數|全體外資及陸資持有股數|外資及陸資尚可投資比率|全體外資及陸資持股比率",
   BFI82U: "單位名稱|買進金額|賣出金額|買賣差額",
-  FMTQIK: "日期|成交股數",
+  FMTQIK: "日期|成交股數|成交金額|成交筆數|發行量加權股價指數|漲跌點數",
+  TWTB4U: "證券代號|證券名稱|暫停現股賣出後現款買進當沖註記|當日沖銷交易成交股數|當日沖銷交易買進成交金額",
+  BWIBBU_d: "證券代號|證券名稱|收盤價|殖利率(%)|股利年度|本益比|股價淨值比|財報年/季",
+  notice: "編號|證券代號|證券名稱|累計次數|注意交易資訊|日期|收盤價|本益比",
+  punish: "編號|公布日期|證券代號|證券名稱|累計|處置條件|處置起迄時間|處置措施",
   holidaySchedule: "日期|名稱|說明",
   TWT49U: "資料日期|股票代號|股票名稱|除權息前收盤價|除權息參考價|權值+息值|權/息|漲停價格|跌停價格|開盤競價基準",
   TWTAUU: "恢復買賣日期|股票代號|名稱|停止買賣前收盤價格|恢復買賣參考價|漲停價格|跌停價格|開盤競價基準",
@@ -29,6 +34,11 @@ const FIELDS = {
   margin_sbl:
     "股票代號|股票名稱|前日餘額|賣出|買進|現券|當日餘額|限額|前日餘額|當日賣出|當日還券|當日調整數額|當日餘額|次一營業日可借券賣出限額|備註",
   qfii: "排行|代號|名稱|發行股數(A)|僑外資及陸資尚可投資股數B=A*F-C|僑外資及陸資持有股數(C)|僑外資及陸資尚可投資比率(D=B/A)|僑外資及陸資持股比率(E=C/A)",
+  intraday_stat: "證券代號|證券名稱|暫停現股賣出後現款買進當沖註記|當日沖銷交易成交股數|當日沖銷交易買進成交金額",
+  peQryDate: "股票代號|公司名稱|本益比|每股股利|股利年度|殖利率(%)|股價淨值比",
+  attention: "編號|證券代號|證券名稱|累計|注意交易資訊|公告日期|收盤價|本益比",
+  disposal: "編號|公布日期|證券代號|證券名稱|累計|處置起訖時間|處置原因|處置內容",
+  inx: "日期|開市|最高|最低|收市|漲/跌",
   insti_summary: "單位名稱|買進金額(元)|賣出金額(元)|買賣超(元)",
   exDailyQ: "除權息日期|代號|名稱|除權息前收盤價|除權息參考價|權值|息值|權值+息值|權/息|漲停價|跌停價|開始交易基準價",
   pvChgRslt: "恢復買賣日期|證券代號|證券名稱|最後交易日之收盤價格|恢復買賣開始參考價|漲停價格|跌停價格|開始交易基準價",
@@ -37,13 +47,14 @@ const FIELDS = {
 export const REPORT_DATE = "2026-12-09";
 const REPORT_RANGE = { startDate: REPORT_DATE, endDate: REPORT_DATE };
 
+/** FMTQIK gives its index report, and a MOPS name its OTC report. */
 export function getDefinition(name: string) {
-  return REPORT_DEFINITIONS.find((definition) => definition.name === name)!;
+  return REPORT_DEFINITIONS.findLast((definition) => definition.name === name)!;
 }
 
 /** The response of report `name` for 2026-12-09. Each row is its cells joined by "|". */
 export function buildResponse(name: keyof typeof FIELDS, rows: string[], tableFields = {}) {
-  const { exchange, coverage } = getDefinition(name);
+  const definition = getDefinition(name);
   const date = "20261209";
   const table = {
     title: "115年12月09日",
@@ -51,19 +62,21 @@ export function buildResponse(name: keyof typeof FIELDS, rows: string[], tableFi
     data: rows.map((row) => row.split("|")),
     ...tableFields,
   };
-  if (exchange === "TPEx") {
+  const totalsTable = { fields: ["項目"], data: [["1"]] };
+  if (definition.exchange === "TPEx") {
     return JSON.stringify({
       stat: "ok",
-      date: coverage === "DAY" ? date : `${date}~${date}`,
-      tables: [{ totalCount: rows.length, ...table }, {}],
+      date: getReportPeriod(definition) === "DAY" ? date : `${date}~${date}`,
+      tables: [...(name === "intraday_stat" ? [totalsTable] : []), { totalCount: rows.length, ...table }, {}],
     });
   }
   if (name === "etfDiv") return JSON.stringify({ status: "ok", ...table });
   if (name === "MI_INDEX") return JSON.stringify({ stat: "OK", date, tables: [...Array(8).fill({}), table, {}] });
-  if (name === "MI_MARGN") return JSON.stringify({ stat: "OK", date, tables: [{ fields: ["項目"], data: [] }, table] });
+  if (["MI_MARGN", "TWTB4U"].includes(name)) return JSON.stringify({ stat: "OK", date, tables: [totalsTable, table] });
+  if (name === "punish") return JSON.stringify({ stat: "OK", ...table, title: "處置 (115/12/09 至 115/12/09)" });
   return JSON.stringify({ stat: "OK", date, strDate: date, endDate: date, total: rows.length, ...table });
 }
 
-export function parseResponse(name: string, text: string) {
-  return getDefinition(name).parseResponse(text, REPORT_RANGE);
+export function parseResponse(name: string, body: string | Buffer, range = REPORT_RANGE) {
+  return parseReportBody(getDefinition(name), Buffer.from(body), range);
 }

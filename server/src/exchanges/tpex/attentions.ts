@@ -9,7 +9,6 @@ export const tpexAttentions: ReportDefinition<"attentions"> = {
   kind: "attentions",
   exchange: "TPEx",
   market: "OTC",
-  coverage: "MONTH",
   buildRequest: (range) => buildTpexRequest("bulletin/attention", buildRangeParameters(range)),
   parseResponse: (text, range) => parseAttentionRows(readRangeRows(text, range, HEADER), range),
 };

@@ -6,7 +6,6 @@ export const tpexCompanies: ReportDefinition<"companies"> = {
   kind: "companies",
   exchange: "TPEx",
   market: "OTC",
-  coverage: "ALL",
   buildRequest: () => ({ url: "https://www.tpex.org.tw/openapi/v1/mopsfin_t187ap03_O" }),
   parseResponse: (text) =>
     parseCompanyList(text, {

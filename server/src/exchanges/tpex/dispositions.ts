@@ -10,7 +10,6 @@ export const tpexDispositions: ReportDefinition<"dispositions"> = {
   kind: "dispositions",
   exchange: "TPEx",
   market: "OTC",
-  coverage: "MONTH",
   buildRequest: (range) => buildTpexRequest("bulletin/disposal", buildRangeParameters(range)),
   parseResponse: (text, range) => parseDispositionRows(readRangeRows(text, range, HEADER), PERIOD_INDEX),
 };

@@ -4,7 +4,7 @@ import { ReportFormatError } from "../errors";
 import type { DateRange, ExchangeRequest } from "../reportSource";
 import { assertResponseDate, type Header, parseJson, readRows, type Row, tableSchema } from "../table";
 
-export const TPEX_DAILY_REPORT = { exchange: "TPEx", market: "OTC", coverage: "DAY" } as const;
+export const TPEX_DAILY_REPORT = { exchange: "TPEx", market: "OTC" } as const;
 
 const envelopeSchema = z.object({
   stat: z.string(),

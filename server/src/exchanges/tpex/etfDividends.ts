@@ -12,7 +12,6 @@ export const tpexEtfDividends: ReportDefinition<"dividends"> = {
   kind: "dividends",
   exchange: "TPEx",
   market: "OTC",
-  coverage: "ALL",
   period: "LATEST",
   buildRequest: (range) => ({
     url: "https://info.tpex.org.tw/api/etfExDiv",

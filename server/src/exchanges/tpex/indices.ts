@@ -21,7 +21,6 @@ export const tpexIndices: ReportDefinition<"indices"> = {
   kind: "indices",
   exchange: "TPEx",
   market: "OTC",
-  coverage: "MONTH",
   buildRequest: ({ startDate }) => buildTpexRequest("indexInfo/inx", { date: formatSlashedDate(startDate) }),
   parseResponse(text, { startDate }) {
     const records = readEnvelope(text, HEADER).rows.map(parseIndexRow);

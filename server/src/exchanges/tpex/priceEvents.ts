@@ -24,7 +24,6 @@ function defineReport(name: string, layout: PriceEventLayout): ReportDefinition<
     kind: "priceEvents",
     exchange: "TPEx",
     market: "OTC",
-    coverage: "YEAR",
     buildRequest: (range) => buildTpexRequest(layout.path, buildRangeParameters(range)),
     parseResponse: (text, range) => parsePriceEventRows(readRangeRows(text, range, layout.header), layout),
   };

@@ -9,7 +9,6 @@ export const twseAttentions: ReportDefinition<"attentions"> = {
   kind: "attentions",
   exchange: "TWSE",
   market: "LISTED",
-  coverage: "MONTH",
   buildRequest: (range) => buildTwseRequest("announcement/notice", { querytype: "1", ...buildRangeParameters(range) }),
   parseResponse: (text, range) => parseAttentionRows(readRangeRows(text, range, HEADER), range),
 };

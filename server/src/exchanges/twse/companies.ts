@@ -6,7 +6,6 @@ export const twseCompanies: ReportDefinition<"companies"> = {
   kind: "companies",
   exchange: "TWSE",
   market: "LISTED",
-  coverage: "ALL",
   buildRequest: () => ({ url: "https://openapi.twse.com.tw/v1/opendata/t187ap03_L" }),
   parseResponse: (text) =>
     parseCompanyList(text, { code: "公司代號", industry: "產業別", fullName: "公司名稱", englishName: "英文簡稱" }),

@@ -14,7 +14,6 @@ export const twseDispositions: ReportDefinition<"dispositions"> = {
   kind: "dispositions",
   exchange: "TWSE",
   market: "LISTED",
-  coverage: "MONTH",
   buildRequest: (range) => buildTwseRequest("announcement/punish", buildRangeParameters(range)),
   parseResponse(text, { startDate }) {
     const envelope = readEnvelope(text);

@@ -4,7 +4,7 @@ import { ReportFormatError } from "../errors";
 import type { DateRange, ExchangeRequest } from "../reportSource";
 import { assertResponseDate, type Header, parseJson, readRows, type Row, tableSchema } from "../table";
 
-export const TWSE_DAILY_REPORT = { exchange: "TWSE", market: "LISTED", coverage: "DAY" } as const;
+export const TWSE_DAILY_REPORT = { exchange: "TWSE", market: "LISTED" } as const;
 
 const NO_DATA_PATTERN = /沒有符合條件的資料|查詢日期大於/;
 const TITLE_DATE_PATTERN = /\d{2,3}年\d\d月\d\d日/;

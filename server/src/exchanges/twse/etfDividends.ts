@@ -23,7 +23,6 @@ export const twseEtfDividends: ReportDefinition<"dividends"> = {
   kind: "dividends",
   exchange: "TWSE",
   market: "LISTED",
-  coverage: "ALL",
   period: "LATEST",
   buildRequest: (range) => buildTwseRequest("ETF/etfDiv", buildEtfDividendParameters(range)),
   parseResponse(text, range) {

@@ -20,7 +20,6 @@ export const twseHolidays: ReportDefinition<"holidays"> = {
   kind: "holidays",
   exchange: "TWSE",
   market: null,
-  coverage: "YEAR",
   buildRequest: ({ startDate }) =>
     buildTwseRequest("holidaySchedule/holidaySchedule", { date: formatCompactDate(startDate) }),
   parseResponse(text, { startDate }) {

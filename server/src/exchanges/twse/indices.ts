@@ -11,7 +11,6 @@ const CALENDAR_HEADER = HEADER.slice(0, 2);
 const FMTQIK = {
   name: "FMTQIK",
   exchange: "TWSE",
-  coverage: "MONTH",
   buildRequest: ({ startDate }: DateRange): ExchangeRequest =>
     buildTwseRequest("afterTrading/FMTQIK", { date: formatCompactDate(startDate) }),
 } as const;

@@ -16,7 +16,6 @@ function defineReport(name: string, layout: PriceEventLayout): ReportDefinition<
     kind: "priceEvents",
     exchange: "TWSE",
     market: "LISTED",
-    coverage: "YEAR",
     buildRequest: (range) => buildTwseRequest(layout.path, buildRangeParameters(range)),
     parseResponse: (text, range) => parsePriceEventRows(readRangeRows(text, range, layout.header), layout),
   };
