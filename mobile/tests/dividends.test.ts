@@ -33,6 +33,8 @@ describe("the yield ranking", () => {
   test("explains its adjusted mark", async () => {
     await launchApp("/dividends");
 
+    await pressButton("About yields");
+
     expect(getRow("1216")).toHaveTextContent(/adjusted/);
     expect(screen.getByText(/“Adjusted” means/)).toBeVisible();
   });

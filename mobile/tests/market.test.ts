@@ -53,6 +53,14 @@ describe("the hero card", () => {
     expect(getHeroCard()).toHaveTextContent(/Foreign—Trust—Dealer—.*12\/07/);
   });
 
+  test("says when the period starts before the stored totals", async () => {
+    await launchApp("/", createFakeApi({ dataDate: "2026-10-26" }));
+
+    await selectOption("5D");
+
+    expect(getHeroCard()).toHaveTextContent(/The stored totals do not cover this whole period\.$/);
+  });
+
   test("opens the Market screen with the ranking's group and period", async () => {
     await launchApp();
     await selectOption("Trust");

@@ -17,6 +17,7 @@ import { describeYieldBasis, describeYieldTiming, formatYearlyCash, getYieldTimi
 import { formatPercent } from "@/utils/formatNumber";
 import type { FilterProps } from "@/utils/listFilters";
 import { buildSequence } from "@/utils/stockSequence";
+import { YieldHelpChip } from "./YieldHelpChip";
 
 const YIELD_COLUMN_WIDTH = 66;
 const TIMING_BADGES = { upcoming: "tinted", past: "neutral", stale: "warning" } as const;
@@ -69,8 +70,9 @@ export function YieldRanking({ filter: { market, securityType }, onChange }: Fil
         <>
           <ChipRow>
             <MarketFilterChips filter={query} onChange={onChange} />
+            <YieldHelpChip />
           </ChipRow>
-          <AppText variant="caption">{t("dividends.yieldNote", { adjustedNote: t("dividends.adjustedNote") })}</AppText>
+          <AppText variant="caption">{t("dividends.yieldNote")}</AppText>
           <ListNotice {...inputs} effect={t("listGaps.yields")} />
           <RestrictionNotice market={market} />
         </>

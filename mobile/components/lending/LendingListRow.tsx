@@ -39,7 +39,13 @@ interface LendingListRowProps {
 export function LendingListRow({ row, rank, sortKey, dataDate, sequence }: LendingListRowProps): ReactElement {
   const relatedKey = getRelatedKey(sortKey);
   return (
-    <StockListRow stock={row} sequence={sequence} rank={rank} nameAdornment={<WatchedMark code={row.code} />}>
+    <StockListRow
+      stock={row}
+      sequence={sequence}
+      rank={rank}
+      subtitle={row.code}
+      nameAdornment={<WatchedMark code={row.code} />}
+    >
       <PriceColumn stock={row} dataDate={dataDate} />
       <NumberColumn
         width={KEY_COLUMN_WIDTH}

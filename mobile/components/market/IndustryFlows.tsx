@@ -10,11 +10,14 @@ import { SectionHeader } from "@/components/Section";
 import { Touchable } from "@/components/Touchable";
 import { layout } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
+import { useColumnScale } from "@/hooks/useLayout";
 import { formatInMarketUnit, formatSigned } from "@/utils/formatNumber";
 import { getSignColor } from "@/utils/signColor";
 import { translateIndustry } from "@/utils/stockText";
 
 const COLLAPSED_ROW_COUNT = 5;
+/** Of the longest English word as a caption. With less room, the amount moves under the name. */
+const MIN_NAME_WIDTH = 100;
 
 type IndustryFlow = MarketOverview["industries"][number];
 
@@ -27,6 +30,8 @@ function IndustryCell({
 }): ReactElement {
   const { t, i18n } = useTranslation();
   const colors = useColors();
+  const scale = useColumnScale();
+  const nameVariant = i18n.language === "en" ? "caption" : "body";
   const params = { ...query, industry, side: netAmount < 0 ? "SELL" : "BUY", sort: "AMOUNT" };
   return (
     <Touchable
@@ -34,8 +39,10 @@ function IndustryCell({
       style={[styles.cell, { borderColor: colors.border }]}
     >
       <View style={layout.wrappingRow}>
-        <ColumnText style={layout.shrink}>{translateIndustry(t, industry)}</ColumnText>
-        <NumberText variant="label" color={getSignColor(netAmount)} style={styles.amount}>
+        <ColumnText variant={nameVariant} color="text" style={[styles.name, { flexBasis: MIN_NAME_WIDTH * scale }]}>
+          {translateIndustry(t, industry)}
+        </ColumnText>
+        <NumberText variant="label" color={getSignColor(netAmount)}>
           {formatSigned(netAmount, (magnitude) => formatInMarketUnit(magnitude, i18n.language))}
         </NumberText>
       </View>
@@ -97,7 +104,7 @@ export function IndustryFlows({ overview, query }: { overview: MarketOverview; q
 
 const styles = StyleSheet.create({
   toggle: { justifyContent: "flex-end" },
-  row: { flexDirection: "row", gap: 14 },
+  row: { flexDirection: "row", gap: 12 },
   cell: { flexGrow: 1, paddingVertical: 4, borderBottomWidth: 1 },
-  amount: { flexGrow: 1 },
+  name: { flexGrow: 1, flexShrink: 1 },
 });

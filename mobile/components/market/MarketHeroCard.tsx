@@ -9,12 +9,16 @@ import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { layout } from "@/constants/layout";
 import { useAmountFormat } from "@/hooks/useAmountFormat";
+import { useColumnScale, useContentWidth } from "@/hooks/useLayout";
 import { useMarketOverview } from "@/hooks/useMarketData";
 import { useMissingReports } from "@/hooks/useMissingReports";
 import { formatDecimal, formatSigned, formatSignedPercent } from "@/utils/formatNumber";
 import type { RankingFilter } from "@/utils/listFilters";
 import { describeMissingReports } from "@/utils/missingReports";
 import { getHeroSignColor } from "@/utils/signColor";
+
+const MIN_WIDTH_FOR_ONE_LINE = 300;
+const INDEX_DECIMAL_COUNTS = { LISTED: 0, OTC: 2 };
 
 interface HeroFigureProps {
   label: string;
@@ -23,8 +27,9 @@ interface HeroFigureProps {
 }
 
 function HeroFigure({ label, value, formatValue }: HeroFigureProps): ReactElement {
+  const isNarrow = useContentWidth() / useColumnScale() < MIN_WIDTH_FOR_ONE_LINE;
   return (
-    <View>
+    <View style={isNarrow && styles.halfLine}>
       <ColumnText variant="caption" color="heroSecondaryText">
         {label}
       </ColumnText>
@@ -45,6 +50,7 @@ export function MarketHeroCard({ filter }: { filter: RankingFilter }): ReactElem
   const missingReports = useMissingReports({ kinds: ["indices", "marketTotals"], dayCount: period, market, date });
   const summary = data?.markets[market];
   const index = data && findIndexRecord(data.indices, market, data.dataDate);
+  const indexName = t(`market.indices.${market}.shortName`);
   return (
     <Touchable onPress={() => router.navigate({ pathname: "/market", params: query })} style={styles.target}>
       <Card isHero style={styles.card}>
@@ -59,7 +65,7 @@ export function MarketHeroCard({ filter }: { filter: RankingFilter }): ReactElem
         </View>
         <View style={[layout.spreadRow, styles.figures]}>
           <HeroFigure
-            label={`${t(`market.indices.${market}.shortName`)} ${formatDecimal(index?.close ?? null, market === "OTC" ? 2 : 0)}`}
+            label={`${indexName} ${formatDecimal(index?.close ?? null, INDEX_DECIMAL_COUNTS[market])}`}
             value={summary?.indexChangePct ?? null}
             formatValue={formatSignedPercent}
           />
@@ -72,9 +78,9 @@ export function MarketHeroCard({ filter }: { filter: RankingFilter }): ReactElem
             />
           ))}
         </View>
-        {missingReports.length > 0 && (
+        {(missingReports.length > 0 || summary?.netAmounts.ALL === null) && (
           <AppText variant="caption" color="heroWarningText">
-            {describeMissingReports(t, missingReports)}
+            {missingReports.length > 0 ? describeMissingReports(t, missingReports) : t("market.periodNotStored")}
           </AppText>
         )}
       </Card>
@@ -85,6 +91,7 @@ export function MarketHeroCard({ filter }: { filter: RankingFilter }): ReactElem
 const styles = StyleSheet.create({
   target: { marginBottom: 10 },
   card: { gap: 2, paddingVertical: 9 },
+  halfLine: { width: "48%" },
   titleLine: { gap: 2 },
   figures: { flexWrap: "wrap", columnGap: 6 },
 });

@@ -2,7 +2,7 @@ import { type Market, type MarketOverview, type MarketQuery, MARKETS, sumMarketT
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { ColumnText, NumberText } from "@/components/AppText";
+import { AppText, ColumnText, NumberText } from "@/components/AppText";
 import { Card, CardHeader } from "@/components/Card";
 import { Bars } from "@/components/charts/Bars";
 import { MissingDataNotice } from "@/components/MissingDataNotice";
@@ -10,6 +10,7 @@ import { Touchable } from "@/components/Touchable";
 import { layout } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
 import { useAmountFormat } from "@/hooks/useAmountFormat";
+import { useMissingReports } from "@/hooks/useMissingReports";
 import { getSignColor } from "@/utils/signColor";
 import { MarketChart } from "./MarketChart";
 
@@ -22,6 +23,9 @@ export function NetAmountCard({ overview, query }: { overview: MarketOverview; q
   const { dates, totals, markets } = overview;
   const amounts = dates.map((date) => sumMarketTotals(totals, chartedMarket, query.group, [date]));
   const bars = amounts.map((value) => ({ value, color: getSignColor(value) }));
+  const inputs = { kinds: ["marketTotals"], dayCount: Math.max(query.period, dates.length), date: query.date } as const;
+  const hasMissingReport = useMissingReports(inputs).length > 0;
+  const isTotalUnknown = MARKETS.some((market) => markets[market].netAmounts.ALL === null);
 
   function renderTotal(market: Market): ReactElement {
     const amount = markets[market].netAmounts[query.group];
@@ -49,12 +53,17 @@ export function NetAmountCard({ overview, query }: { overview: MarketOverview; q
           renderPlot={(size) => <Bars bars={bars} {...size} />}
         />
       )}
-      <MissingDataNotice kinds={["marketTotals"]} dayCount={Math.max(query.period, dates.length)} date={query.date} />
+      <MissingDataNotice {...inputs} />
+      {isTotalUnknown && !hasMissingReport && (
+        <AppText variant="caption" color="warningText">
+          {t("market.periodNotStored")}
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 4, paddingTop: 4, paddingBottom: 10 },
-  total: { gap: 4, paddingVertical: 2, borderBottomWidth: 2 },
+  total: { gap: 4, marginLeft: 2, paddingVertical: 2, borderBottomWidth: 2 },
 });
