@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { listRowCodes, test } from "./support/appTest";
+import { dragWithTouch, listRowCodes, test } from "./support/appTest";
 
 async function listFirstCodes(page) {
   return (await listRowCodes(page)).slice(0, 3);
@@ -32,4 +32,15 @@ test("after one sync, screens never seen before work without the API", async ({ 
   await page.getByRole("button", { name: stock.name }).tap();
   expect(await page.getByTestId("score").textContent()).toBe(String(stock.score));
   await expect.poll(isBannerVisible).toBe(true);
+});
+
+test("scrolling pins the current choice, and a tap on it returns to the controls", async ({ page }) => {
+  await page.goto("/lending");
+  const pinnedChoice = page.getByRole("button", { name: "Outstanding shares · High to low" });
+
+  await dragWithTouch(page.getByTestId(/^stock-row-/).nth(6), { deltaY: -400 });
+  await pinnedChoice.waitFor();
+  await pinnedChoice.click();
+
+  await expect.poll(() => pinnedChoice.count()).toBe(0);
 });

@@ -12,7 +12,7 @@ export function formatMonthDay(date: string | null): string {
 }
 
 /** 2026/12 */
-export function formatYearMonth(date: string): string {
+export function formatMonth(date: string): string {
   return formatDate(date.slice(0, 7));
 }
 

@@ -4,7 +4,6 @@ const MAX_BAR_WIDTH = 20;
 interface DayScale {
   barWidth: number;
   getCenter: (index: number) => number;
-  getIndex: (x: number) => number;
 }
 
 /** Divides `width` into one equal slot per day. */
@@ -13,6 +12,5 @@ export function createDayScale(dayCount: number, width: number): DayScale {
   return {
     barWidth: Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH),
     getCenter: (index) => (index + 0.5) * slotWidth,
-    getIndex: (x) => Math.floor(x / slotWidth),
   };
 }

@@ -9,7 +9,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { layout } from "@/constants/layout";
 import { useShownPublication } from "@/hooks/useSync";
 import { listMonthEndDates } from "@/utils/dividendTimeline";
-import { formatYearMonth } from "@/utils/formatDate";
+import { formatMonth } from "@/utils/formatDate";
 import { type DividendFilter, type FilterProps, SCHEDULE_RANGES } from "@/utils/listFilters";
 
 interface TimelineFilterBarProps extends FilterProps<DividendFilter> {
@@ -51,7 +51,7 @@ export function TimelineFilterBar({
             values={[undefined, ...listMonthEndDates(dataDate)]}
             selected={endDate}
             isActive={endDate !== undefined}
-            getLabel={(date) => formatYearMonth(date ?? dataDate)}
+            getLabel={(date) => formatMonth(date ?? dataDate)}
             onSelect={onSelectEndDate}
           />
         )}
