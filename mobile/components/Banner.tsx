@@ -10,15 +10,22 @@ interface BannerProps {
   icon: IconName;
   message: string;
   action?: { label: string; onPress: () => void; isDisabled?: boolean };
+  /** Without the surface, for a state that is part of every evening. */
+  isPlain?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ icon, message, action, style }: BannerProps): ReactElement {
+export function Banner({ icon, message, action, isPlain, style }: BannerProps): ReactElement {
   const colors = useColors();
   return (
-    <View style={[layout.row, styles.banner, { backgroundColor: colors.warningSurface }, style]}>
+    <View style={[layout.row, !isPlain && [styles.surface, { backgroundColor: colors.warningSurface }], style]}>
       <Icon name={icon} size={18} color="warningText" />
-      <AppText aria-live="polite" variant="caption" color="warningText" style={styles.message}>
+      <AppText
+        aria-live="polite"
+        variant="caption"
+        color="warningText"
+        style={[layout.fill, !isPlain && styles.message]}
+      >
         {message}
       </AppText>
       {action && (
@@ -33,7 +40,7 @@ export function Banner({ icon, message, action, style }: BannerProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: 12, borderRadius: RADIUS.segmentedControl },
-  message: { flex: 1, paddingVertical: 10 },
+  surface: { paddingHorizontal: 12, borderRadius: RADIUS.segmentedControl },
+  message: { paddingVertical: 10 },
   action: { alignItems: "flex-end" },
 });

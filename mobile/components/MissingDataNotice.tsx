@@ -17,8 +17,14 @@ export function MissingDataNotice({ effect, style, ...filter }: MissingDataNotic
   const reports = useMissingReports(filter);
   if (reports.length === 0) return null;
 
+  const isLate = reports.every(({ status }) => status === "LATE");
   const sentences = [describeMissingReports(t, reports), effect ?? t("missingData.effect")];
   return (
-    <Banner icon="alert-circle-outline" message={sentences.join(t("missingData.sentenceSeparator"))} style={style} />
+    <Banner
+      icon={isLate ? "time-outline" : "alert-circle-outline"}
+      message={sentences.join(t("missingData.sentenceSeparator"))}
+      isPlain={isLate}
+      style={style}
+    />
   );
 }

@@ -38,6 +38,11 @@ test.each([
   ["many days", [{ dates: RECENT_DATES }], "缺少上市借券賣出（至 12/09 共 5 日）。"],
   ["a report that is not daily", [{ kind: "dividends", dates: RECENT_DATES }], "缺少上市股利公告。"],
   [
+    "reports of one day",
+    [{ kind: "dividends" }, {}, { kind: "margins" }],
+    "缺少上市借券賣出、上市融資融券（12/08）、上市股利公告。",
+  ],
+  [
     "a missing and a late report",
     [{}, { kind: "margins", market: "OTC", status: "LATE", dates: ["2026-12-09"] }],
     "缺少上市借券賣出（12/08）。上櫃融資融券（12/09）尚未公布。",

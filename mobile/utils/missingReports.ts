@@ -59,29 +59,38 @@ export function getDatasetName(t: TFunction, kind: string): string {
   return t(`datasets.${findKnownKind(kind) ?? "other"}`);
 }
 
-function describeDates(t: TFunction, dates: readonly string[]): string {
+/** Empty for a missing report that is not daily, whose gap is not a matter of single days. */
+function describeGapDates(t: TFunction, { kind, status, dates }: MissingReport): string {
+  const knownKind = findKnownKind(kind);
+  if (status === "MISSING" && !(knownKind && isDailyKind(knownKind))) return "";
   if (dates.length <= MAX_LISTED_DATE_COUNT) return dates.map(formatMonthDay).join(t("missingData.listSeparator"));
   return t("missingData.manyDates", { dayCount: dates.length, date: formatMonthDay(dates.at(-1) ?? null) });
 }
 
-/** Names the market unless `reports` has the same gap for the other one. Only a daily report has dates of its own. */
-function describeReport(t: TFunction, report: MissingReport, reports: readonly MissingReport[]): string {
-  const { kind, market, dates } = report;
-  const coversBothMarkets = reports.some(
-    (other) => other.market !== market && other.kind === kind && other.dates.join() === dates.join(),
-  );
-  const dataset = getDatasetName(t, kind);
-  const name = coversBothMarkets ? dataset : t(`missingData.markets.${market}`, { dataset });
-  const knownKind = findKnownKind(kind);
-  return knownKind && isDailyKind(knownKind) ? t("missingData.dated", { name, dates: describeDates(t, dates) }) : name;
+/** Each data set once, with its market when only one lacks it. */
+function joinReportNames(t: TFunction, reports: readonly MissingReport[]): string {
+  const names = reports.map(({ kind, market }) => {
+    const dataset = getDatasetName(t, kind);
+    const coversBothMarkets = reports.some((other) => other.kind === kind && other.market !== market);
+    return coversBothMarkets ? dataset : t(`missingData.markets.${market}`, { dataset });
+  });
+  return [...new Set(names)].join(t("missingData.listSeparator"));
+}
+
+/** Reports of the same dates share them. Undated ones come last, so that no date appears to be theirs. */
+function joinReports(t: TFunction, reports: readonly MissingReport[]): string {
+  return [...groupBy(reports, (report) => describeGapDates(t, report))]
+    .sort(([leftDates], [rightDates]) => Number(leftDates === "") - Number(rightDates === ""))
+    .map(([dates, datedReports]) => {
+      const name = joinReportNames(t, datedReports);
+      return dates === "" ? name : t("missingData.dated", { name, dates });
+    })
+    .join(t("missingData.listSeparator"));
 }
 
 /** One sentence for the missing reports and one for the late ones. Empty without reports. */
 export function describeMissingReports(t: TFunction, reports: readonly MissingReport[]): string {
   return [...groupBy(reports, ({ status }) => status)]
-    .map(([status, statusReports]) => {
-      const names = new Set(statusReports.map((report) => describeReport(t, report, statusReports)));
-      return t(`missingData.statuses.${status}`, { reports: [...names].join(t("missingData.listSeparator")) });
-    })
+    .map(([status, statusReports]) => t(`missingData.statuses.${status}`, { reports: joinReports(t, statusReports) }))
     .join(t("missingData.sentenceSeparator"));
 }
