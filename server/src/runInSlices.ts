@@ -1,8 +1,22 @@
+import { performance } from "node:perf_hooks";
 import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import type { Computation } from "@lotwise/core";
 
-/** Short, because Node accepts one new connection per event loop iteration. */
-const SLICE_DURATION_MS = 2;
+const SLICE_DURATION_MS = 5;
+const MAX_YIELD_DURATION_MS = 20;
+
+/**
+ * Resolves after an event loop iteration without I/O events. A single iteration would not do: Node accepts one
+ * connection in each, so a burst of connections would wait for as many slices of work.
+ */
+export async function yieldToRequests(): Promise<void> {
+  const endTime = performance.now() + MAX_YIELD_DURATION_MS;
+  let eventCount: number;
+  do {
+    eventCount = performance.nodeTiming.uvMetricsInfo.events;
+    await yieldToEventLoop();
+  } while (performance.nodeTiming.uvMetricsInfo.events > eventCount && performance.now() < endTime);
+}
 
 /** Runs `computation` while the server keeps answering requests. Rejects once `signal` is aborted. */
 export async function runInSlices<Result>(computation: Computation<Result>, signal?: AbortSignal): Promise<Result> {
@@ -13,6 +27,6 @@ export async function runInSlices<Result>(computation: Computation<Result>, sign
       const step = computation.next();
       if (step.done) return step.value;
     } while (performance.now() < sliceEndTime);
-    await yieldToEventLoop();
+    await yieldToRequests();
   }
 }

@@ -1,7 +1,7 @@
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { normalizeIP } from "@fastify/rate-limit";
 import type { FastifyReply } from "fastify";
 import PQueue from "p-queue";
+import { yieldToRequests } from "../runInSlices";
 import { HttpError } from "./errors";
 
 const RETRY_AFTER_SECONDS = 2;
@@ -59,7 +59,7 @@ export class RequestQueue {
     try {
       const startTask = async (): Promise<Result> => {
         // Requests that need no queue are answered between two tasks.
-        await yieldToEventLoop();
+        await yieldToRequests();
         signal.throwIfAborted();
         return task(signal);
       };

@@ -1,14 +1,13 @@
 import {
-  buildSnapshot,
   buildTradableMarket,
   getPreviousDataDate,
   type PublishedSnapshot,
-  publishedSnapshotSchema,
   type ScoredHistory,
   type Snapshot,
   SNAPSHOT_SCHEMA_VERSION,
   type TradableMarket,
 } from "@lotwise/core";
+import { buildValidatedSnapshot } from "../buildValidatedSnapshot";
 import type { Publication } from "../database/publication";
 import { runInSlices } from "../runInSlices";
 import { type EncodedJson, encodeJson } from "./encodedJson";
@@ -26,26 +25,21 @@ export interface LoadedPublication extends PublicationHeader {
   encodedSnapshots: ReadonlyMap<string, EncodedJson>;
 }
 
-/** Phones do not check a snapshot's cells, so the server checks each snapshot that it serves. */
-function validateSnapshot(snapshot: unknown): PublishedSnapshot {
-  return publishedSnapshotSchema.parse(snapshot);
-}
-
 /** `date` is a day of `history` before its last. */
 export async function buildPastSnapshot(
   { publicationId, history }: Pick<LoadedPublication, "publicationId" | "history">,
   date: string,
   signal?: AbortSignal,
 ): Promise<PublishedSnapshot> {
-  const snapshot = await runInSlices(buildSnapshot(history, history.dates.indexOf(date)), signal);
-  return validateSnapshot({ schemaVersion: SNAPSHOT_SCHEMA_VERSION, publicationId, edition: "FINAL", ...snapshot });
+  const snapshot = await runInSlices(buildValidatedSnapshot(history, history.dates.indexOf(date)), signal);
+  return { schemaVersion: SNAPSHOT_SCHEMA_VERSION, publicationId, edition: "FINAL", ...snapshot };
 }
 
 export async function preparePublication(
   { publicationId, publishedAt, edition, snapshotJson }: PublicationHeader & { snapshotJson: string },
   history: ScoredHistory,
 ): Promise<LoadedPublication> {
-  const snapshot = validateSnapshot(JSON.parse(snapshotJson));
+  const snapshot = JSON.parse(snapshotJson) as Snapshot;
   const previousDate = getPreviousDataDate(snapshot);
   const previousSnapshot = previousDate ? await buildPastSnapshot({ publicationId, history }, previousDate) : null;
   const tradableMarket = await runInSlices(buildTradableMarket(history));
