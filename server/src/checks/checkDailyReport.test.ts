@@ -23,20 +23,20 @@ describe("a first edition", () => {
   test.each(SECURITY_KINDS)("of %s with half of its rows is refused", async (kind) => {
     const verdict = await checkReport(truncateRows(buildReport(kind, WEDNESDAY), 50), buildEarlierReports(kind));
 
-    expect(verdict.reason).toMatch(/^50 of (100 rows of 2026-12-08|50 rows of the most traded stocks) are missing$/);
+    expect(verdict.reason).toMatch(/, 50 of (100 rows|50 rows of the most traded stocks) are missing$/);
   });
 
   test.each([
-    ["quotes", "quotes of 2026-12-08: 100 of 100 rows have a discontinuous close"],
-    ["flows", "quotes of 2026-12-09: 100 of 100 rows have flows above their volume"],
-    ["margins", "margins of 2026-12-08: 100 of 100 rows have a discontinuous margin balance"],
-    ["shortSales", "shortSales of 2026-12-08: 100 of 100 rows have a discontinuous short-sale balance"],
-    ["borrowings", "borrowings of 2026-12-08: 100 of 100 rows have a discontinuous borrowing balance"],
-    ["holdings", "holdings of 2026-12-08: 100 of 100 rows differ in foreign holding by over 0.5 points"],
-    ["dayTrades", "quotes of 2026-12-09: 100 of 100 rows have day trades above their volume"],
+    ["quotes", "quotes of 2026-12-08, 100 of 100 rows have a discontinuous close"],
+    ["flows", "quotes of 2026-12-09, 100 of 100 rows have flows above their volume"],
+    ["margins", "margins of 2026-12-08, 100 of 100 rows have a discontinuous margin balance"],
+    ["shortSales", "shortSales of 2026-12-08, 100 of 100 rows have a discontinuous short-sale balance"],
+    ["borrowings", "borrowings of 2026-12-08, 100 of 100 rows have a discontinuous borrowing balance"],
+    ["holdings", "holdings of 2026-12-08, 100 of 100 rows differ in foreign holding by over 0.5 points"],
+    ["dayTrades", "quotes of 2026-12-09, 100 of 100 rows have day trades above their volume"],
     [
       "valuations",
-      "valuations of 2026-12-08: 100 of 100 rows have a price-earnings ratio that does not follow their price",
+      "valuations of 2026-12-08, 100 of 100 rows have a price-earnings ratio that does not follow their price",
     ],
   ])("of %s with another day's rows is refused", async (kind, conflict) => {
     const verdict = await checkReport(
@@ -44,7 +44,7 @@ describe("a first edition", () => {
       buildEarlierReports(kind),
     );
 
-    expect(verdict).toEqual({ isAccepted: false, reason: `conflicts with the ${conflict}` });
+    expect(verdict).toEqual({ isAccepted: false, reason: `against the ${conflict}`, disproved: [] });
   });
 
   test.each(DAILY_REPORT_KINDS)("of %s that repeats the previous day is refused", async (kind) => {
@@ -145,16 +145,33 @@ describe("a wrong report that was stored first", () => {
     const stored = [TUESDAY, WEDNESDAY].map((date) => truncateRows(buildReport("quotes", date), 50));
 
     expect((await checkReport(buildReport("flows", WEDNESDAY), stored)).disproved).toEqual([
-      { kind: "quotes", market: "LISTED", date: "2026-12-09", reason: "50 of 100 rows of the day's flows are missing" },
+      {
+        kind: "quotes",
+        market: "LISTED",
+        date: "2026-12-09",
+        reason: "against the flows of 2026-12-09, 50 of 100 rows are missing",
+      },
     ]);
   });
 
-  test("is disproved by the day whose rows it repeats", async () => {
-    const stored = [copyRowsFrom(buildReport("marketTotals", WEDNESDAY), TUESDAY)];
+  test("is disproved by the confirmed day whose rows it repeats", async () => {
+    const stored = [buildReport("margins", MONDAY), copyRowsFrom(buildReport("margins", WEDNESDAY), TUESDAY)];
 
-    expect((await checkReport(buildReport("marketTotals", TUESDAY), stored)).disproved).toMatchObject([
-      { date: "2026-12-09" },
-    ]);
+    expect(await checkReport(buildReport("margins", TUESDAY), stored)).toMatchObject({
+      isAccepted: true,
+      disproved: [{ date: "2026-12-09" }],
+    });
+  });
+
+  test("is disproved by a refused day with the same wrong rows", async () => {
+    const [tuesday, wednesday] = [TUESDAY, WEDNESDAY].map((date) =>
+      copyRowsFrom(buildReport("margins", date), DISTANT_DAY),
+    );
+
+    expect(await checkReport(tuesday, [wednesday])).toMatchObject({
+      isAccepted: false,
+      disproved: [{ date: "2026-12-09" }],
+    });
   });
 });
 

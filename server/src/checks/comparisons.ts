@@ -8,7 +8,7 @@ import {
   loadReports,
   type StoredReports,
 } from "./dailyReport";
-import { areRowsEqual, describeViolations, getRowKey, indexRows, testSharedRows } from "./rows";
+import { areRowsEqual, describeViolations, getRowKey, indexRows, MIN_EVIDENCE_ROW_COUNT, testSharedRows } from "./rows";
 import { RULES, type ViolationLimit } from "./rules";
 
 const REPETITION_LIMIT = { description: "are identical", maxViolationRatio: 0.9 };
@@ -16,7 +16,7 @@ const REPETITION_LIMIT = { description: "are identical", maxViolationRatio: 0.9 
 export interface Comparison {
   other: DailyReport;
   type: "CONTINUITY" | "REPETITION" | "VOLUME";
-  /** NaN when the rule applies to no row. */
+  /** NaN when the rule applies to too few rows. */
   violationRatio: number;
   /** Null when the reports agree. */
   conflict: string | null;
@@ -24,7 +24,8 @@ export interface Comparison {
 type RuleResult = Omit<Comparison, "other">;
 
 function summarizeOutcomes(type: RuleResult["type"], outcomes: readonly boolean[], limit: ViolationLimit): RuleResult {
-  const violationRatio = outcomes.filter(Boolean).length / outcomes.length;
+  const violationRatio =
+    outcomes.length < MIN_EVIDENCE_ROW_COUNT ? NaN : outcomes.filter(Boolean).length / outcomes.length;
   return { type, violationRatio, conflict: describeViolations(outcomes, limit) };
 }
 

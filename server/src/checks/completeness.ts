@@ -2,21 +2,24 @@
 import { type DailyKind, getDataset, getSecurityType } from "@lotwise/core";
 import { type DailyReport, isQuoteReport, listMarkets } from "./dailyReport";
 import { areRowsEqual, describeViolations, testMissingRows, testSharedRows } from "./rows";
-import { RULES } from "./rules";
+import { RULES, type ViolationLimit } from "./rules";
 
-/** The share of the expected securities that a report may lack, by where the expectation comes from. */
-const MAX_MISSING_RATIOS = { earlierEdition: 0.02, adjacentDay: 0.1, activeStocks: 0.25, otherReport: 0.3 };
+/** By the origin of the expected securities. */
+const LIMITS = {
+  earlierEdition: { description: "of the stored edition are missing", maxViolationRatio: 0.02 },
+  adjacentDay: { description: "are missing", maxViolationRatio: 0.1 },
+  activeStocks: { description: "of the most traded stocks are missing", maxViolationRatio: 0.25 },
+  sameDayReport: { description: "are missing", maxViolationRatio: 0.3 },
+};
 /** A revision changes a few dozen rows. */
 const MIN_UNREVISED_ROW_RATIO = 0.7;
 
 function describeMissingRows(
   report: DailyReport,
   expectedRows: DailyReport["records"],
-  origin: string,
-  maxViolationRatio: number,
+  limit: ViolationLimit,
 ): string | null {
-  const description = `of ${origin} are missing`;
-  return describeViolations(testMissingRows(report.records, expectedRows), { description, maxViolationRatio });
+  return describeViolations(testMissingRows(report.records, expectedRows), limit);
 }
 
 export function findMissingFigures<Kind extends DailyKind>(report: DailyReport<Kind>): string | null {
@@ -33,7 +36,7 @@ export function findMissingFigures<Kind extends DailyKind>(report: DailyReport<K
 export function findRowsMissingFromEdition(report: DailyReport, earlierEdition: DailyReport): string | null {
   const equalities = testSharedRows(report.records, earlierEdition.records, areRowsEqual);
   if (equalities.filter(Boolean).length < MIN_UNREVISED_ROW_RATIO * report.records.length) return null;
-  return describeMissingRows(report, earlierEdition.records, "the stored edition", MAX_MISSING_RATIOS.earlierEdition);
+  return describeMissingRows(report, earlierEdition.records, LIMITS.earlierEdition);
 }
 
 /** The more traded half of the stocks. Some reports have no ETFs, and some omit thinly traded stocks. */
@@ -51,17 +54,9 @@ export function findMissingRows(report: DailyReport, other: DailyReport): string
   if (!hasSecurityRows(report) || !hasSecurityRows(other)) return null;
   if (other.kind === report.kind) {
     // A flow report lists only the securities that institutions traded, which can be a quarter fewer in a day.
-    if (report.kind === "flows") return null;
-    return describeMissingRows(report, other.records, other.date, MAX_MISSING_RATIOS.adjacentDay);
+    return report.kind === "flows" ? null : describeMissingRows(report, other.records, LIMITS.adjacentDay);
   }
-  if (isQuoteReport(other)) {
-    return describeMissingRows(
-      report,
-      selectActiveStocks(other),
-      "the most traded stocks",
-      MAX_MISSING_RATIOS.activeStocks,
-    );
-  }
+  if (isQuoteReport(other)) return describeMissingRows(report, selectActiveStocks(other), LIMITS.activeStocks);
   const marketRows = other.records.filter(({ market }) => market === report.market);
-  return describeMissingRows(report, marketRows, `the day's ${other.kind}`, MAX_MISSING_RATIOS.otherReport);
+  return describeMissingRows(report, marketRows, LIMITS.sameDayReport);
 }

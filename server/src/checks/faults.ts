@@ -4,49 +4,49 @@ import { compareWithStoredReports, type Comparison, getConfirmationError } from 
 import { findMissingRows } from "./completeness";
 import type { DailyReport, StoredReports } from "./dailyReport";
 
-interface Fault {
-  report: DailyReport;
-  reason: string;
+type WrongSide = "RECEIVED" | "STORED" | "BOTH";
+
+/** A disagreement between the received report and a stored one. */
+export interface Fault {
+  storedReport: DailyReport;
+  wrongSide: WrongSide;
+  description: string;
 }
 
-interface RatedReport {
-  report: DailyReport;
-  confirmationError: number;
-}
-
-function selectWrongReport(type: Comparison["type"], received: RatedReport, stored: RatedReport): DailyReport | null {
-  const areBothConfirmed = Number.isFinite(received.confirmationError) && Number.isFinite(stored.confirmationError);
+function selectWrongSide(type: Comparison["type"], receivedError: number, storedError: number): WrongSide | null {
+  const isReceivedConfirmed = Number.isFinite(receivedError);
+  const isStoredConfirmed = Number.isFinite(storedError);
+  // Identical rows may be those of a third day.
+  if (!isReceivedConfirmed && !isStoredConfirmed) return type === "REPETITION" ? "BOTH" : "STORED";
   // Each day continues its other neighbor, so the discontinuity between them is real, such as a mass correction.
-  if (type === "CONTINUITY" && areBothConfirmed) return null;
-  if (received.confirmationError > stored.confirmationError) return received.report;
-  if (received.confirmationError < stored.confirmationError) return stored.report;
-  const isStaleCopy = type === "REPETITION" && received.report.date > stored.report.date;
-  return isStaleCopy ? received.report : stored.report;
+  if (isReceivedConfirmed && isStoredConfirmed && type === "CONTINUITY") return null;
+  return receivedError < storedError ? "STORED" : "RECEIVED";
 }
 
-async function findFault(received: RatedReport, comparison: Comparison, stored: StoredReports): Promise<Fault | null> {
-  const { report } = received;
-  const { other, type } = comparison;
-  const ownOmission = findMissingRows(report, other);
-  const otherOmission = findMissingRows(other, report);
-  // When each lacks securities of the other, neither is a part of the other.
-  const conflict = comparison.conflict ?? (otherOmission && ownOmission);
-  if (!conflict) {
-    if (ownOmission) return { report, reason: ownOmission };
-    return otherOmission ? { report: other, reason: otherOmission } : null;
-  }
+async function findFault(
+  report: DailyReport,
+  confirmationError: number,
+  { other: storedReport, type, conflict }: Comparison,
+  stored: StoredReports,
+): Promise<Fault | null> {
+  const receivedOmission = findMissingRows(report, storedReport);
+  const storedOmission = findMissingRows(storedReport, report);
+  const description = conflict ?? receivedOmission ?? storedOmission;
+  if (description === null) return null;
+  // A report that is only a part of the other is wrong, however well it is confirmed.
+  if (!conflict && !storedOmission) return { storedReport, wrongSide: "RECEIVED", description };
+  if (!conflict && !receivedOmission) return { storedReport, wrongSide: "STORED", description };
 
-  const confirmationError = getConfirmationError(other, await compareWithStoredReports(other, stored));
-  const wrongReport = selectWrongReport(type, received, { report: other, confirmationError });
-  if (!wrongReport) return null;
-  const { kind, date } = wrongReport === report ? other : report;
-  return { report: wrongReport, reason: `conflicts with the ${kind} of ${date}: ${conflict}` };
+  const storedError = getConfirmationError(storedReport, await compareWithStoredReports(storedReport, stored));
+  const wrongSide = selectWrongSide(type, confirmationError, storedError);
+  return wrongSide && { storedReport, wrongSide, description };
 }
 
-/** The faults of `report` and of the stored reports that it is related to. */
 export async function listFaults(report: DailyReport, stored: StoredReports): Promise<Fault[]> {
   const comparisons = await compareWithStoredReports(report, stored);
-  const received = { report, confirmationError: getConfirmationError(report, comparisons) };
-  const faults = await Promise.all(comparisons.map((comparison) => findFault(received, comparison, stored)));
+  const confirmationError = getConfirmationError(report, comparisons);
+  const faults = await Promise.all(
+    comparisons.map((comparison) => findFault(report, confirmationError, comparison, stored)),
+  );
   return faults.filter((fault) => fault !== null);
 }

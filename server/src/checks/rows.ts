@@ -2,7 +2,7 @@ import type { DailyKind, RecordOf } from "@lotwise/core";
 import type { ViolationLimit } from "./rules";
 
 /** Fewer securities prove nothing, whatever share of a small table they are. */
-const MIN_VIOLATION_COUNT = 3;
+export const MIN_EVIDENCE_ROW_COUNT = 3;
 
 type DailyRow = RecordOf<DailyKind>;
 
@@ -41,6 +41,7 @@ export function areRowsEqual(row: Record<string, unknown>, otherRow: Record<stri
 /** Null when the violations among `outcomes` are within `limit`. */
 export function describeViolations(outcomes: readonly boolean[], limit: ViolationLimit): string | null {
   const violationCount = outcomes.filter(Boolean).length;
-  if (violationCount < MIN_VIOLATION_COUNT || violationCount <= limit.maxViolationRatio * outcomes.length) return null;
+  if (violationCount < MIN_EVIDENCE_ROW_COUNT || violationCount <= limit.maxViolationRatio * outcomes.length)
+    return null;
   return `${violationCount} of ${outcomes.length} rows ${limit.description}`;
 }

@@ -70,7 +70,7 @@ export const RULES: { [Kind in DailyKind]: DatasetRules<RecordOf<Kind>> } = {
       description: "have a discontinuous margin balance",
       isViolated: (row, previous) =>
         isBalanceDiscontinuous(row.marginBalance, row.marginChange, previous.marginBalance),
-      maxViolationRatio: 0.8,
+      maxViolationRatio: 0.85,
     },
   },
   shortSales: {
