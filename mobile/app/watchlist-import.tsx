@@ -21,7 +21,8 @@ export default function WatchlistImportScreen(): ReactElement {
       <StackScreen
         title={group ? t("stockImport.groupTitle", { name: group.name }) : t("stockImport.title")}
         actions={
-          preview && <ImportAction preview={preview} group={group} onAdded={() => router.dismissTo("/watchlist")} />
+          preview &&
+          text !== "" && <ImportAction preview={preview} group={group} onAdded={() => router.dismissTo("/watchlist")} />
         }
       >
         <ImportPreviewList preview={preview} header={<ImportInput onChangeText={setText} />} onSelect={selectStock} />

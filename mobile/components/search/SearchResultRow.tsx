@@ -1,10 +1,8 @@
 import type { SearchRow } from "@lotwise/core";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 import { PriceColumn } from "@/components/NumberColumn";
 import { StockListRow } from "@/components/StockListRow";
 import { WatchStar } from "@/components/WatchStar";
-import { layout } from "@/constants/layout";
 import { useWatchlistActions } from "@/hooks/useWatchlist";
 import type { WatchGroup } from "@/services/watchlist";
 
@@ -20,13 +18,12 @@ interface SearchResultRowProps {
 export function SearchResultRow({ row, dataDate, isAdding, group }: SearchResultRowProps): ReactElement {
   const { addStocks } = useWatchlistActions(group);
   return (
-    <View style={layout.row}>
-      <View style={layout.fill}>
-        <StockListRow stock={row} onPress={isAdding ? () => void addStocks([row]) : undefined}>
-          <PriceColumn stock={row} dataDate={dataDate} />
-        </StockListRow>
-      </View>
-      <WatchStar code={row.code} name={row.name} isAddOnly={isAdding} group={group} />
-    </View>
+    <StockListRow
+      stock={row}
+      onPress={isAdding ? () => void addStocks([row]) : undefined}
+      accessory={<WatchStar code={row.code} name={row.name} isFilled={false} isAddOnly={isAdding} group={group} />}
+    >
+      <PriceColumn stock={row} dataDate={dataDate} />
+    </StockListRow>
   );
 }

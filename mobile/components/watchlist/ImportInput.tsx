@@ -59,24 +59,25 @@ export function ImportInput({ onChangeText }: { onChangeText: (text: string) => 
         style={styles.field}
       />
       {errorMessage !== null && <FieldError message={errorMessage} />}
-      {text === "" ? (
-        <View style={layout.row}>
-          <Button
-            variant="tinted"
-            icon="clipboard-outline"
-            label={t("stockImport.paste")}
-            onPress={() => loadText(pasteText)}
-            style={layout.fill}
-          />
-          <Button
-            variant="tinted"
-            icon="document-outline"
-            label={t("stockImport.pickFile")}
-            onPress={() => loadText(readFile)}
-            style={layout.fill}
-          />
-        </View>
-      ) : (
+      <View style={layout.row}>
+        <Button
+          variant="tinted"
+          icon="clipboard-outline"
+          label={t("stockImport.paste")}
+          isDisabled={text !== ""}
+          onPress={() => loadText(pasteText)}
+          style={layout.fill}
+        />
+        <Button
+          variant="tinted"
+          icon="document-outline"
+          label={t("stockImport.pickFile")}
+          isDisabled={text !== ""}
+          onPress={() => loadText(readFile)}
+          style={layout.fill}
+        />
+      </View>
+      {text !== "" && (
         <Button
           isCompact
           variant="text"
@@ -93,6 +94,6 @@ export function ImportInput({ onChangeText }: { onChangeText: (text: string) => 
 const styles = StyleSheet.create({
   input: { gap: 8, paddingTop: 14 },
   field: { height: 120, paddingVertical: 10, textAlignVertical: "top" },
-  // Beside the label, where the second half of a double tap on Paste cannot reach it.
+  // Opposite the field's label.
   clear: { position: "absolute", top: 0, right: -10 },
 });

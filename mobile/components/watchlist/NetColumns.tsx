@@ -1,18 +1,30 @@
-import type { PropsWithChildren, ReactElement } from "react";
+import { type Institution, INSTITUTIONS } from "@lotwise/core";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useColumnScale, useContentWidth } from "@/hooks/useLayout";
 
-export const NET_COLUMN_WIDTH = 50;
+const NET_COLUMN_WIDTH = 50;
 /** The name, the price and three nets, at the default font size. */
 const MIN_SINGLE_LINE_WIDTH = 315;
 
-/** The three groups' columns, in a wrapping row. With a large font they take a line of their own. */
-export function NetColumns({ children }: PropsWithChildren): ReactElement {
-  const availableWidth = useContentWidth() / useColumnScale();
-  return <View style={[styles.columns, availableWidth < MIN_SINGLE_LINE_WIDTH && styles.ownLine]}>{children}</View>;
+/** False with a large font or a narrow screen, where the nets take a line of their own. */
+export function useNetsFitInline(): boolean {
+  return useContentWidth() / useColumnScale() >= MIN_SINGLE_LINE_WIDTH;
+}
+
+export function NetColumns({ renderCell }: { renderCell: (group: Institution) => ReactElement }): ReactElement {
+  const minWidth = NET_COLUMN_WIDTH * useColumnScale();
+  return (
+    <View style={styles.columns}>
+      {INSTITUTIONS.map((group) => (
+        <View key={group} style={{ minWidth }}>
+          {renderCell(group)}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   columns: { flexDirection: "row", justifyContent: "flex-end", gap: 4 },
-  ownLine: { width: "100%" },
 });

@@ -28,14 +28,16 @@ interface LineProps extends PropsWithChildren {
 
 function Line({ symbol, subject, onPress, children }: LineProps): ReactElement {
   return (
-    <Touchable testID="summary-line" onPress={onPress} style={[layout.row, styles.line]}>
-      <View style={styles.symbol}>
-        {typeof symbol === "string" ? <Icon name={symbol} size={17} color="heroSecondaryText" /> : symbol}
+    <Touchable testID="summary-line" onPress={onPress}>
+      <View style={styles.line}>
+        <View style={styles.symbol}>
+          {typeof symbol === "string" ? <Icon name={symbol} size={17} color="heroSecondaryText" /> : symbol}
+        </View>
+        <AppText color="heroText" style={layout.fill}>
+          <AppText variant="row" color="heroText">{`${subject}\u2002`}</AppText>
+          {children}
+        </AppText>
       </View>
-      <AppText color="heroText" style={layout.fill}>
-        <AppText variant="row" color="heroText">{`${subject}\u2002`}</AppText>
-        {children}
-      </AppText>
     </Touchable>
   );
 }
@@ -118,6 +120,6 @@ export function ScreenLine({ screen, codes }: { screen: SavedScreen; codes: read
 }
 
 const styles = StyleSheet.create({
-  line: { paddingVertical: 4 },
-  symbol: { minWidth: 20, alignItems: "center" },
+  line: { flexDirection: "row", gap: 8, paddingVertical: 4 },
+  symbol: { minWidth: 20, paddingTop: 1, alignItems: "center" },
 });

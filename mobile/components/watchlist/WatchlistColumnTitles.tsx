@@ -1,4 +1,3 @@
-import { INSTITUTIONS } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -12,7 +11,7 @@ import { useSheet } from "@/contexts/sheet-context";
 import { useColors } from "@/contexts/theme-context";
 import { useColumnScale } from "@/hooks/useLayout";
 import { getNextSort, WATCH_SORT_KEYS, type WatchSort, type WatchSortKey } from "@/utils/watchlistSort";
-import { NET_COLUMN_WIDTH, NetColumns } from "./NetColumns";
+import { NetColumns, useNetsFitInline } from "./NetColumns";
 
 const DIRECTION_SYMBOLS = { DESC: "↓", ASC: "↑" };
 
@@ -21,21 +20,14 @@ interface SortProps {
   onChange: (sort: WatchSort) => void;
 }
 
-function SortableTitle({
-  sortKey,
-  width,
-  sort,
-  onChange,
-}: SortProps & { sortKey: WatchSortKey; width: number }): ReactElement {
+function SortableTitle({ sortKey, sort, onChange }: SortProps & { sortKey: WatchSortKey }): ReactElement {
   const { t } = useTranslation();
-  const scale = useColumnScale();
   const title = t(`watchlist.sortKeys.${sortKey}`);
   const isActive = sort.key === sortKey;
   return (
     <Touchable
       aria-label={t(isActive ? `watchlist.sorted.${sort.direction}` : "watchlist.sortBy", { title })}
       onPress={() => onChange(getNextSort(sort, sortKey))}
-      style={{ minWidth: width * scale }}
     >
       <NumberText variant="caption" color={isActive ? "primary" : undefined}>
         {isActive ? DIRECTION_SYMBOLS[sort.direction] + title : title}
@@ -50,6 +42,8 @@ export function WatchlistColumnTitles(props: SortProps): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const colors = useColors();
+  const scale = useColumnScale();
+  const netsFitInline = useNetsFitInline();
   const getLabel = (key: WatchSortKey): string =>
     t(`watchlist.sortKeys.${key}`) + (key === sort.key && key !== "custom" ? DIRECTION_SYMBOLS[sort.direction] : "");
   const sortOptions = (
@@ -60,26 +54,29 @@ export function WatchlistColumnTitles(props: SortProps): ReactElement {
       onSelect={(key) => onChange(getNextSort(sort, key))}
     />
   );
+  const netTitles = <NetColumns renderCell={(group) => <SortableTitle sortKey={group} {...props} />} />;
   return (
-    <View style={[layout.wrappingRow, styles.titles, { borderColor: colors.border }]}>
-      <InlineButton
-        variant="caption"
-        color="secondaryText"
-        label={t("watchlist.orderAndUnit", { order: getLabel(sort.key) })}
-        accessibilityHint={t("watchlist.sort")}
-        onPress={() => openSheet(t("watchlist.sort"), sortOptions)}
-        style={layout.fill}
-      />
-      <SortableTitle sortKey="close" width={PRICE_COLUMN_WIDTH} {...props} />
-      <NetColumns>
-        {INSTITUTIONS.map((group) => (
-          <SortableTitle key={group} sortKey={group} width={NET_COLUMN_WIDTH} {...props} />
-        ))}
-      </NetColumns>
+    <View style={[styles.titles, { borderColor: colors.border }]}>
+      <View style={styles.line}>
+        <InlineButton
+          variant="caption"
+          color="secondaryText"
+          label={t("watchlist.orderAndUnit", { order: getLabel(sort.key) })}
+          accessibilityHint={t("watchlist.sort")}
+          onPress={() => openSheet(t("watchlist.sort"), sortOptions)}
+          style={layout.fill}
+        />
+        <View style={{ minWidth: PRICE_COLUMN_WIDTH * scale }}>
+          <SortableTitle sortKey="close" {...props} />
+        </View>
+        {netsFitInline && netTitles}
+      </View>
+      {!netsFitInline && netTitles}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   titles: { borderBottomWidth: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: 6 },
 });

@@ -1,4 +1,4 @@
-import { getTradedNetShares, type Institution, INSTITUTIONS, type WatchRow } from "@lotwise/core";
+import { getTradedNetShares, type Institution, type WatchRow } from "@lotwise/core";
 import { impactAsync } from "expo-haptics";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,6 @@ import { PriceColumn } from "@/components/NumberColumn";
 import { StockListRow } from "@/components/StockListRow";
 import { useColors } from "@/contexts/theme-context";
 import { useShowToast } from "@/contexts/toast-context";
-import { useColumnScale } from "@/hooks/useLayout";
 import { useWatchlistActions } from "@/hooks/useWatchlist";
 import type { StockSequence } from "@/services/stockNavigation";
 import type { WatchGroup, WatchItem } from "@/services/watchlist";
@@ -19,14 +18,13 @@ import { formatDecimal, formatSignedLots } from "@/utils/formatNumber";
 import { FLAG_SYMBOLS } from "@/utils/markerText";
 import { getSignColor } from "@/utils/signColor";
 import { describeListing } from "@/utils/stockText";
-import { NET_COLUMN_WIDTH, NetColumns } from "./NetColumns";
+import { NetColumns, useNetsFitInline } from "./NetColumns";
 
 export const DRAG_DELAY_MS = 350;
 const DELETE_THRESHOLD = 110;
 
 function NetCell({ row, group }: { row: WatchRow | undefined; group: Institution }): ReactElement {
   const { t } = useTranslation();
-  const minWidth = NET_COLUMN_WIDTH * useColumnScale();
   const netShares = row ? getTradedNetShares(row, group) : null;
   const lots = formatSignedLots(netShares);
   return (
@@ -34,7 +32,6 @@ function NetCell({ row, group }: { row: WatchRow | undefined; group: Institution
       aria-label={`${t(`groups.${group}`)} ${t("units.lots", { value: lots })}`}
       variant="caption"
       color={getSignColor(netShares)}
-      style={{ minWidth }}
     >
       {lots}
     </NumberText>
@@ -68,6 +65,7 @@ export function WatchlistRow({
   const showToast = useShowToast();
   const dragRow = useReorderableDrag();
   const { removeStock, moveStock } = useWatchlistActions(group);
+  const netsFitInline = useNetsFitInline();
   const { code } = item;
 
   function startDrag(): void {
@@ -90,6 +88,7 @@ export function WatchlistRow({
     { name: "delete", label: removeLabel, run: () => void removeStock(code) },
     ...(isMovable ? moveActions : []),
   ];
+  const nets = <NetColumns renderCell={(institution) => <NetCell row={row} group={institution} />} />;
   const renderDeleteAction = (): ReactElement => (
     <View aria-hidden style={[styles.deleteAction, { backgroundColor: colors.danger }]}>
       <Icon name={group ? "remove-circle-outline" : "trash-outline"} color="background" />
@@ -120,21 +119,16 @@ export function WatchlistRow({
         onAccessibilityAction={({ nativeEvent }) => actions.find(({ name }) => name === nativeEvent.actionName)?.run()}
         onLongPress={startDrag}
         delayLongPress={DRAG_DELAY_MS}
-        style={styles.row}
+        footer={!netsFitInline && nets}
       >
         {row && dataDate !== undefined && <PriceColumn stock={row} dataDate={dataDate} />}
-        <NetColumns>
-          {INSTITUTIONS.map((institution) => (
-            <NetCell key={institution} row={row} group={institution} />
-          ))}
-        </NetColumns>
+        {netsFitInline && nets}
       </StockListRow>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { width: "100%", flexWrap: "wrap" },
   deleteAction: {
     flex: 1,
     flexDirection: "row",

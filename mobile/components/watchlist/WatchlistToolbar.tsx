@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { ColumnText } from "@/components/AppText";
@@ -25,6 +25,15 @@ export function WatchlistToolbar({
   const { openSheet } = useSheet();
   const exportCsv = useCsvExport("watchlist");
   const groups = useWatchGroups();
+  const groupIds = [ALL_STOCKS_ID, ...groups.map(({ id }) => id)];
+  const selectedId = group?.id ?? ALL_STOCKS_ID;
+  const scrollerRef = useRef<ScrollView>(null);
+
+  /** A new or remembered group can be past the visible pills. Its offset is estimated from their average width. */
+  function scrollToSelectedGroup(contentWidth: number): void {
+    const precedingCount = Math.max(groupIds.indexOf(selectedId) - 1, 0);
+    scrollerRef.current?.scrollTo({ x: (contentWidth * precedingCount) / groupIds.length, animated: false });
+  }
 
   return (
     <View style={styles.toolbar}>
@@ -33,11 +42,17 @@ export function WatchlistToolbar({
           {t("common.stockCount", { count: items.length })}
         </ColumnText>
       ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.groups}>
+        <ScrollView
+          ref={scrollerRef}
+          horizontal
+          onContentSizeChange={scrollToSelectedGroup}
+          showsHorizontalScrollIndicator={false}
+          style={styles.groups}
+        >
           <SegmentedControl
             variant="pills"
-            values={[ALL_STOCKS_ID, ...groups.map(({ id }) => id)]}
-            selected={group?.id ?? ALL_STOCKS_ID}
+            values={groupIds}
+            selected={selectedId}
             getLabel={(groupId) => groups.find(({ id }) => id === groupId)?.name ?? t("common.all")}
             onSelect={onSelectGroup}
           />

@@ -84,3 +84,14 @@ test("without market data, the import says what it needs", async () => {
 
   expect(screen.getByText(/^Importing needs the market data/)).toBeVisible();
 });
+
+test("Back asks before it discards stocks that are not added", async () => {
+  await openImport([]);
+  await enterText("Codes or names", "2330");
+
+  await pressButton("Back");
+  expect(screen).toHavePathname("/watchlist-import");
+
+  await pressButton("Discard");
+  expect(screen).toHavePathname("/watchlist");
+});

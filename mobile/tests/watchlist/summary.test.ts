@@ -31,7 +31,7 @@ test("upcoming events follow the day's lines in date order", async () => {
 
   const [, ...eventLines] = listLines();
   expect(eventLines[0]).toHaveTextContent(/晟德 Disposition ends 12\/09$/);
-  expect(eventLines[1]).toHaveTextContent(/環球晶 Under disposition from 12\/10 to 12\/23$/);
+  expect(eventLines[1]).toHaveTextContent(/環球晶 Disposition 12\/10 to 12\/23$/);
   expect(eventLines[2]).toHaveTextContent(/元大美債20年 Ex-dividend 12\/16, last day to buy 12\/15$/);
 });
 
