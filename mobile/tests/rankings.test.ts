@@ -222,7 +222,7 @@ describe("a past day", () => {
     expect(screen.getByText("Wed 2026/12/09 · Final")).toBeVisible();
   });
 
-  test("is not what choosing the latest day becomes after a new publication", async () => {
+  test("is not shown after a new publication when the user chose the latest day", async () => {
     const api = await launchApp("/", createFakeApi({ dataDate: "2026-12-08" }));
     await selectDay("Tue 2026/12/08");
 
