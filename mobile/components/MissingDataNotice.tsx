@@ -18,7 +18,10 @@ export function MissingDataNotice({ effect, style, ...filter }: MissingDataNotic
   if (reports.length === 0) return null;
 
   const isLate = reports.every(({ status }) => status === "LATE");
-  const sentences = [describeMissingReports(t, reports), effect ?? t("missingData.effect")];
+  const sentences = [
+    describeMissingReports(t, reports, { isMarketImplied: Boolean(filter.market) }),
+    effect ?? t("missingData.effect"),
+  ];
   return (
     <Banner
       icon={isLate ? "time-outline" : "alert-circle-outline"}

@@ -51,7 +51,7 @@ export function StackScreen({ title, dataDate, subtitle, actions, children }: St
             title
           )}
         </View>
-        <SyncBanner />
+        <SyncBanner screenDate={dataDate} />
       </View>
       <View style={layout.fill}>{children}</View>
       {actions && <View style={[layout.row, styles.actions, { borderColor: colors.border }]}>{actions}</View>}

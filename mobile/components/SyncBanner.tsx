@@ -8,8 +8,8 @@ import { formatDate, formatMonthDay } from "@/utils/formatDate";
 import { joinDatasetNames, listBlockingReports } from "@/utils/pipelineReports";
 import { Banner } from "./Banner";
 
-/** Says why the shown data may not be the latest. */
-export function SyncBanner(): ReactElement | null {
+/** Says why the shown data may not be the latest. `screenDate` is the date of the screen's own figures. */
+export function SyncBanner({ screenDate }: { screenDate?: string }): ReactElement | null {
   const { t } = useTranslation();
   const { refreshMarketData } = useServices();
   const { status, failure, meta, isSyncing } = useSyncState();
@@ -19,7 +19,8 @@ export function SyncBanner(): ReactElement | null {
   const retry = { label: t("common.retry"), onPress: () => void refreshMarketData(), isDisabled: isSyncing };
   if (failure) {
     const key = isOfflineFailure(failure) ? "banners.offline" : "banners.syncFailed";
-    return <Banner icon="cloud-offline-outline" message={t(key, { date: formatDate(dataDate) })} action={retry} />;
+    const message = t(key, { date: formatDate(screenDate ?? dataDate) });
+    return <Banner icon="cloud-offline-outline" message={message} action={retry} />;
   }
   if (!meta) return null;
 

@@ -59,7 +59,7 @@ export function TabScreen({ title, dataDate, onPressDate, onShowLatest, children
             onPress={() => router.navigate("/settings")}
           />
         </View>
-        <SyncBanner />
+        <SyncBanner screenDate={dataDate} />
         {onShowLatest && (
           <Banner
             icon="calendar-outline"

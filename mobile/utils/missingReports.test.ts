@@ -50,3 +50,9 @@ test.each([
 ])("describeMissingReports words %s", (_name, reports, expected) => {
   expect(describeMissingReports(createI18n("zh-TW").t, reports.map(buildReport))).toBe(expected);
 });
+
+test("describeMissingReports omits an implied market", () => {
+  const text = describeMissingReports(createI18n("en").t, [buildReport()], { isMarketImplied: true });
+
+  expect(text).toBe("Missing: borrowed shares sold (12/08).");
+});

@@ -68,29 +68,38 @@ function describeGapDates(t: TFunction, { kind, status, dates }: MissingReport):
 }
 
 /** Each data set once, with its market when only one lacks it. */
-function joinReportNames(t: TFunction, reports: readonly MissingReport[]): string {
+function joinReportNames(t: TFunction, reports: readonly MissingReport[], isMarketImplied: boolean): string {
   const names = reports.map(({ kind, market }) => {
     const dataset = getDatasetName(t, kind);
     const coversBothMarkets = reports.some((other) => other.kind === kind && other.market !== market);
-    return coversBothMarkets ? dataset : t(`missingData.markets.${market}`, { dataset });
+    return isMarketImplied || coversBothMarkets ? dataset : t(`missingData.markets.${market}`, { dataset });
   });
   return [...new Set(names)].join(t("missingData.listSeparator"));
 }
 
 /** Reports of the same dates share them. Undated ones come last, so that no date appears to be theirs. */
-function joinReports(t: TFunction, reports: readonly MissingReport[]): string {
+function joinReports(t: TFunction, reports: readonly MissingReport[], isMarketImplied: boolean): string {
   return [...groupBy(reports, (report) => describeGapDates(t, report))]
     .sort(([leftDates], [rightDates]) => Number(leftDates === "") - Number(rightDates === ""))
     .map(([dates, datedReports]) => {
-      const name = joinReportNames(t, datedReports);
+      const name = joinReportNames(t, datedReports, isMarketImplied);
       return dates === "" ? name : t("missingData.dated", { name, dates });
     })
     .join(t("missingData.listSeparator"));
 }
 
-/** One sentence for the missing reports and one for the late ones. Empty without reports. */
-export function describeMissingReports(t: TFunction, reports: readonly MissingReport[]): string {
+/**
+ * One sentence for the missing reports and one for the late ones, or empty without reports. `isMarketImplied` omits the
+ * market, for a screen that shows only one.
+ */
+export function describeMissingReports(
+  t: TFunction,
+  reports: readonly MissingReport[],
+  { isMarketImplied = false } = {},
+): string {
   return [...groupBy(reports, ({ status }) => status)]
-    .map(([status, statusReports]) => t(`missingData.statuses.${status}`, { reports: joinReports(t, statusReports) }))
+    .map(([status, statusReports]) =>
+      t(`missingData.statuses.${status}`, { reports: joinReports(t, statusReports, isMarketImplied) }),
+    )
     .join(t("missingData.sentenceSeparator"));
 }
