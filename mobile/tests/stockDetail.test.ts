@@ -71,7 +71,7 @@ describe("holders and revenue", () => {
 
     await selectTab("Company");
 
-    expect(screen.getByRole("heading", { name: /^2026\/10 revenue/ })).toBeVisible();
+    expect(screen.getByRole("heading", { name: /^26\/10 revenue/ })).toBeVisible();
     expect(screen.getByRole("slider", { name: /of 13 months/ })).toBeVisible();
     expect(screen.getAllByText(/^P\/[EB] ratio$/)).toHaveLength(2);
   });
@@ -132,11 +132,12 @@ describe("dividends", () => {
 });
 
 test("each tab names the missing report that affects it", async () => {
-  const kinds = ["dayTrades", "holdings", "borrowings", "revenues", "dividends"];
+  const kinds = ["dayTrades", "shortSales", "holdings", "borrowings", "revenues", "dividends"];
   await launchApp("/stock/2330", createFakeApi({ missingReports: kinds.map((kind) => ({ kind })) }));
 
   for (const [tab, report] of [
     ["Chart", /Missing.*day.trading/i],
+    ["Chart", /Missing: borrowed shares sold.*The lending part/],
     ["Flows", /Missing.*foreign holding/i],
     ["Lending", /Missing.*borrowing/i],
     ["Company", /Missing.*revenue/i],

@@ -48,9 +48,10 @@ export function listPriceItems(t: TFunction, day: ChartDay): ReadoutItem[] {
   return PRICE_COLUMNS.map((column) => ({ text: t(`chart.prices.${column}`, { price: formatPrice(day[column]) }) }));
 }
 
+/** An average carries the last close through a halt, so a halted day has no value of its own. */
 export function listAverageItems(t: TFunction, day: ChartDay): ReadoutItem[] {
   return MOVING_AVERAGES.map(({ dayCount, column, color }) => ({
-    text: t("chart.average", { dayCount, price: formatAveragePrice(day[column]) }),
+    text: t("chart.average", { dayCount, price: formatAveragePrice(isHalted(day) ? null : day[column]) }),
     color,
   }));
 }

@@ -123,14 +123,15 @@ function listFlowLines({ t, detail, days }: PromptContext): Lines {
 }
 
 function listTrendLines(context: PromptContext): Lines {
-  const { t, days } = context;
+  const { t, detail, days } = context;
   const closeDays = days.slice(-CLOSE_DAY_COUNT);
   const closes = closeDays.map((day) => getAdjustedPrice(day, "close"));
   const lastDay = days.at(-1);
   return [
     closes.some((close) => close !== null) &&
       t("prompt.closes", { date: closeDays[0]?.date, closes: closes.map(formatPrice).join(" ") }),
-    describeMetrics(context, ["returnPct5d", "returnPct20d", "returnPct60d", "volumeMultiple", "dayTradePct"]),
+    detail.stock.isQuoted &&
+      describeMetrics(context, ["returnPct5d", "returnPct20d", "returnPct60d", "volumeMultiple", "dayTradePct"]),
     lastDay !== undefined && joinReadout(listAverageItems(t, lastDay)),
     summarizePrices(t, days.slice(-PRICE_RANGE_DAY_COUNT)),
     days.length > PRICE_RANGE_DAY_COUNT && summarizePrices(t, days),

@@ -19,7 +19,11 @@ function PromptPreview({ detail, history, error }: StockDetailResult): ReactElem
   const [question, setQuestion] = useState<Question>("positioning");
   const prompt = history ? buildAiPrompt({ t, language: i18n.language }, history, question) : "";
   return (
-    <StackScreen title={t("askAi.title")} subtitle={`${detail.stock.code} ${detail.stock.name}`} actions={<PromptActions prompt={prompt} />}>
+    <StackScreen
+      title={t("askAi.title")}
+      subtitle={`${detail.stock.code} ${detail.stock.name}`}
+      actions={<PromptActions prompt={prompt} />}
+    >
       <ScrollContent>
         {history && history !== detail && (
           <Banner icon="time-outline" message={t("askAi.outdated", { date: formatDate(history.dataDate) })} />
@@ -33,7 +37,9 @@ function PromptPreview({ detail, history, error }: StockDetailResult): ReactElem
         <AppText variant="caption">{t("askAi.hint")}</AppText>
         {history ? (
           <Card>
-            <AppText selectable>{prompt}</AppText>
+            <AppText selectable variant="caption" color="text">
+              {prompt}
+            </AppText>
           </Card>
         ) : (
           <HistoryPlaceholder error={error} height={420} />

@@ -14,7 +14,7 @@ const METRICS = ["returnPct5d", "returnPct20d", "returnPct60d", "volume", "volum
 export function OverviewTab(result: StockDetailResult): ReactElement {
   const { t } = useTranslation();
   const { detail, history, error } = result;
-  const { market } = detail.stock;
+  const { market, isQuoted } = detail.stock;
   return (
     <>
       {history?.chart ? (
@@ -24,9 +24,13 @@ export function OverviewTab(result: StockDetailResult): ReactElement {
       )}
       <Highlights detail={detail} />
       <ScoreCard {...result} />
-      <ProfileMetrics detail={detail} names={METRICS} />
-      <MissingDataNotice kinds={["dayTrades", "priceEvents"]} market={market} />
-      <AppText variant="caption">{t("stock.metricsNote")}</AppText>
+      {isQuoted && (
+        <>
+          <ProfileMetrics detail={detail} names={METRICS} />
+          <MissingDataNotice kinds={["dayTrades", "priceEvents"]} market={market} />
+          <AppText variant="caption">{t("stock.metricsNote")}</AppText>
+        </>
+      )}
     </>
   );
 }

@@ -13,6 +13,8 @@ import { listForeignHoldingStatistics } from "@/utils/profileMetrics";
 import { getSignColor } from "@/utils/signColor";
 import { buildSignedCell, Table } from "./Table";
 
+const COLUMN_WEIGHTS = [1.2, 0.8, 1];
+
 export function PositionStatistics({ detail }: { detail: StockDetail }): ReactElement {
   const { t } = useTranslation();
   const { stock, statistics } = detail;
@@ -29,7 +31,11 @@ export function PositionStatistics({ detail }: { detail: StockDetail }): ReactEl
   });
   return (
     <Section title={t("stock.statistics")}>
-      <Table titles={["", t("stock.streak"), t("stock.estimatedCost"), t("stock.closeVersusCost")]} rows={rows} />
+      <Table
+        titles={["", t("stock.streak"), t("stock.estimatedCost"), t("stock.closeVersusCost")]}
+        rows={rows}
+        weights={COLUMN_WEIGHTS}
+      />
       <AppText variant="caption">{t("stock.costNote")}</AppText>
       <Card>
         <StatisticGrid statistics={listForeignHoldingStatistics(t, detail)} />

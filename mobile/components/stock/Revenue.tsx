@@ -35,8 +35,12 @@ function RevenueChart({ months }: RevenueProps): ReactElement {
   }));
 
   function describeSlot(index: number): string {
-    const { month = null, revenue = null } = months[index] ?? {};
-    return t("revenue.ofMonth", { month: formatDate(month), amount: formatRevenue(revenue, i18n.language) });
+    const { month = "", revenue = null } = months[index] ?? {};
+    return t("revenue.ofMonth", {
+      month: formatDate(month),
+      shortMonth: formatYearMonth(month),
+      amount: formatRevenue(revenue, i18n.language),
+    });
   }
 
   return (

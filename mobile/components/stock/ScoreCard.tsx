@@ -10,10 +10,13 @@ import { IconButton } from "@/components/IconButton";
 import { CARD_PADDING, layout } from "@/constants/layout";
 import { useSheet } from "@/contexts/sheet-context";
 import { useContentWidth } from "@/hooks/useLayout";
+import { useMissingReports } from "@/hooks/useMissingReports";
 import type { StockDetailResult } from "@/services/stockDetails";
 import { formatDecimal } from "@/utils/formatNumber";
+import { describeMissingReports } from "@/utils/missingReports";
 
 const PARTS = ["flowPart", "lendingPart", "volumePart"] as const;
+const LENDING_PART_DAY_COUNT = 5;
 
 function ScoreMethod(): ReactElement {
   const { t } = useTranslation();
@@ -34,6 +37,8 @@ export function ScoreCard({ detail, history }: StockDetailResult): ReactElement 
   const { t } = useTranslation();
   const { openSheet } = useSheet();
   const width = useContentWidth() - 2 * CARD_PADDING;
+  // The score ranks both markets together, so it depends on the reports of both.
+  const missingReports = useMissingReports({ kinds: ["margins", "shortSales"], dayCount: LENDING_PART_DAY_COUNT });
   const current = detail.scores.find(({ date }) => date === detail.dataDate);
   return (
     <Card style={styles.card}>
@@ -71,6 +76,11 @@ export function ScoreCard({ detail, history }: StockDetailResult): ReactElement 
         </View>
       ) : (
         <AppText variant="caption">{t("score.missing")}</AppText>
+      )}
+      {missingReports.length > 0 && (
+        <AppText variant="caption" color="warningText">
+          {t("score.missingLending", { reports: describeMissingReports(t, missingReports) })}
+        </AppText>
       )}
     </Card>
   );

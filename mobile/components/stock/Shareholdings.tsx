@@ -8,6 +8,8 @@ import { formatSignedPoints } from "@/utils/profileMetrics";
 import { buildSignedCell, Table } from "./Table";
 
 const COLUMNS = ["large", "change", "small", "count"] as const;
+/** A popular ETF has over a million holders. */
+const COLUMN_WEIGHTS = [1, 0.8, 1, 1.2];
 const COLLAPSED_WEEK_COUNT = 4;
 
 export function Shareholdings({ weeks }: { weeks: readonly ShareholdingWeek[] }): ReactElement {
@@ -28,6 +30,7 @@ export function Shareholdings({ weeks }: { weeks: readonly ShareholdingWeek[] })
       <Table
         titles={[t("stock.date"), ...COLUMNS.map((column) => t(`holders.columns.${column}`))]}
         rows={rows.reverse()}
+        weights={COLUMN_WEIGHTS}
         collapsedCount={COLLAPSED_WEEK_COUNT}
       />
       {weeks.length === 1 && <AppText color="secondaryText">{t("holders.singleWeek")}</AppText>}

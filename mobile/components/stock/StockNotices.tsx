@@ -14,7 +14,11 @@ export function StockNotices({ detail, history }: StockDetailResult): ReactEleme
   return (
     <>
       {restriction !== null && <Banner icon="warning-outline" message={restriction} />}
-      <MissingDataNotice kinds={["dispositions", "attentions"]} market={detail.stock.market} />
+      <MissingDataNotice
+        kinds={["dispositions", "attentions"]}
+        market={detail.stock.market}
+        effect={t("stock.restriction.missingEffect")}
+      />
       {missingClose !== null && <Banner icon="pause-circle-outline" message={missingClose} />}
       {history && history !== detail && (
         <Banner icon="time-outline" message={t("stock.historyOutdated", { date: formatDate(history.dataDate) })} />

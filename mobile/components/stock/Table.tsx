@@ -25,8 +25,14 @@ export function buildSignedCell(value: number | null, formatValue: (value: numbe
   return { text: formatValue(value), color: getSignColor(value) };
 }
 
-/** Columns share the width equally, and their text grows with the user's font size for as long as it fits. */
-function Row({ label, cells, isHeader }: TableRow & { isHeader?: boolean }): ReactElement {
+interface RowProps extends TableRow {
+  isHeader?: boolean;
+  /** The relative width of each cell. They are equal by default. */
+  weights?: readonly number[];
+}
+
+/** The text grows with the user's font size for as long as it fits. */
+function Row({ label, cells, isHeader, weights }: RowProps): ReactElement {
   const colors = useColors();
   const fittingScale = Math.max(1, useContentWidth() / (LABEL_WIDTH + cells.length * WIDEST_CELL_WIDTH));
   const scale = Math.max(1, Math.min(useColumnScale(), fittingScale));
@@ -46,7 +52,7 @@ function Row({ label, cells, isHeader }: TableRow & { isHeader?: boolean }): Rea
           variant={isHeader ? "caption" : "body"}
           color={color}
           maxFontSizeMultiplier={scale}
-          style={styles.cell}
+          style={{ flex: weights?.[index] ?? 1 }}
         >
           {text}
         </NumberText>
@@ -55,21 +61,22 @@ function Row({ label, cells, isHeader }: TableRow & { isHeader?: boolean }): Rea
   );
 }
 
-interface TableProps {
+interface TableProps extends Pick<RowProps, "weights"> {
   /** The first is the title of the row labels. */
   titles: readonly string[];
   rows: readonly TableRow[];
   collapsedCount?: number;
 }
 
-export function Table({ titles: [label = "", ...titles], rows, collapsedCount = Infinity }: TableProps): ReactElement {
+export function Table({ titles, rows, weights, collapsedCount = Infinity }: TableProps): ReactElement {
+  const [label = "", ...cellTitles] = titles;
   return (
     <View>
-      <Row isHeader label={label} cells={titles.map((text) => ({ text }))} />
+      <Row isHeader label={label} cells={cellTitles.map((text) => ({ text }))} weights={weights} />
       <ExpandableList
         items={rows}
         collapsedCount={collapsedCount}
-        renderItem={(row) => <Row key={row.label} {...row} />}
+        renderItem={(row) => <Row key={row.label} {...row} weights={weights} />}
       />
     </View>
   );
@@ -77,5 +84,4 @@ export function Table({ titles: [label = "", ...titles], rows, collapsedCount = 
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", paddingVertical: 8, borderBottomWidth: 1 },
-  cell: { flex: 1 },
 });

@@ -54,7 +54,7 @@ function SeriesPlot({ name, days, plotWidth, height }: SeriesProps & { height: n
       <AxisLabel x={plotWidth + VALUE_AXIS_WIDTH} y={9} textAnchor="end">
         {formatPaneValue(name, highest)}
       </AxisLabel>
-      {type !== "VOLUME" && (
+      {type !== "VOLUME" && lowest < highest && (
         <AxisLabel x={plotWidth + VALUE_AXIS_WIDTH} y={height - 2} textAnchor="end">
           {formatPaneValue(name, lowest)}
         </AxisLabel>
