@@ -25,6 +25,12 @@ describe("the headline", () => {
     expect(screen.getByText("Limit up")).toBeVisible();
   });
 
+  test("says that the day's flows are preliminary", async () => {
+    await launchApp("/stock/2330", createFakeApi({ edition: "PRELIMINARY" }));
+
+    expect(screen.getByTestId("price-headline")).toHaveTextContent(/Flows preliminary$/);
+  });
+
   test("gives a halted stock's close its own date and no change", async () => {
     await launchApp("/stock/2355");
 

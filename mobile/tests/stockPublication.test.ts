@@ -67,8 +67,9 @@ describe("across a new publication", () => {
     const api = await launchApp("/", createEarlierApi());
     api.publish();
 
-    await openRoute("/stock/3481");
+    await openRoute("/stock/3481?title=Foreign&codes=3481-2330");
     expectShownDates({ headline: "12/09", chart: "12/09" });
+    expect(screen.getByText("Earlier list: Foreign")).toBeVisible();
 
     await pressButton("Back");
     expect(screen.getByText(/2026\/12\/09/)).toBeVisible();

@@ -38,7 +38,7 @@ test("a missing report is named", () => {
     { kind: "dispositions", market: null, startDate: "2026-12-01", endDate: "2026-12-31", status: "MISSING" },
   ];
 
-  expect(buildPrompt({}, { gaps })).toMatch(/^Reports not yet received: disposition/im);
+  expect(buildPrompt({}, { gaps })).toContain("Missing: listed disposition list.");
 });
 
 test.each([

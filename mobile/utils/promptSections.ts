@@ -1,6 +1,7 @@
 import {
   GROUPS,
   INSTITUTIONS,
+  LENDING_KEYS,
   type ProfileMetricName,
   type PublishedStockDetail,
   type ReportKind,
@@ -20,6 +21,7 @@ import {
 } from "./formatNumber";
 import { formatLendingValueWithUnit } from "./lendingText";
 import { describeStreak } from "./markerText";
+import { describeMissingReports } from "./missingReports";
 import { describeProfileMetric, listForeignHoldingStatistics } from "./profileMetrics";
 import { formatRevenue } from "./revenueMonths";
 import { describeMissingClose, describeNextExDate, describeRestriction, formatPriceChange } from "./stockStatusText";
@@ -29,11 +31,11 @@ const CLOSE_DAY_COUNT = 20;
 const PRICE_RANGE_DAY_COUNT = 60;
 const MIN_TOTAL_PERIOD = 5;
 const WEEK_COUNT = 4;
-const MONTH_COUNT = 4;
+const MONTH_COUNT = 6;
 
 const NET_COLUMNS = ["foreignNetShares", "trustNetShares", "dealerNetShares", "allNetShares"] as const;
 const BALANCES = ["marginBalance", "shortBalance", "outstandingShares"] as const;
-const LENDING_SUMMARY_KEYS = ["capitalRatio", "net5d", "net10d", "daysToCover", "shortMarginRatio"] as const;
+const OTHER_LENDING_KEYS = LENDING_KEYS.filter((key) => !BALANCES.some((name) => name === key));
 /** The data sets whose absence a reader could take for "none". */
 const NAMED_DATASETS: readonly ReportKind[] = [
   "dispositions",
@@ -70,10 +72,8 @@ function describeMetrics({ t, detail }: PromptContext, names: readonly ProfileMe
 }
 
 function listStatusLines({ t, detail }: PromptContext): Lines {
-  const { stock, dataDate, edition, missingKinds } = detail;
-  const missingNames = NAMED_DATASETS.filter((kind) => missingKinds.includes(kind)).map((kind) =>
-    t(`datasets.${kind}`),
-  );
+  const { stock, dataDate, edition, missingReports } = detail;
+  const namedReports = missingReports.filter((report) => NAMED_DATASETS.some((kind) => kind === report.kind));
   const close = t("prompt.close", { date: stock.closeDate, close: formatPrice(stock.close) });
   return [
     t("prompt.introduction", {
@@ -83,7 +83,7 @@ function listStatusLines({ t, detail }: PromptContext): Lines {
       date: dataDate,
     }),
     edition === "PRELIMINARY" && t("stock.preliminary"),
-    missingNames.length > 0 && t("prompt.missing", { datasets: missingNames.join("; ") }),
+    describeMissingReports(t, namedReports),
     stock.close !== null && (stock.change === null ? close : `${close}, ${formatPriceChange(stock)}`),
     describeMissingClose(t, detail),
     describeRestriction(t, detail),
@@ -102,6 +102,10 @@ function listFlowLines({ t, detail, days }: PromptContext): Lines {
     label: t(`groups.${group}`),
     value: describeStreak(t, streakDays[group]),
   }));
+  const costs = (detail.statistics?.estimatedCosts ?? []).map(({ group, cost }) => ({
+    label: t(`groups.${group}`),
+    value: formatAveragePrice(cost),
+  }));
   return [
     t("prompt.flows"),
     joinCells([
@@ -117,6 +121,7 @@ function listFlowLines({ t, detail, days }: PromptContext): Lines {
         joinCells([t("prompt.periodTotal", { period }), ...GROUPS.map((group) => formatSignedLots(netShares[group]))]),
       ),
     t("prompt.streaks", { streaks: joinStatistics(streaks) }),
+    t("prompt.costs", { costs: joinStatistics(costs) }),
     joinStatistics(listForeignHoldingStatistics(t, detail)),
     days.slice(-PRICE_RANGE_DAY_COUNT).some(({ adjustmentRatio }) => adjustmentRatio !== 1) && t("prompt.shareChange"),
   ];
@@ -151,7 +156,7 @@ function listLendingLines({ t, detail, days }: PromptContext): Lines {
     t("prompt.lending", { date: day.date }),
     ...BALANCES.map((name) => `${t(`chart.panes.${name}`)}: ${joinReadout(listPaneItems(t, name, day))}`),
     joinStatistics(
-      LENDING_SUMMARY_KEYS.map((key) => ({
+      OTHER_LENDING_KEYS.map((key) => ({
         label: t(`lending.keys.${key}.name`),
         value: formatLendingValueWithUnit(t, key, figures[key]),
       })),

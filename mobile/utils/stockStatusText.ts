@@ -1,5 +1,5 @@
 // What Stock Detail and the prompt both say about a stock's state on the data date.
-import type { DividendEvent, StockDetail, StockProfile } from "@lotwise/core";
+import type { DividendEvent, ReportKind, StockDetail, StockProfile } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import { describeDividend } from "./dividendText";
 import { formatMonthDay } from "./formatDate";
@@ -28,6 +28,11 @@ export function describeMissingClose(t: TFunction, { stock, dataDate }: StockDet
   });
   if (stock.closeDate === null) return cause;
   return t("stock.noClose.withLastClose", { cause, date: formatMonthDay(stock.closeDate) });
+}
+
+/** An empty list means "none" only when its report is not missing. */
+export function lacksReport({ missingReports }: StockDetail, kind: ReportKind): boolean {
+  return missingReports.some((report) => report.kind === kind);
 }
 
 export function isUpcoming({ exDate }: DividendEvent, dataDate: string): boolean {

@@ -39,10 +39,15 @@ test("a metric whose report has not arrived carries the previous day's date", ()
     records.dayTrades.push({ code: "2330", market: "LISTED", dayTradeShares: 7148 });
     records.dayTrades.push({ code: "9991", market: "OTC", dayTradeShares: 0 });
   };
-  const { stock, missingKinds } = buildTestDetail({}, { editDay });
+  const { stock, missingReports } = buildTestDetail({}, { editDay });
 
   expect(stock.metrics.dayTradePct).toEqual({ date: "2026-12-08", value: 71.48 });
-  expect(missingKinds).toContain("dayTrades");
+  expect(missingReports).toContainEqual({
+    kind: "dayTrades",
+    market: "LISTED",
+    status: "MISSING",
+    dates: ["2026-12-09"],
+  });
 });
 
 test("the snapshot alone supplies the profile and the score, without a chart", () => {

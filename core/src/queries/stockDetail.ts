@@ -27,6 +27,7 @@ import { buildStockChart } from "./stockChart";
 import { buildDetailHeader, selectFigures } from "./stockProfile";
 
 export { getReportedMonth } from "../metrics/company";
+export { LENDING_SUM_DAY_COUNT } from "./stockProfile";
 
 const DETAIL_DAY_COUNT = 30;
 const SHAREHOLDING_WEEK_COUNT = 26;

@@ -7,6 +7,9 @@ import { buildRecord, mapValues } from "../utils/collections";
 import { getMetricValue, type IndexedStock } from "./listHelpers";
 import { buildWatchRow } from "./watchSummary";
 
+/** The longest sum among the lending figures, in trading days. */
+export const LENDING_SUM_DAY_COUNT = 10;
+
 const PROFILE_METRICS: Record<ProfileMetricName, MetricReference> = {
   returnPct5d: { metric: "returnPct", days: 5 },
   returnPct20d: { metric: "returnPct", days: 20 },
@@ -52,13 +55,14 @@ function buildStockProfile(snapshot: Snapshot, entry: IndexedStock): StockProfil
 export function buildDetailHeader(
   snapshot: Snapshot,
   entry: IndexedStock,
-): Pick<StockDetail, "dataDate" | "missingKinds" | "stock"> {
-  const { dataDate, missingReports } = snapshot;
+): Pick<StockDetail, "dataDate" | "missingReports" | "stock"> {
+  const { dataDate, recentDates, missingReports } = snapshot;
+  const summedDates = recentDates.slice(-LENDING_SUM_DAY_COUNT);
   return {
     dataDate,
-    missingKinds: missingReports
-      .filter(({ market, dates }) => market === entry.stock.market && dates.includes(dataDate))
-      .map(({ kind }) => kind),
+    missingReports: missingReports
+      .map((report) => ({ ...report, dates: report.dates.filter((date) => summedDates.includes(date)) }))
+      .filter(({ market, dates }) => market === entry.stock.market && dates.length > 0),
     stock: buildStockProfile(snapshot, entry),
   };
 }

@@ -4,6 +4,7 @@ import {
   dividendEventSchema,
   isoDateSchema,
   lendingFiguresSchema,
+  missingReportSchema,
   nullableNumberSchema,
   strengthScoreSchema,
   yearlyYieldSchema,
@@ -15,7 +16,6 @@ export * from "./stockChart";
 
 /** `date` is the day before the data date while the metric's report has not arrived, and null beyond that. */
 const datedValueSchema = z.object({ date: isoDateSchema.nullable(), value: nullableNumberSchema });
-export type DatedValue = z.infer<typeof datedValueSchema>;
 
 const profileMetricsSchema = z.object({
   returnPct5d: datedValueSchema,
@@ -104,8 +104,8 @@ export type MonthlyRevenue = z.infer<typeof monthlyRevenueSchema>;
 
 export const stockDetailSchema = z.object({
   dataDate: isoDateSchema,
-  /** The data sets that lack the data date for the security's market. */
-  missingKinds: z.array(z.string()),
+  /** Those of the security's market among the last 10 trading days. */
+  missingReports: z.array(missingReportSchema),
   stock: stockProfileSchema,
   quotes: z.array(dailyQuoteSchema),
   flows: z.array(dailyFlowSchema),

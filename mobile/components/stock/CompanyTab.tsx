@@ -6,6 +6,7 @@ import { Section } from "@/components/Section";
 import type { StockDetailResult } from "@/services/stockDetails";
 import { formatPercent } from "@/utils/formatNumber";
 import { listRevenueMonths } from "@/utils/revenueMonths";
+import { lacksReport } from "@/utils/stockStatusText";
 import { HistoryPlaceholder } from "./HistoryPlaceholder";
 import { ProfileMetrics } from "./ProfileMetrics";
 import { RevenueCard, RevenueTable } from "./Revenue";
@@ -20,7 +21,9 @@ function Fundamentals({ detail, history }: StockDetailResult): ReactElement {
     <>
       <MissingDataNotice kinds={["revenues", "valuations"]} market={market} />
       {months.length > 0 && <RevenueCard months={months} />}
-      {history && months.length === 0 && <AppText color="secondaryText">{t("revenue.none")}</AppText>}
+      {history && months.length === 0 && !lacksReport(detail, "revenues") && (
+        <AppText color="secondaryText">{t("revenue.none")}</AppText>
+      )}
       <ProfileMetrics
         detail={detail}
         names={["priceEarningsRatio", "priceBookRatio"]}
@@ -41,7 +44,7 @@ export function CompanyTab(result: StockDetailResult): ReactElement {
     <>
       <Section title={t("holders.title")} note={t("holders.source")}>
         <MissingDataNotice kinds={["shareholdings"]} market={detail.stock.market} />
-        {history ? <Shareholdings weeks={history.shareholdings} /> : <HistoryPlaceholder error={error} height={380} />}
+        {history ? <Shareholdings detail={history} /> : <HistoryPlaceholder error={error} height={380} />}
       </Section>
       {error && (
         <ProfileMetrics

@@ -12,7 +12,7 @@ import type { StockDetailResult } from "@/services/stockDetails";
 import { describeYieldBasis } from "@/utils/dividendText";
 import { formatDate } from "@/utils/formatDate";
 import { formatDecimal, formatPercent } from "@/utils/formatNumber";
-import { isUpcoming } from "@/utils/stockStatusText";
+import { isUpcoming, lacksReport } from "@/utils/stockStatusText";
 import { DividendCard } from "./DividendCard";
 
 /** A monthly payer's year. */
@@ -62,7 +62,7 @@ export function DividendsTab({ detail, error }: StockDetailResult): ReactElement
     <>
       <MissingDataNotice kinds={["dividends"]} market={detail.stock.market} />
       <YieldCard detail={detail} />
-      {dividends.length === 0 && !detail.missingKinds.includes("dividends") && (
+      {dividends.length === 0 && !lacksReport(detail, "dividends") && (
         <AppText color="secondaryText">{t("dividendHistory.none")}</AppText>
       )}
       {upcomingEvents.length > 0 && (

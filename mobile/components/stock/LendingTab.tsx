@@ -1,4 +1,4 @@
-import type { StockChart, StockDetail } from "@lotwise/core";
+import { LENDING_SUM_DAY_COUNT, type StockChart, type StockDetail } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
@@ -17,8 +17,6 @@ import { HistoryPlaceholder } from "./HistoryPlaceholder";
 import { ProfileMetrics } from "./ProfileMetrics";
 
 const PANE_HEIGHT = 96;
-/** The longest sum among the figures. */
-const SUM_DAY_COUNT = 10;
 
 function BalanceTrends({ chart }: { chart: StockChart }): ReactElement | null {
   const paneProps = usePaneProps(chart);
@@ -27,8 +25,8 @@ function BalanceTrends({ chart }: { chart: StockChart }): ReactElement | null {
   return (
     <>
       <ChartFrame {...paneProps}>
-        <SeriesPane name="marginBalance" height={PANE_HEIGHT} {...paneProps} />
-        <SeriesPane name="outstandingShares" height={PANE_HEIGHT} {...paneProps} />
+        <SeriesPane isDated name="marginBalance" height={PANE_HEIGHT} {...paneProps} />
+        <SeriesPane isDated name="outstandingShares" height={PANE_HEIGHT} {...paneProps} />
       </ChartFrame>
       <AdjustmentNote days={paneProps.days} />
     </>
@@ -64,7 +62,7 @@ export function LendingTab({ detail, history, error }: StockDetailResult): React
     <>
       <MissingDataNotice
         kinds={["margins", "shortSales", "borrowings"]}
-        dayCount={SUM_DAY_COUNT}
+        dayCount={LENDING_SUM_DAY_COUNT}
         market={detail.stock.market}
       />
       {history?.chart ? <BalanceTrends chart={history.chart} /> : <HistoryPlaceholder error={error} height={308} />}

@@ -6,6 +6,7 @@ import { ColumnText, NumberText } from "@/components/AppText";
 import { RestrictionBadge } from "@/components/Badge";
 import { layout } from "@/constants/layout";
 import { useColors } from "@/contexts/theme-context";
+import { useShownPublication } from "@/hooks/useSync";
 import { formatMonthDay } from "@/utils/formatDate";
 import { formatPrice } from "@/utils/formatNumber";
 import { getSignColor } from "@/utils/signColor";
@@ -15,6 +16,7 @@ import { formatPriceChange } from "@/utils/stockStatusText";
 export function PriceHeadline({ detail: { stock, dataDate } }: { detail: StockDetail }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const { edition } = useShownPublication();
   const { close, closeDate, change, priceLimit } = stock;
   const signColor = getSignColor(change);
   return (
@@ -43,6 +45,11 @@ export function PriceHeadline({ detail: { stock, dataDate } }: { detail: StockDe
         {closeDate !== null && (
           <ColumnText variant="caption" color={closeDate === dataDate ? "secondaryText" : "warningText"}>
             {t("stock.closeDate", { date: formatMonthDay(closeDate) })}
+          </ColumnText>
+        )}
+        {edition === "PRELIMINARY" && (
+          <ColumnText variant="caption" color="warningText">
+            {t("stock.preliminaryLabel")}
           </ColumnText>
         )}
       </View>

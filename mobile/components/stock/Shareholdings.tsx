@@ -1,10 +1,11 @@
-import type { ShareholdingWeek } from "@lotwise/core";
+import type { StockDetail } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { formatMonthDay } from "@/utils/formatDate";
 import { formatDecimal, formatPercent } from "@/utils/formatNumber";
 import { formatSignedPoints } from "@/utils/profileMetrics";
+import { lacksReport } from "@/utils/stockStatusText";
 import { buildSignedCell, Table } from "./Table";
 
 const COLUMNS = ["large", "change", "small", "count"] as const;
@@ -12,9 +13,11 @@ const COLUMNS = ["large", "change", "small", "count"] as const;
 const COLUMN_WEIGHTS = [1, 0.8, 1, 1.2];
 const COLLAPSED_WEEK_COUNT = 4;
 
-export function Shareholdings({ weeks }: { weeks: readonly ShareholdingWeek[] }): ReactElement {
+export function Shareholdings({ detail }: { detail: StockDetail }): ReactElement | null {
   const { t } = useTranslation();
+  const weeks = detail.shareholdings;
   const latest = weeks.at(-1);
+  if (!latest && lacksReport(detail, "shareholdings")) return null;
   if (!latest) return <AppText color="secondaryText">{t("holders.none")}</AppText>;
   const rows = weeks.map((week) => ({
     label: formatMonthDay(week.date),

@@ -9,7 +9,7 @@ import type { SequencePosition } from "@/hooks/useStockSequence";
 import { switchStock } from "@/services/stockNavigation";
 
 /** Previous and next through the list that the stock was opened from. */
-export function StockPager({ title, codes, index }: SequencePosition): ReactElement {
+export function StockPager({ title, codes, index, isOutdated }: SequencePosition): ReactElement {
   const { t } = useTranslation();
   const [previousCode, nextCode] = [codes[index - 1], codes[index + 1]];
   usePrefetchedStockDetails([nextCode, previousCode].filter((code) => code !== undefined));
@@ -25,7 +25,7 @@ export function StockPager({ title, codes, index }: SequencePosition): ReactElem
       <View accessible aria-live="polite" style={styles.position}>
         <NumberText variant="row">{`${index + 1} / ${codes.length}`}</NumberText>
         <ColumnText variant="caption" numberOfLines={1}>
-          {title}
+          {isOutdated ? t("stock.outdatedList", { title }) : title}
         </ColumnText>
       </View>
       <IconButton

@@ -9,7 +9,7 @@ import { getSignColor } from "@/utils/signColor";
 
 const LABEL_WIDTH = 46;
 /** "−213,781" in the body size, with a gap before it. */
-const WIDEST_CELL_WIDTH = 68;
+const WIDEST_CELL_WIDTH = 72;
 
 interface TableCell {
   text: string;
@@ -31,16 +31,17 @@ interface RowProps extends TableRow {
   weights?: readonly number[];
 }
 
-/** The text grows with the user's font size for as long as it fits. */
+/** The text grows with the user's font size for as long as it fits, and is smaller where the body size does not. */
 function Row({ label, cells, isHeader, weights }: RowProps): ReactElement {
   const colors = useColors();
-  const fittingScale = Math.max(1, useContentWidth() / (LABEL_WIDTH + cells.length * WIDEST_CELL_WIDTH));
+  const fittingScale = useContentWidth() / (LABEL_WIDTH + cells.length * WIDEST_CELL_WIDTH);
   const scale = Math.max(1, Math.min(useColumnScale(), fittingScale));
+  const textColor = isHeader ? "secondaryText" : "text";
   return (
     <View accessible style={[styles.row, { borderColor: colors.border }]}>
       <ColumnText
         variant="caption"
-        color={isHeader ? "secondaryText" : "text"}
+        color={textColor}
         maxFontSizeMultiplier={scale}
         style={{ width: LABEL_WIDTH * scale }}
       >
@@ -49,8 +50,8 @@ function Row({ label, cells, isHeader, weights }: RowProps): ReactElement {
       {cells.map(({ text, color }, index) => (
         <NumberText
           key={index}
-          variant={isHeader ? "caption" : "body"}
-          color={color}
+          variant={isHeader || fittingScale < 1 ? "caption" : "body"}
+          color={color ?? textColor}
           maxFontSizeMultiplier={scale}
           style={{ flex: weights?.[index] ?? 1 }}
         >

@@ -9,7 +9,7 @@ import { CrosshairPlot, useCrosshair } from "@/components/charts/Crosshair";
 import { getPane, type PaneName } from "@/constants/chartPanes";
 import { TOUCH_TARGET } from "@/constants/layout";
 import type { ChartDay } from "@/utils/chartDays";
-import { describeDay, formatPaneValue, listPaneItems, summarizePane } from "@/utils/chartText";
+import { describeDay, formatPaneValue, listPaneItems, type ReadoutItem, summarizePane } from "@/utils/chartText";
 import { formatMonthDay } from "@/utils/formatDate";
 import { getSignColor } from "@/utils/signColor";
 import { type PaneProps, VALUE_AXIS_WIDTH } from "./ChartFrame";
@@ -20,6 +20,8 @@ const HEADER_HEIGHT = 26;
 
 interface SeriesProps extends PaneProps {
   name: PaneName;
+  /** Dates every readout, for a chart without the price readout that gives the date. */
+  isDated?: boolean;
 }
 
 /** Quantities are in current shares, so that a split makes no step. Null when the adjustment is unknown. */
@@ -64,13 +66,14 @@ function SeriesPlot({ name, days, plotWidth, height }: SeriesProps & { height: n
 }
 
 /** Without a crosshair, shows the latest reported value, after its date when that is not the chart's last day. */
-function SeriesReadout({ name, days }: Omit<SeriesProps, "plotWidth">): ReactElement {
+function SeriesReadout({ name, days, isDated }: SeriesProps): ReactElement {
   const { t } = useTranslation();
   const { selectedIndex } = useCrosshair();
   const day = selectedIndex === null ? days.findLast((candidate) => candidate[name] !== null) : days[selectedIndex];
   if (!day) return <Readout items={[{ text: t("chart.noData") }]} />;
   const isEarlier = selectedIndex === null && day !== days.at(-1);
-  const dateItems = isEarlier ? [{ text: formatMonthDay(day.date), color: "warningText" as const }] : [];
+  const dateItem: ReadoutItem = { text: formatMonthDay(day.date), color: isEarlier ? "warningText" : "secondaryText" };
+  const dateItems = isEarlier || isDated ? [dateItem] : [];
   return <Readout testID={`${name}-readout`} items={[...dateItems, ...listPaneItems(t, name, day)]} />;
 }
 
@@ -87,7 +90,7 @@ export function SeriesPane({ title, height = DEFAULT_HEIGHT, ...series }: Series
     <>
       <View style={styles.header}>
         {title ?? <ColumnText variant="label">{t(`chart.panes.${name}`)}</ColumnText>}
-        <SeriesReadout name={name} days={days} />
+        <SeriesReadout {...series} />
       </View>
       <CrosshairPlot
         summary={summarizePane(t, name, days)}
