@@ -22,6 +22,17 @@ export function preventScrollAfterLongPress(): void {
 }
 
 /**
+ * On a phone, `onLayout` also reports a move. In a browser it reports only a resize, so the watchlist would drag with
+ * the row offsets from before its summary changed height. An invisible change of width makes every row report again.
+ */
+export function remeasureWatchlistOnTouch(): void {
+  document.addEventListener("pointerdown", ({ target }) => {
+    const list = target instanceof Element ? target.closest<HTMLElement>('[data-testid="watchlist"]') : null;
+    if (list) list.style.paddingRight = list.style.paddingRight === "" ? "0.05px" : "";
+  });
+}
+
+/**
  * On a phone, a covered screen keeps its layout. In a browser the router gives it `display: none`,
  * where FlashList measures every row as zero high and renders thousands of them.
  */

@@ -1,6 +1,10 @@
 import { expect } from "vitest";
 import { dragWithTouch, listRowCodes, test } from "./support/appTest";
 
+function getRow(page, code) {
+  return page.getByTestId("watchlist").getByTestId(`stock-row-${code}`);
+}
+
 test.beforeEach(async ({ page }) => {
   await page.goto("/watchlist");
   await page.getByRole("button", { name: "Import stocks" }).tap();
@@ -10,14 +14,14 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("a swipe deletes a stock", async ({ page }) => {
-  await dragWithTouch(page.getByTestId("stock-row-1301"), { deltaX: -180 });
+  await dragWithTouch(getRow(page, "1301"), { deltaX: -180 });
 
   await expect.poll(() => listRowCodes(page)).toEqual(["2330", "2412"]);
 });
 
 test.for([2, 1.8])("a long press and a drag by %s row heights store the new order", async (rowCount, { page }) => {
-  const row = page.getByRole("button").and(page.getByTestId("stock-row-2330"));
-  const { height } = await row.boundingBox();
+  const row = getRow(page, "2330");
+  const height = (await getRow(page, "1301").boundingBox()).y - (await row.boundingBox()).y;
 
   await dragWithTouch(row, { holdMs: 1000, deltaY: rowCount * height });
 

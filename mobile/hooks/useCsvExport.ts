@@ -6,6 +6,7 @@ import type { NamedStock } from "@/services/watchlist";
 import { buildStockCsv, type ExtraColumn } from "@/utils/csv";
 import { useExclusiveTask } from "./useExclusiveTask";
 import { useListApi } from "./useListCall";
+import { useShownPublication } from "./useSync";
 
 /** A screen can match more stocks than one call accepts. */
 async function loadSummary(api: ListApi, codes: readonly string[]): Promise<List<WatchRow>> {
@@ -23,13 +24,18 @@ export function useCsvExport(
   const { device } = useServices();
   const listApi = useListApi();
   const showToast = useShowToast();
+  const editionSuffix = useShownPublication().edition === "PRELIMINARY" ? "-preliminary" : "";
   const runExclusively = useExclusiveTask();
 
   async function shareStocks(stocks: readonly NamedStock[], extraColumns?: readonly ExtraColumn[]): Promise<void> {
     const codes = stocks.map(({ code }) => code);
     const summary = await loadSummary(listApi, codes);
     const content = buildStockCsv(t, stocks, summary, extraColumns);
-    await device.shareFile({ name: `lotwise-${listName}-${summary.dataDate}.csv`, type: "csv", content });
+    await device.shareFile({
+      name: `lotwise-${listName}-${summary.dataDate}${editionSuffix}.csv`,
+      type: "csv",
+      content,
+    });
   }
 
   return (stocks, extraColumns) =>

@@ -17,7 +17,7 @@ import { DRAG_DELAY_MS } from "./WatchlistRow";
 const PAN_ACTIVATION_DELAY_MS = DRAG_DELAY_MS + 60;
 const DROP_ANIMATION_MS = 200;
 const REORDER_EVENT_TIMEOUT_MS = DROP_ANIMATION_MS + 150;
-const INITIAL_ROW_COUNT = 8;
+const INITIAL_ROW_COUNT = 5;
 /** In screen heights. */
 const RENDER_WINDOW_SIZE = 5;
 

@@ -14,7 +14,7 @@ import { useShowToast } from "@/contexts/toast-context";
 import { useWatchlistActions } from "@/hooks/useWatchlist";
 import type { StockSequence } from "@/services/stockNavigation";
 import type { WatchGroup, WatchItem } from "@/services/watchlist";
-import { formatDecimal, formatSignedLots } from "@/utils/formatNumber";
+import { formatDecimal, formatSignedLots, MISSING_VALUE } from "@/utils/formatNumber";
 import { FLAG_SYMBOLS } from "@/utils/markerText";
 import { getSignColor } from "@/utils/signColor";
 import { describeListing } from "@/utils/stockText";
@@ -121,7 +121,11 @@ export function WatchlistRow({
         delayLongPress={DRAG_DELAY_MS}
         footer={!netsFitInline && nets}
       >
-        {row && dataDate !== undefined && <PriceColumn stock={row} dataDate={dataDate} />}
+        {row && dataDate !== undefined ? (
+          <PriceColumn stock={row} dataDate={dataDate} />
+        ) : (
+          <NumberText variant="caption">{MISSING_VALUE}</NumberText>
+        )}
         {netsFitInline && nets}
       </StockListRow>
     </Swipeable>

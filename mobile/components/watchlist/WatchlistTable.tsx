@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Skeleton } from "@/components/Skeleton";
 import { LoadError } from "@/components/StateMessage";
+import { layout } from "@/constants/layout";
 import { useWatchSummary } from "@/hooks/useMarketData";
 import { usePreference } from "@/hooks/usePreference";
 import { useWatchlistActions } from "@/hooks/useWatchlist";
@@ -22,15 +24,18 @@ export function WatchlistTable({ items, group }: { items: WatchItem[]; group: Wa
   const sortedItems = sortWatchItems(items, rowsByCode, sort);
   const sequence = { title: group?.name ?? t("tabs.watchlist"), codes: sortedItems.map(({ code }) => code) };
 
-  function renderSummary(): ReactElement {
-    if (data) return <DailySummary summary={data} />;
-    return error ? <LoadError error={error} /> : <Skeleton rowCount={1} rowHeight={96} />;
+  if (!data && !error) {
+    return (
+      <View style={layout.screenMargin}>
+        <Skeleton />
+      </View>
+    );
   }
 
   return (
     <ReorderableWatchlist
       items={sortedItems}
-      header={renderSummary()}
+      header={data ? <DailySummary summary={data} /> : <LoadError error={error} />}
       columnTitles={<WatchlistColumnTitles sort={sort} onChange={changeSort} />}
       renderItem={({ item, index }) => (
         <WatchlistRow

@@ -78,7 +78,7 @@ test("a halted stock has its close's own date and no nets, and an unknown code k
   await launchWithWatchlist(["2355", "8888"]);
 
   expect(getRow("2355")).toHaveTextContent("敬鵬2355 · Not trading66.60on 12/04———");
-  expect(getRow("8888")).toHaveTextContent("Stored 88888888 · Not trading———");
+  expect(getRow("8888")).toHaveTextContent("Stored 88888888 · Not trading————");
 });
 
 test("Export shares a header and a row per stock, with figures of the data date only", async () => {
@@ -96,6 +96,14 @@ test("Export shares a header and a row per stock, with figures of the data date 
     ["敬鵬", "2026-12-09", "", ""],
     ["鴻海", "2026-12-09", "230", "4673200"],
   ]);
+});
+
+test("an export of preliminary figures says so in its file name", async () => {
+  await launchWithWatchlist(["2330"], { edition: "PRELIMINARY" });
+
+  await pressButton("Export CSV");
+
+  expect(shareAsync.mock.lastCall[0]).toMatch(/lotwise-watchlist-2026-12-09-preliminary\.csv$/);
 });
 
 test("a double tap on Export opens one share sheet", async () => {

@@ -8,6 +8,11 @@ function listLines() {
   return screen.getAllByTestId("summary-line");
 }
 
+function storeScreen(condition) {
+  const screens = [{ ...BACKUP.savedScreens[0], conditions: [condition] }];
+  androidStorage.entries.set("user/saved-screens/v1", JSON.stringify(screens));
+}
+
 test("a foreign net of 4 times its average is in the summary with its marker and its reason, also offline", async () => {
   await launchWithWatchlist(["2317"]);
 
@@ -44,8 +49,7 @@ test("a stock's line opens its detail", async () => {
 });
 
 test("a saved screen's line opens its new matches", async () => {
-  const conditions = [{ type: "METRIC", metric: "returnPct", days: 1, min: 9 }];
-  androidStorage.entries.set("user/saved-screens/v1", JSON.stringify([{ ...BACKUP.savedScreens[0], conditions }]));
+  storeScreen({ type: "METRIC", metric: "returnPct", days: 1, min: 9 });
   await launchWithWatchlist(["8069"]);
 
   await pressElement(screen.getByText("連買 1 new match, 1 in your watchlist"));
@@ -65,4 +69,12 @@ test("a day with a missing report is not called quiet, and the report is named",
 
   expect(screen.queryByText(/quiet day/)).toBeNull();
   expect(screen.getByText(/margin.*12\/09.*The summary and the markers may be incomplete/i)).toBeVisible();
+});
+
+test("a saved screen that lacks its report has unknown new matches", async () => {
+  storeScreen({ type: "METRIC", metric: "dayTradePct", min: 50 });
+
+  await launchWithWatchlist(["2330"], { missingReports: [{ kind: "dayTrades" }] });
+
+  expect(screen.getByText(/^New matches of some saved screens are unknown/)).toBeVisible();
 });
