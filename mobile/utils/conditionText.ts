@@ -13,15 +13,12 @@ function getGroupName(t: TFunction, condition: Condition): string | undefined {
   return "group" in condition && condition.group ? t(`groups.${condition.group}`) : undefined;
 }
 
-export function describePeriod(t: TFunction, days: number): string {
-  return days === 1 ? t("conditions.oneDayPeriod") : t("conditions.period", { days });
-}
-
 /** The metric with its parameters, such as "Trust 10-day net amount". */
 export function describeMetric(t: TFunction, { metric, group, days }: Omit<MetricCondition, "type">): string {
+  const period = days === 1 ? t("conditions.oneDayPeriod") : t("conditions.period", { days });
   return t(`metrics.${metric}.label`, {
     group: group && t(`groups.${group}`),
-    period: days && describePeriod(t, days),
+    period,
   });
 }
 

@@ -13,7 +13,7 @@ import {
 } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import { isMetricKind } from "./conditionKinds";
-import { describeMetric, describePeriod } from "./conditionText";
+import { describeMetric } from "./conditionText";
 import { formatMonthDay } from "./formatDate";
 import { formatSigned, MISSING_VALUE } from "./formatNumber";
 import { describeStreak } from "./markerText";
@@ -63,7 +63,7 @@ function buildColumnTexts(t: TFunction, reference: MetricReference, lateDate: st
   const { metric, group, days } = reference;
   const groupName = group && t(`groups.${group}`);
   const date = lateDate && `(${formatMonthDay(lateDate)})`;
-  const qualifiers = [groupName, days && describePeriod(t, days), date].filter(Boolean).join(" ");
+  const qualifiers = [groupName, days && t("screener.columns.period", { days }), date].filter(Boolean).join(" ");
   if (!isMetricKind(metric)) {
     const name = t(metric === "streakDays" ? "screener.columns.streak" : "screener.columns.buyingDays");
     return { title: `${qualifiers} ${name}`, heading: `${qualifiers}\n${name}`, label: groupName ?? name };

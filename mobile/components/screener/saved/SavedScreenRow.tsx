@@ -78,7 +78,7 @@ export function SavedScreenRow({ screen, onEdit }: SavedScreenProps): ReactEleme
         style={styles.summary}
       >
         <View style={[layout.spreadRow, styles.titleLine]}>
-          <ColumnText variant="row" style={layout.shrink}>
+          <ColumnText variant="row" style={styles.name}>
             {screen.name}
           </ColumnText>
           <MatchCounts results={results} />
@@ -100,8 +100,9 @@ export function SavedScreenRow({ screen, onEdit }: SavedScreenProps): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", borderBottomWidth: 1 },
   summary: { flex: 1, paddingVertical: 8 },
-  // The counts move under a long name.
+  // At a large font size, the counts move under the name.
   titleLine: { flexWrap: "wrap" },
+  name: { flexGrow: 1, flexBasis: 100 },
   counts: { marginLeft: "auto" },
   total: { minWidth: 48 },
   // Aligns the icon, not its touch target, with the screen margin.
