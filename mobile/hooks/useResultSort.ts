@@ -9,6 +9,7 @@ import {
   type SortKey,
 } from "@/utils/resultColumns";
 import type { DataGap } from "@/utils/screenDataGaps";
+import { useShownPublication } from "./useSync";
 
 export interface ResultSort {
   keys: SortKey[];
@@ -24,7 +25,8 @@ export interface ResultSort {
 export function useResultSort(screen: Screen, gaps: readonly DataGap[]): ResultSort {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<{ id: string; direction?: SortDirection }>();
-  const conditionColumns = listConditionColumns(t, screen, gaps);
+  const { dataDate } = useShownPublication();
+  const conditionColumns = listConditionColumns(t, screen, dataDate, gaps);
   const scoreColumn = createScoreColumn(t);
   const columns = [...conditionColumns, scoreColumn];
   const keys = [...columns, ...listPriceSortKeys(t)];

@@ -34,6 +34,12 @@ describe("results", () => {
     expect(getRow("1301")).toHaveTextContent(/Score 76.*\+0\.39%Buying 7d5-day return −2\.61%$/);
   });
 
+  test("name the month of revenue growth", async () => {
+    await openResults([{ type: "METRIC", metric: "revenueGrowthPct", min: 0 }]);
+
+    expect(screen.getByText(/\(2026\/10\)\sRevenue growth$/)).toBeVisible();
+  });
+
   test("mark the conditions that a row meets under OR", async () => {
     await openResults([STREAK, LOSS], { logic: "OR" });
 

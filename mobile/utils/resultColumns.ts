@@ -2,6 +2,7 @@ import {
   type Condition,
   getMetric,
   getMetricKey,
+  getReportedMonth,
   getShownMetric,
   keepLastByKey,
   listBounds,
@@ -14,7 +15,7 @@ import {
 import type { TFunction } from "i18next";
 import { isMetricKind } from "./conditionKinds";
 import { describeMetric } from "./conditionText";
-import { formatMonthDay } from "./formatDate";
+import { formatDate, formatMonthDay } from "./formatDate";
 import { formatSigned, MISSING_VALUE } from "./formatNumber";
 import { describeStreak } from "./markerText";
 import { formatMetricMagnitude, getUnitScale } from "./metricUnits";
@@ -58,11 +59,21 @@ export function formatResultValue(
   return isSigned ? formatSigned(value, formatMagnitude) : formatMagnitude(value);
 }
 
-/** With `lateDate`, each text names the day that the values describe. */
-function buildColumnTexts(t: TFunction, reference: MetricReference, lateDate: string | undefined): ColumnTexts {
+/** The day or month that the metric's values describe. Undefined when it is the data date. */
+function formatValueDate(
+  { metric }: MetricReference,
+  dataDate: string | null,
+  gaps: readonly DataGap[],
+): string | undefined {
+  if (dataDate !== null && getMetric(metric).dataset === "revenues") return formatDate(getReportedMonth(dataDate));
+  const lateDate = gaps.find((gap) => gap.type === "LATE")?.date;
+  return lateDate && formatMonthDay(lateDate);
+}
+
+function buildColumnTexts(t: TFunction, reference: MetricReference, valueDate: string | undefined): ColumnTexts {
   const { metric, group, days } = reference;
   const groupName = group && t(`groups.${group}`);
-  const date = lateDate && `(${formatMonthDay(lateDate)})`;
+  const date = valueDate && `(${valueDate})`;
   const qualifiers = [groupName, days && t("screener.columns.period", { days }), date].filter(Boolean).join(" ");
   if (!isMetricKind(metric)) {
     const name = t(metric === "streakDays" ? "screener.columns.streak" : "screener.columns.buyingDays");
@@ -79,14 +90,19 @@ function getDefaultDirection(condition: Condition): SortDirection {
 }
 
 /** One per metric of the screen, with the day counts last. Every row shows the close and the score without one. */
-export function listConditionColumns(t: TFunction, { conditions }: Screen, gaps: readonly DataGap[]): ResultColumn[] {
+export function listConditionColumns(
+  t: TFunction,
+  { conditions }: Screen,
+  dataDate: string | null,
+  gaps: readonly DataGap[],
+): ResultColumn[] {
   const columns = conditions.flatMap((condition, index): ResultColumn[] => {
     const reference = getShownMetric(condition);
     if (!reference || reference.metric === "close" || reference.metric === "score") return [];
-    const lateGap = gaps.filter((gap) => gap.type === "LATE").find((gap) => gap.conditionIndex === index);
+    const conditionGaps = gaps.filter(({ conditionIndex }) => conditionIndex === index);
     return [
       {
-        ...buildColumnTexts(t, reference, lateGap?.date),
+        ...buildColumnTexts(t, reference, formatValueDate(reference, dataDate, conditionGaps)),
         id: getMetricKey(reference),
         reference,
         getValue: (row) => row.conditionValues[index] ?? null,

@@ -40,6 +40,14 @@ test.each([
   expect(listGapMessages(MARGIN_CHANGE, { missingReports }, market)).toEqual(expected);
 });
 
+test("a score names a skipped lending day of either market", () => {
+  const missingReports = [{ kind: "shortSales", market: "LISTED", dates: ["2026-12-08"] }];
+
+  expect(listGapMessages(SCORE, { missingReports }, "OTC")).toEqual([
+    "A day's data is missing (borrowed shares sold), so the score uses an earlier day in its place.",
+  ]);
+});
+
 test("a score that is withheld names the missing lending report", () => {
   const dates = getFakePublication({}).getSnapshot().recentDates.slice(-10);
 

@@ -6,19 +6,20 @@ import {
   getMetricDate,
   getPreviousDataDate,
   isDailyKind,
-  listBounds,
   type Market,
   MARKETS,
+  type MetricCondition,
   type ReportKind,
   type Screen,
 } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import type { ShownPublication } from "@/hooks/useSync";
 import { formatMonthDay } from "./formatDate";
-import { selectMissingReports } from "./missingReports";
+import { type MissingReportFilter, selectMissingReports } from "./missingReports";
 
 /** Three days in one direction, and the day of the switch. */
 const SWITCH_WINDOW_DAY_COUNT = 4;
+const SCORE_LENDING_DAY_COUNT = 5;
 
 type GapCause =
   | { type: "SHORT_HISTORY"; requiredDayCount: number; storedDayCount: number }
@@ -26,6 +27,8 @@ type GapCause =
   | { type: "MISSING" | "INSUFFICIENT"; dataset: ReportKind; markets: readonly Market[] }
   /** A report that is not daily is missing, which affects some stocks. */
   | { type: "INCOMPLETE"; dataset: ReportKind }
+  /** The score uses an earlier day in place of one that lacks `dataset`. */
+  | { type: "SKIPPED_DAY"; dataset: ReportKind }
   | { type: "LATE"; dataset: ReportKind; date: string };
 
 export type DataGap = GapCause & { condition: Condition; conditionIndex: number };
@@ -38,22 +41,53 @@ function getRequiredDayCount(condition: Condition): number {
   return "days" in condition ? (condition.days ?? 1) : 1;
 }
 
-/** The main data set first. Quotes and flows are in every publication, so the score depends on the lending reports. */
-function listDatasets(condition: Condition): [ReportKind, ...ReportKind[]] {
-  if (condition.type === "MIN_SCORE") return ["shortSales", "margins"];
-  if (condition.type !== "METRIC") return ["flows"];
-  const { dataset } = getMetric(condition.metric);
-  const usesAdjustedPrices = dataset === "quotes" && condition.days !== undefined;
-  return usesAdjustedPrices ? [dataset, "priceEvents", "dividends"] : [dataset];
+/** Undefined when the days of `filter` lack none of its data sets. */
+function findMissingDataset(publication: ShownPublication, filter: MissingReportFilter): ReportKind | undefined {
+  const reports = selectMissingReports(publication, filter);
+  return filter.kinds.find((kind) => reports.some((report) => report.kind === kind));
 }
 
-/** The day that the condition's values describe. */
-function getValueDate(publication: ShownPublication, condition: Condition): string | null {
-  if (condition.type === "MIN_SCORE") return publication.lendingDate;
-  const isLate = listBounds(condition).some(
-    ({ metric }) => getMetricDate(publication, metric) !== publication.dataDate,
-  );
-  return isLate ? getPreviousDataDate(publication) : publication.dataDate;
+/** The score ranks both markets together, over the latest days that have every lending report. */
+function listScoreGaps(publication: ShownPublication, markets: readonly Market[]): GapCause[] {
+  const { dataDate, lendingDate } = publication;
+  const findDataset = (dayCount: number, date: string | null): ReportKind | undefined =>
+    findMissingDataset(publication, { kinds: ["shortSales", "margins"], dayCount, date });
+  if (markets.length > 0) {
+    return [{ type: "MISSING", dataset: findDataset(FULL_HISTORY_DAY_COUNT, dataDate) ?? "shortSales", markets }];
+  }
+
+  const causes: GapCause[] = [];
+  const skippedDataset = findDataset(SCORE_LENDING_DAY_COUNT, lendingDate);
+  if (skippedDataset) causes.push({ type: "SKIPPED_DAY", dataset: skippedDataset });
+  const lateDataset = findDataset(1, dataDate);
+  if (lateDataset && lendingDate) causes.push({ type: "LATE", dataset: lateDataset, date: lendingDate });
+  return causes;
+}
+
+function listMetricGaps(
+  publication: ShownPublication,
+  { metric, days }: MetricCondition,
+  market: Screen["market"],
+  uncoveredMarkets: readonly Market[],
+): GapCause[] {
+  const { dataset } = getMetric(metric);
+  const usesAdjustedPrices = dataset === "quotes" && days !== undefined;
+  const kinds: ReportKind[] = usesAdjustedPrices ? ["priceEvents", "dividends"] : [dataset];
+  const missingDataset = findMissingDataset(publication, { kinds, dayCount: days, market });
+
+  const causes: GapCause[] = [];
+  if (uncoveredMarkets.length > 0) {
+    const type = missingDataset ? "MISSING" : "INSUFFICIENT";
+    causes.push({ type, dataset: missingDataset ?? dataset, markets: uncoveredMarkets });
+  } else if (missingDataset && !isDailyKind(missingDataset)) {
+    causes.push({ type: "INCOMPLETE", dataset: missingDataset });
+  }
+
+  // A market that has the previous day's report uses it, also when `getMetricDate` is null because the other lacks it.
+  const date = getMetricDate(publication, metric) ?? getPreviousDataDate(publication);
+  const hasValues = uncoveredMarkets.length < (market ? 1 : MARKETS.length);
+  if (hasValues && date !== null && date !== publication.dataDate) causes.push({ type: "LATE", dataset, date });
+  return causes;
 }
 
 function listGapCauses(
@@ -65,22 +99,9 @@ function listGapCauses(
   const requiredDayCount = getRequiredDayCount(condition);
   const storedDayCount = publication.historyDayCount ?? Infinity;
   if (requiredDayCount > storedDayCount) return [{ type: "SHORT_HISTORY", requiredDayCount, storedDayCount }];
-
-  const kinds = listDatasets(condition);
-  const reports = selectMissingReports(publication, { kinds, dayCount: requiredDayCount, market });
-  const missingDataset = kinds.find((kind) => reports.some((report) => report.kind === kind));
-  const dataset = missingDataset ?? kinds[0];
-  const date = getValueDate(publication, condition);
-  const hasValues = uncoveredMarkets.length < (market ? 1 : MARKETS.length);
-
-  const causes: GapCause[] = [];
-  if (uncoveredMarkets.length > 0) {
-    causes.push({ type: missingDataset ? "MISSING" : "INSUFFICIENT", dataset, markets: uncoveredMarkets });
-  } else if (missingDataset && !isDailyKind(missingDataset)) {
-    causes.push({ type: "INCOMPLETE", dataset });
-  }
-  if (hasValues && date !== null && date !== publication.dataDate) causes.push({ type: "LATE", dataset, date });
-  return causes;
+  if (condition.type === "MIN_SCORE") return listScoreGaps(publication, uncoveredMarkets);
+  // The other types read only flows, which every published day has.
+  return condition.type === "METRIC" ? listMetricGaps(publication, condition, market, uncoveredMarkets) : [];
 }
 
 /** `uncoveredMarkets` is that of the screen's result. */

@@ -29,5 +29,13 @@ export function DataGapBanner({ gaps }: { gaps: readonly DataGap[] }): ReactElem
       }),
     ),
   );
-  return messages.size === 0 ? null : <Banner icon="alert-circle-outline" message={[...messages].join("\n")} />;
+  if (messages.size === 0) return null;
+  const isOnlyLate = gaps.every(({ type }) => type === "LATE");
+  return (
+    <Banner
+      isPlain={isOnlyLate}
+      icon={isOnlyLate ? "time-outline" : "alert-circle-outline"}
+      message={[...messages].join("\n")}
+    />
+  );
 }

@@ -38,7 +38,7 @@ export function BacktestReport({ screen, backtest }: { screen: Screen; backtest:
       {horizon.signalCount > 0 && (
         <>
           <ReturnCard horizon={horizon} />
-          <QuarterChart quarters={horizon.quarters} />
+          {horizon.quarters.length > 1 && <QuarterChart quarters={horizon.quarters} />}
           <LatestTrades trades={horizon.latestTrades} dataDate={backtest.dataDate} />
         </>
       )}

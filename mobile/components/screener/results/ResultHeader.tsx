@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
+import { RestrictionNotice } from "@/components/ListNotices";
 import { ColumnTitle, PRICE_COLUMN_WIDTH } from "@/components/NumberColumn";
 import { StockListHeader } from "@/components/StockListRow";
 import type { ResultView } from "@/constants/screener";
@@ -27,6 +28,7 @@ export function ResultHeader({ screen, view, gaps }: ResultHeaderProps): ReactEl
       <AppText variant="caption">{describeScreen(t, i18n.language, screen)}</AppText>
       {view === "departed" && <AppText variant="caption">{t("screener.departedNote")}</AppText>}
       <DataGapBanner gaps={gaps} />
+      <RestrictionNotice market={screen.market ?? undefined} />
     </View>
   );
 }
