@@ -3,6 +3,7 @@ import { createFakeApi, DELAY_MS } from "@lotwise/dev/fakeApi";
 import { addNetworkStateListener } from "expo-network";
 import { act, screen } from "expo-router/testing-library";
 import { AppState, RefreshControl } from "react-native";
+import { nativeFileStore } from "@/services/fileStore";
 import { createHttpApi } from "@/services/httpApi";
 import {
   advanceTime,
@@ -55,6 +56,17 @@ describe.each(["network-error", "http-500"])("on %s", (failureMode) => {
 
     expect(listRowCodes()[0]).toBe("009805");
   });
+});
+
+test("a truncated snapshot file shows an error offline, not part of the ranking", async () => {
+  await launchApp();
+  const { readText } = nativeFileStore;
+  jest.spyOn(nativeFileStore, "readText").mockImplementationOnce(async (name) => (await readText(name)).slice(0, -100));
+
+  await relaunchApp("/", createFailingApi());
+
+  expect(listRowCodes()).toEqual([]);
+  expect(screen.getByText("Could not load the data.")).toBeVisible();
 });
 
 describe("on a slow connection", () => {

@@ -10,6 +10,7 @@ import {
   overrideMeta,
   pressButton,
   relaunchApp,
+  selectOption,
 } from "./support/launchApp";
 
 const PREVIOUS_DAY = { dataDate: "2026-12-08" };
@@ -64,6 +65,17 @@ describe("when the server publishes while the app is open", () => {
 
     expect(screen.getByText(LATEST_HEADER)).toBeVisible();
   });
+});
+
+test("the latest day's rows are not shown while a past day downloads", async () => {
+  const api = await launchApp();
+  api.setFailureMode("delay");
+
+  await pressButton(/^Wed 2026/);
+  await selectOption(/12\/01/);
+
+  expect(screen.getByText("Tue 2026/12/01 · Earlier day")).toBeVisible();
+  expect(listRowCodes()).toEqual([]);
 });
 
 test.each([

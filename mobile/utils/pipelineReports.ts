@@ -2,14 +2,15 @@ import { getDataset, type Meta, REPORT_KINDS, type ReportStatus } from "@lotwise
 import type { TFunction } from "i18next";
 import { getDatasetName } from "./missingReports";
 
-const REQUIRED_KINDS: readonly string[] = REPORT_KINDS.filter((kind) => getDataset(kind).isRequired);
+export function isRequiredReport(report: ReportStatus): boolean {
+  return REPORT_KINDS.some((kind) => kind === report.kind && getDataset(kind).isRequired);
+}
 
 /** The failed reports that keep the server from publishing a later day. */
 export function listBlockingReports({ lastDataDate, pipeline }: Meta): ReportStatus[] {
-  return pipeline.reports.filter(
-    ({ kind, status, dataDate }) =>
-      status === "ERROR" && REQUIRED_KINDS.includes(kind) && (dataDate ?? "") > (lastDataDate ?? ""),
-  );
+  return pipeline.reports
+    .filter(isRequiredReport)
+    .filter(({ status, dataDate }) => status === "ERROR" && (dataDate ?? "") > (lastDataDate ?? ""));
 }
 
 /** Names the data sets, not the exchanges' report codes. */

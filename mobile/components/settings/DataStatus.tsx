@@ -9,7 +9,7 @@ import { useShownPublication, useSyncState } from "@/hooks/useSync";
 import type { SyncState } from "@/services/MarketSync";
 import { formatDate, formatTimestamp } from "@/utils/formatDate";
 import { ALL_SHOWN_REPORTS, describeMissingReports, getCompleteness } from "@/utils/missingReports";
-import { joinDatasetNames, listBlockingReports } from "@/utils/pipelineReports";
+import { isRequiredReport, joinDatasetNames, listBlockingReports } from "@/utils/pipelineReports";
 
 function describeSync(t: TFunction, { isSyncing, status, meta, unstoredJson }: SyncState): string {
   if (isSyncing) return t("settings.syncing");
@@ -21,13 +21,14 @@ function describeSync(t: TFunction, { isSyncing, status, meta, unstoredJson }: S
   return unstoredJson === null ? t(`settings.syncStatuses.${status}`) : t("settings.notStored");
 }
 
-function describePipeline(t: TFunction, { status, reports }: Meta["pipeline"]): string {
-  const reportLines = (["ERROR", "PENDING"] as const).flatMap((reportStatus) => {
-    const statusReports = reports.filter((report) => report.status === reportStatus);
-    if (statusReports.length === 0) return [];
-    return [t(`settings.reportStatuses.${reportStatus}`, { reports: joinDatasetNames(t, statusReports) })];
-  });
-  return [t(`settings.pipeline.${status}`), ...reportLines].join("\n");
+/** Omits pending optional reports, because the row of incomplete data names those of the shown day. */
+function describePipeline(t: TFunction, pipeline: Meta["pipeline"]): string {
+  const failed = pipeline.reports.filter(({ status }) => status === "ERROR");
+  const pending = pipeline.reports.filter((report) => report.status === "PENDING" && isRequiredReport(report));
+  const lines: string[] = [t(`settings.pipeline.${pipeline.status}`)];
+  if (failed.length > 0) lines.push(t("settings.reportStatuses.ERROR", { reports: joinDatasetNames(t, failed) }));
+  if (pending.length > 0) lines.push(t("settings.reportStatuses.PENDING", { reports: joinDatasetNames(t, pending) }));
+  return lines.join("\n");
 }
 
 export function DataStatus(): ReactElement {
