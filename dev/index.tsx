@@ -7,7 +7,11 @@ import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { browserDevice } from "./browserDevice";
 import { browserFileStore } from "./browserFileStore";
-import { keepLayoutOfCoveredScreens, preventScrollAfterLongPress } from "./browserWorkarounds";
+import {
+  keepLayoutOfCoveredScreens,
+  preventScrollAfterLongPress,
+  remeasureWatchlistOnTouch,
+} from "./browserWorkarounds";
 import { createFakeApi } from "./fakeApi";
 import { FailureModeSwitch, SampleDataLabel } from "./overlays";
 
@@ -17,6 +21,7 @@ const fileStore = isBrowser ? browserFileStore : nativeFileStore;
 if (isBrowser) {
   preventScrollAfterLongPress();
   keepLayoutOfCoveredScreens();
+  remeasureWatchlistOnTouch();
 }
 
 /** The API runs on the machine that serves the bundle, so a phone on the same network reaches it too. */
