@@ -1,17 +1,17 @@
 // Fault injection: killed processes, several replicas and a lost database.
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { setTimeout as sleep } from "node:timers/promises";
 import { dropDatabase, getDatabaseUrl, runStatement } from "@lotwise/dev/server/databases";
-import { test } from "@lotwise/dev/server/testing/serverTest";
+import { pauseRequests } from "@lotwise/dev/server/testing/faults";
+import { POLL_OPTIONS, test } from "@lotwise/dev/server/testing/serverTest";
 import { createDatabaseName, createTestServer } from "@lotwise/dev/server/testing/testServer";
 import pg from "pg";
 import { beforeAll, describe, expect, onTestFinished } from "vitest";
 
-const POLL_OPTIONS = { timeout: 40_000 };
-
 describe("a killed process", () => {
   /** The market that the dev server generates. */
-  const MARKET = { securityCount: 240, historyDays: 25 };
+  const MARKET = { securityCount: 240, historyDays: 12 };
   let cleanSnapshot;
 
   beforeAll(async () => {
@@ -31,7 +31,7 @@ describe("a killed process", () => {
     const entry = new URL("../../dev/server/main.ts", import.meta.url).pathname;
     const child = spawn(
       process.execPath,
-      ["--import=tsx", entry, "--now=2026-12-09T23:00:00+08:00", "--history-days=25", "--port=0"],
+      ["--import=tsx", entry, "--now=2026-12-09T23:00:00+08:00", "--history-days=12", "--port=0"],
       {
         env: { ...process.env, DATABASE_URL: getDatabaseUrl(databaseName) },
         stdio: "ignore",
@@ -59,6 +59,16 @@ describe("a killed process", () => {
       expect(await getJson("/v1/snapshot")).toEqual(cleanSnapshot);
     },
   );
+
+  test("a running replica finishes its run", async ({ databaseName, startScheduledServer }) => {
+    const replica = await startScheduledServer({ ...MARKET, historyDays: 10 });
+    await replica.waitUntilIdle();
+
+    await killDuringWrite(databaseName, "flows");
+
+    await replica.waitUntilIdle();
+    await expect.poll(() => replica.getJson("/v1/meta"), POLL_OPTIONS).toMatchObject({ pipeline: { status: "OK" } });
+  });
 });
 
 describe("two servers on one database", () => {
@@ -78,6 +88,19 @@ describe("two servers on one database", () => {
     const { second } = await runOverlapping(startServer);
 
     expect(second.requests).toEqual([]);
+  });
+
+  test("the second finishes the run of a first that is stopped", async ({ startScheduledServer }) => {
+    const pause = pauseRequests("flows LISTED 2026-12-09");
+    const first = await startScheduledServer({ interceptReport: pause.interceptReport });
+    await pause.waitUntilPaused();
+    const second = await startScheduledServer();
+
+    await Promise.all([first.close(), pause.resume()]);
+
+    await expect
+      .poll(() => second.getJson("/v1/meta"), POLL_OPTIONS)
+      .toMatchObject({ lastDataDate: "2026-12-09", pipeline: { status: "OK" } });
   });
 
   test.for(["/v1/snapshot", "/v1/stocks/2330"])("both serve the same %s", async (url, { startServer }) => {
@@ -140,6 +163,23 @@ describe("a database outage", () => {
 
     await expect.poll(() => replica.getJson("/v1/meta"), POLL_OPTIONS).toMatchObject({ lastDataDate: "2026-12-09" });
   });
+});
+
+test("a run that loses its lock sends no further request", async ({ runServer, databaseName }) => {
+  const { requests } = await runServer({
+    interceptReport: async (request) => {
+      if (request !== "quotes LISTED 2026-12-08") return;
+      await runStatement(
+        databaseName,
+        `select pg_terminate_backend(pid, 5000) from pg_locks join pg_database on database = oid
+         where locktype = 'advisory' and datname = current_database()`,
+      );
+      // Longer than the lock's heartbeat interval.
+      await sleep(1500);
+    },
+  });
+
+  expect(requests.findLast((request) => request.includes("LISTED"))).toBe("quotes LISTED 2026-12-08");
 });
 
 test("closing the server stops a run between two reports", async ({ startServer }) => {

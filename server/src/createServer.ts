@@ -25,8 +25,6 @@ export interface ServerOptions {
   logger: Logger;
   /** How often to look for a publication made by another replica, and for a run that is due. */
   pollIntervalMs?: number;
-  /** How long a database connection may be unresponsive. */
-  databaseTimeoutMs?: number;
 }
 
 export interface Server {
@@ -46,7 +44,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const { config, sources, clock, logger, pollIntervalMs = DEFAULT_POLL_INTERVAL_MS } = options;
   const shutdown = new AbortController();
   const { signal } = shutdown;
-  const database = connectDatabase(config.DATABASE_URL, logger, options.databaseTimeoutMs);
+  const database = connectDatabase(config.DATABASE_URL, logger);
   await migrateDatabase(database);
   const historyLoader = new MarketHistoryLoader(database, signal);
   const market = new MarketState(database, historyLoader);

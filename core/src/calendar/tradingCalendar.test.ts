@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
-import { getLastBuyDate, isTradingDate, listTradingDates } from "./tradingCalendar";
+import { getLastBuyDate, isTradingDate, listOmittedWeekdays, listTradingDates } from "./tradingCalendar";
 
 const calendar = { tradedDates: ["2026-10-21", "2026-10-22", "2026-10-27"], holidays: ["2026-10-26", "2026-10-29"] };
 
@@ -17,6 +17,10 @@ test.each(["Pacific/Kiritimati", "UTC", "America/Los_Angeles"])(
     expect(listTradingDates(calendar, "2026-11-02").slice(3)).toEqual(["2026-10-28", "2026-10-30", "2026-11-02"]);
   },
 );
+
+test("the omitted weekdays exclude weekends", () => {
+  expect(listOmittedWeekdays(calendar.tradedDates)).toEqual(["2026-10-23", "2026-10-26"]);
+});
 
 describe("getLastBuyDate", () => {
   test("skips a past closure", () => {

@@ -2,6 +2,8 @@ import { test as baseTest } from "vitest";
 import { dropDatabase } from "../databases";
 import { createDatabaseName, createTestServer } from "./testServer";
 
+export const POLL_OPTIONS = { timeout: 40_000 };
+
 /** Gives each test its own database. Every server that the test starts uses it, as after a restart. */
 export const test = baseTest.extend({
   databaseName: async ({}, provide) => {
@@ -24,6 +26,15 @@ export const test = baseTest.extend({
       const server = await startServer(options);
       await server.runPipelineOnce();
       return { ...server, meta: await server.getJson("/v1/meta") };
+    });
+  },
+  /** Starts a server and its scheduler, as in production. */
+  startScheduledServer: async ({ startServer }, provide) => {
+    await provide(async (options) => {
+      const server = await startServer(options);
+      await server.app.ready();
+      server.startScheduler();
+      return server;
     });
   },
 });

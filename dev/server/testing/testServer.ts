@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
+import { vi } from "vitest";
 import { createDevServer } from "../createDevServer";
+import { runStatement } from "../databases";
 import { createSampleSources } from "../sample/sampleExchange";
 import { listSampleSecurities } from "../sample/securities";
 
@@ -32,10 +34,14 @@ export async function createTestServer(databaseName: string, options = {}) {
     pollIntervalMs: 100,
     environment: { LOG_LEVEL: "silent", HISTORY_DAYS: String(historyDays), ...environment },
   });
+  const isIdle = async () =>
+    (await runStatement(databaseName, `select from "pipelineState" where "dueAt" > $1`, [clock()])).length > 0;
   return {
     ...server,
     requests,
     setNow: (taipeiTime: string) => (now = taipeiTime),
     getJson: async (url: string) => (await server.app.inject(url)).json(),
+    /** Waits until the scheduler has finished every run that is due. */
+    waitUntilIdle: () => vi.waitUntil(isIdle, { timeout: 50_000, interval: 200 }),
   };
 }

@@ -1,5 +1,6 @@
 import { runStatement } from "@lotwise/dev/server/databases";
-import { test } from "@lotwise/dev/server/testing/serverTest";
+import { editRecords } from "@lotwise/dev/server/testing/faults";
+import { POLL_OPTIONS, test } from "@lotwise/dev/server/testing/serverTest";
 import { expect } from "vitest";
 
 async function runPipelineAt(server, now) {
@@ -44,3 +45,38 @@ test("a running server does not read an unchanged day again", async ({ runServer
 
   expect((await server.getJson("/v1/stocks/2330")).quotes).toHaveLength(12);
 });
+
+test("a replica serves the published edition of a report that was revised since", async ({ runServer, startServer, databaseName }) => {
+  const published = await runServer({ now: "2026-12-09T17:00" });
+  await runStatement(databaseName, `alter table publication add check (edition = 'PRELIMINARY')`);
+  await runServer({ interceptReport: editRecords("quotes LISTED 2026-12-09", { high: 9999 }) });
+
+  const replica = await startServer();
+
+  expect((await replica.getJson("/v1/stocks/2330")).quotes.at(-1)).toEqual({
+    ...(await published.getJson("/v1/stocks/2330")).quotes.at(-1),
+    date: "2026-12-09",
+  });
+});
+
+test("a superseded edition is deleted once its revision is published", async ({ runServer, databaseName }) => {
+  await runServer({ now: "2026-12-09T17:00", interceptReport: editRecords("quotes LISTED 2026-12-09", { high: 9999 }) });
+
+  await runServer();
+
+  expect(await runStatement(databaseName, "select code from quotes where high = 9999")).toEqual([]);
+});
+
+test.for(["quotes", "dividends"])(
+  "a publication is not served until a restore has filled %s",
+  async (table, { runServer, startServer, databaseName }) => {
+    await runServer();
+    await runStatement(databaseName, `create table backup as table ${table}; delete from ${table}`);
+    const replica = await startServer();
+    expect((await replica.app.inject("/health")).statusCode).toBe(503);
+
+    await runStatement(databaseName, `insert into ${table} table backup`);
+
+    await expect.poll(() => replica.getJson("/v1/stocks/2330"), POLL_OPTIONS).toMatchObject({ stock: { name: "台積電" } });
+  },
+);

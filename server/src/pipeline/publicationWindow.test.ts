@@ -29,6 +29,6 @@ test("a first publication needs ten days", () => {
   expect(selectRange({ missing: tradingDates.slice(0, 21) })).toBeNull();
 });
 
-test("a gap older than the history no longer holds publication", () => {
+test("a gap older than the history does not block publication", () => {
   expect(selectRange({ missing: ["06"], publishedDate: "05", historyDays: 20 })).toEqual(["11", "30"]);
 });
