@@ -1,4 +1,5 @@
 // Values for the `interceptReport` option of a test server. Each applies to the requests that start with `prefix`.
+import { once } from "node:events";
 import { vi } from "vitest";
 
 export function failRequests(prefix: string, error = new Error("status 520")) {
@@ -18,7 +19,7 @@ export function editRecords(prefix: string, fields: object) {
   );
 }
 
-/** Leaves the requests unanswered until `resume` is called. */
+/** Leaves the requests unanswered until `resume` is called or the run is stopped. */
 export function pauseRequests(prefix: string) {
   let isPaused = false;
   let resume;
@@ -26,10 +27,10 @@ export function pauseRequests(prefix: string) {
   return {
     resume,
     waitUntilPaused: () => vi.waitUntil(() => isPaused, { timeout: 40_000 }),
-    async interceptReport(request) {
+    async interceptReport(request, _report, signal) {
       if (!request.startsWith(prefix)) return;
       isPaused = true;
-      await resumed;
+      await Promise.race([resumed, once(signal, "abort")]);
     },
   };
 }

@@ -24,7 +24,7 @@ export async function createTestServer(databaseName: string, options = {}) {
       const request = `${source.kind} ${source.market ?? "BOTH"} ${range.endDate}`;
       requests.push(request);
       const report = await source.fetchReport(range, signal);
-      return (await interceptReport?.(request, report)) ?? report;
+      return (await interceptReport?.(request, report, signal)) ?? report;
     },
   }));
   const server = await createDevServer({

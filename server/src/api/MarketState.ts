@@ -1,9 +1,9 @@
-import { SNAPSHOT_SCHEMA_VERSION, type TradingCalendar } from "@lotwise/core";
+import type { TradingCalendar } from "@lotwise/core";
 import PQueue from "p-queue";
 import { loadCalendar } from "../database/calendar";
 import type { MarketHistoryLoader } from "../database/MarketHistoryLoader";
 import { INITIAL_PIPELINE_STATE, loadPipelineState, type PipelineState } from "../database/pipelineState";
-import { loadPublication, loadPublicationHeader, type Publication } from "../database/publication";
+import { isServable, loadPublication, loadPublicationHeader } from "../database/publication";
 import type { Database } from "../database/schema";
 import { type LoadedPublication, preparePublication } from "./preparePublication";
 
@@ -47,8 +47,7 @@ export class MarketState implements MarketView {
 
   private async loadNewPublication(): Promise<LoadedPublication | null> {
     const header = await loadPublicationHeader(this.database);
-    if (header?.schemaVersion !== SNAPSHOT_SCHEMA_VERSION) return null;
-    if (header.publicationId === this.publication?.publicationId) return null;
+    if (!isServable(header) || header?.publicationId === this.publication?.publicationId) return null;
 
     const publication = await loadPublication(this.database);
     const { inputs, inputHash } = publication;

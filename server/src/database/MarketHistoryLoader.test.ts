@@ -46,7 +46,11 @@ test("a running server does not read an unchanged day again", async ({ runServer
   expect((await server.getJson("/v1/stocks/2330")).quotes).toHaveLength(12);
 });
 
-test("a replica serves the published edition of a report that was revised since", async ({ runServer, startServer, databaseName }) => {
+test("a replica serves the published edition of a report that was revised since", async ({
+  runServer,
+  startServer,
+  databaseName,
+}) => {
   const published = await runServer({ now: "2026-12-09T17:00" });
   await runStatement(databaseName, `alter table publication add check (edition = 'PRELIMINARY')`);
   await runServer({ interceptReport: editRecords("quotes LISTED 2026-12-09", { high: 9999 }) });
@@ -60,7 +64,10 @@ test("a replica serves the published edition of a report that was revised since"
 });
 
 test("a superseded edition is deleted once its revision is published", async ({ runServer, databaseName }) => {
-  await runServer({ now: "2026-12-09T17:00", interceptReport: editRecords("quotes LISTED 2026-12-09", { high: 9999 }) });
+  await runServer({
+    now: "2026-12-09T17:00",
+    interceptReport: editRecords("quotes LISTED 2026-12-09", { high: 9999 }),
+  });
 
   await runServer();
 
@@ -77,6 +84,8 @@ test.for(["quotes", "dividends"])(
 
     await runStatement(databaseName, `insert into ${table} table backup`);
 
-    await expect.poll(() => replica.getJson("/v1/stocks/2330"), POLL_OPTIONS).toMatchObject({ stock: { name: "台積電" } });
+    await expect
+      .poll(() => replica.getJson("/v1/stocks/2330"), POLL_OPTIONS)
+      .toMatchObject({ stock: { name: "台積電" } });
   },
 );

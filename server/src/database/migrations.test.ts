@@ -6,7 +6,10 @@ import { connectDatabase, createMigrator } from "./connection";
 
 /** One report of each kind, whose ids count from 1. Each was fetched late enough to be final. */
 const INITIAL_REPORTS = [
-  ...["quotes", "flows", "margins", "shortSales", "borrowings", "holdings", "marketTotals"].map((kind) => [kind, "2026-12-08"]),
+  ...["quotes", "flows", "margins", "shortSales", "borrowings", "holdings", "marketTotals"].map((kind) => [
+    kind,
+    "2026-12-08",
+  ]),
   ["companies", "all"],
   ...["dividends", "priceEvents", "holidays"].map((kind) => [kind, "2025"]),
 ];
@@ -14,7 +17,8 @@ const INITIAL_REPORTS = [
 const INITIAL_ROWS = {
   tradingDays: `('2026-12-08')`,
   reports: INITIAL_REPORTS.map(
-    ([kind, period]) => `(default, 'sample-${kind}/LISTED', '${kind}', '${period}', '2026-12-09 22:00+08', false, 1, 'hash')`,
+    ([kind, period]) =>
+      `(default, 'sample-${kind}/LISTED', '${kind}', '${period}', '2026-12-09 22:00+08', false, 1, 'hash')`,
   ).join(),
   quotes: `(1, '2330', 'LISTED', '台積電', 2050, 2075, 2045, 2070, 15, 25932524, 53680324680, null)`,
   flows: `(2, '2330', 'LISTED', 1, 2, 3, 4, 5, 6, 7, 8)`,
@@ -41,7 +45,9 @@ async function createInitialDatabase(databaseName) {
 }
 
 async function readTables(databaseName) {
-  const columns = Object.keys(INITIAL_ROWS).map((table) => `(select json_agg(r order by r) from "${table}" r) as "${table}"`);
+  const columns = Object.keys(INITIAL_ROWS).map(
+    (table) => `(select json_agg(r order by r::text) from "${table}" r) as "${table}"`,
+  );
   return (await runStatement(databaseName, `select ${columns.join()}`))[0];
 }
 

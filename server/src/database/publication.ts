@@ -1,3 +1,4 @@
+import { SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
 import type { Selectable } from "kysely";
 import { hashText } from "./hashText";
 import type { StoredReport } from "./reports";
@@ -10,6 +11,11 @@ export type PublicationHeader = Omit<Publication, "snapshotJson" | "inputs">;
 export function hashInputs({ dates, tradedDates, gaps }: PublicationInputs, reports: readonly StoredReport[]): string {
   const contents = reports.map(({ source, period, contentHash }) => [source, period, contentHash]);
   return hashText(JSON.stringify([dates, tradedDates, gaps, contents]));
+}
+
+/** False for the publication of a release with another snapshot schema. */
+export function isServable(header: PublicationHeader | undefined): boolean {
+  return header?.schemaVersion === SNAPSHOT_SCHEMA_VERSION;
 }
 
 export async function loadPublicationHeader(database: Database): Promise<PublicationHeader | undefined> {

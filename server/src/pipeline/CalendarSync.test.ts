@@ -45,45 +45,45 @@ test("a confirmed closure is not requested again", async ({ runServer }) => {
   expect((await runServer(options)).requests).not.toContain("quotes LISTED 2026-10-23");
 });
 
-  test("the evening of an unplanned closure is pending, not an error", async ({ runServer }) => {
-    const { meta } = await runServer({ now: "2026-10-23T23:00", interceptReport: closeMarketOnOctober23 });
+test("the evening of an unplanned closure is pending, not an error", async ({ runServer }) => {
+  const { meta } = await runServer({ now: "2026-10-23T23:00", interceptReport: closeMarketOnOctober23 });
 
-    expect(meta).toMatchObject({ lastDataDate: "2026-10-22", pipeline: { status: "OK" } });
+  expect(meta).toMatchObject({ lastDataDate: "2026-10-22", pipeline: { status: "OK" } });
+});
+
+test("an unplanned closure is not counted once a later day has traded", async ({ runServer }) => {
+  await runServer({ now: "2026-10-23T23:00", interceptReport: closeMarketOnOctober23 });
+
+  const { getJson } = await runServer({ now: "2026-10-26T23:00", interceptReport: closeMarketOnOctober23 });
+
+  expect((await getJson("/v1/market")).dates.slice(-2)).toEqual(["2026-10-22", "2026-10-26"]);
+});
+
+test("a failed calendar month is not skipped over", async ({ runServer }) => {
+  await runServer({ now: "2026-10-30T23:00" });
+
+  const { getJson } = await runServer({
+    now: "2026-12-01T23:00",
+    interceptReport: failRequests("tradingDays BOTH 2026-11"),
   });
 
-  test("an unplanned closure is not counted once a later day has traded", async ({ runServer }) => {
-    await runServer({ now: "2026-10-23T23:00", interceptReport: closeMarketOnOctober23 });
+  expect((await getJson("/v1/market")).dates.slice(-2)).toEqual(["2026-11-30", "2026-12-01"]);
+});
 
-    const { getJson } = await runServer({ now: "2026-10-26T23:00", interceptReport: closeMarketOnOctober23 });
-
-    expect((await getJson("/v1/market")).dates.slice(-2)).toEqual(["2026-10-22", "2026-10-26"]);
+test("the backfill stops at a past month without trading days", async ({ runServer }) => {
+  const { meta } = await runServer({
+    historyDays: 120,
+    interceptReport: (request) => (request.startsWith("tradingDays BOTH 2026-11") ? { records: [] } : undefined),
   });
 
-  test("a failed calendar month is not skipped over", async ({ runServer }) => {
-    await runServer({ now: "2026-10-30T23:00" });
+  expect(meta.historyDayCount).toBe(7);
+});
 
-    const { getJson } = await runServer({
-      now: "2026-12-01T23:00",
-      interceptReport: failRequests("tradingDays BOTH 2026-11"),
-    });
+test.for(["Pacific/Kiritimati", "America/Los_Angeles"])(
+  "dates are not shifted on a server in %s",
+  async (timeZone, { runServer }) => {
+    vi.stubEnv("TZ", timeZone);
 
-    expect((await getJson("/v1/market")).dates.slice(-2)).toEqual(["2026-11-30", "2026-12-01"]);
-  });
-
-  test("the backfill stops at a past month without trading days", async ({ runServer }) => {
-    const { meta } = await runServer({
-      historyDays: 120,
-      interceptReport: (request) => (request.startsWith("tradingDays BOTH 2026-11") ? { records: [] } : undefined),
-    });
-
-    expect(meta.historyDayCount).toBe(7);
-  });
-
-  test.for(["Pacific/Kiritimati", "America/Los_Angeles"])(
-    "dates are not shifted on a server in %s",
-    async (timeZone, { runServer }) => {
-      vi.stubEnv("TZ", timeZone);
-
-      expect((await runServer()).meta).toMatchObject({ lastDataDate: "2026-12-09", edition: "FINAL" });
-    },
-  );
+    expect((await runServer()).meta).toMatchObject({ lastDataDate: "2026-12-09", edition: "FINAL" });
+  },
+);

@@ -18,10 +18,12 @@ test("the newest 20 days are served, complete, before older days are requested",
   await expect
     .poll(() => server.getJson("/v1/meta"), POLL_OPTIONS)
     .toMatchObject({ historyDayCount: 20, missingReports: [], pipeline: { status: "OK" } });
-  pause.resume();
 });
 
-test("filling in batches stores all that a run over the whole history needs", async ({ startScheduledServer, runServer }) => {
+test("filling in batches stores all that a run over the whole history needs", async ({
+  startScheduledServer,
+  runServer,
+}) => {
   const meta = await getMetaWhenIdle(await startScheduledServer({ historyDays: 45 }), "2026-12-09T23:00");
 
   const { requests } = await runServer({ historyDays: 45 });
@@ -32,7 +34,11 @@ test("filling in batches stores all that a run over the whole history needs", as
 
 test("filling stops five minutes before a scheduled run, and continues after it", async ({ startScheduledServer }) => {
   const pause = pauseRequests("quotes LISTED 2026-11-11");
-  const server = await startScheduledServer({ now: "2026-12-09T21:30", historyDays: 25, interceptReport: pause.interceptReport });
+  const server = await startScheduledServer({
+    now: "2026-12-09T21:30",
+    historyDays: 25,
+    interceptReport: pause.interceptReport,
+  });
   await pause.waitUntilPaused();
 
   server.setNow("2026-12-09T21:55");
@@ -43,17 +49,26 @@ test("filling stops five minutes before a scheduled run, and continues after it"
   expect((await getMetaWhenIdle(server, "2026-12-09T22:00")).historyDayCount).toBe(25);
 });
 
-test("after the first hour, older days wait an hour from the last publication", async ({ runServer, startScheduledServer }) => {
+test("after the first hour, older days wait an hour from the last publication", async ({
+  runServer,
+  startScheduledServer,
+}) => {
   await runServer({ now: "2026-12-08T23:00", historyDays: 20 });
 
   const server = await startScheduledServer({ now: "2026-12-09T22:30", historyDays: 25 });
 
-  expect(await getMetaWhenIdle(server, "2026-12-09T22:30")).toMatchObject({ lastDataDate: "2026-12-09", historyDayCount: 21 });
+  expect(await getMetaWhenIdle(server, "2026-12-09T22:30")).toMatchObject({
+    lastDataDate: "2026-12-09",
+    historyDayCount: 21,
+  });
   expect((await getMetaWhenIdle(server, "2026-12-09T23:29")).historyDayCount).toBe(21);
   expect((await getMetaWhenIdle(server, "2026-12-09T23:30")).historyDayCount).toBe(25);
 });
 
-test("after a downtime of over 20 days, the newest day is published before filling", async ({ runServer, startScheduledServer }) => {
+test("after a downtime of over 20 days, the newest day is published before filling", async ({
+  runServer,
+  startScheduledServer,
+}) => {
   await runServer({ now: "2026-11-06T23:00" });
 
   const server = await startScheduledServer({ now: "2026-12-09T21:58", historyDays: 30 });
@@ -61,7 +76,11 @@ test("after a downtime of over 20 days, the newest day is published before filli
   expect((await getMetaWhenIdle(server, "2026-12-09T21:58")).lastDataDate).toBe("2026-12-09");
 });
 
-test("a run that fails on the database is repeated after three minutes", async ({ startServer, startScheduledServer, databaseName }) => {
+test("a run that fails on the database is repeated after three minutes", async ({
+  startServer,
+  startScheduledServer,
+  databaseName,
+}) => {
   await startServer();
   await runStatement(databaseName, "alter table publication add constraint fault check (false)");
   const server = await startScheduledServer();

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import type { PipelineLock } from "../database/pipelineLock";
 import type { PipelineState } from "../database/pipelineState";
-import { loadPublicationHeader } from "../database/publication";
+import { isServable, loadPublicationHeader } from "../database/publication";
 import { listReports, type StoredReport } from "../database/reports";
 import { CalendarSync } from "./CalendarSync";
 import { getTaipeiDate } from "./clock";
@@ -54,23 +54,20 @@ export class PipelineRun {
     this.ingestor = new ReportIngestor(this.fetcher, this.store, this.calendar, dependencies.clock);
   }
 
-  /** Stores and publishes the newest `dayCount` days, and the quotes and flows of every day since the publication. */
-  async updateNewestDays(dayCount: number): Promise<void> {
+  async updateRecentDays(): Promise<void> {
     const { database, historyDays } = this.dependencies;
-    const { calendar, ingestor, sources } = this;
-    await calendar.extendForward();
-    await calendar.extendBackward(dayCount);
-    const dates = calendar.tradingDates.slice(-dayCount);
-    const publishedDate = (await loadPublicationHeader(database))?.dates.at(-1) ?? calendar.getNewestDate();
-    const unpublishedDates = calendar.tradingDates.slice(-historyDays).filter((date) => date > publishedDate);
-    await ingestor.ingestDays(
-      sources.filter(isRequiredSource),
-      unpublishedDates.length > dates.length ? unpublishedDates : dates,
-    );
+    // After an upgrade, nothing is served until the stored days are published again.
+    if (!isServable(await loadPublicationHeader(database))) await this.publishStoredDays();
+    const dates = await this.ingestRequiredReports(Math.min(RECENT_DAY_COUNT, historyDays));
+    await this.publishWhileWaiting(this.ingestor.ingestDays(this.sources, dates, this.deadline));
+    await this.publishStoredDays();
+  }
 
-    await this.publishWhileWaiting(ingestor.ingestDays(sources, dates, this.deadline));
-    // The run may have stored the first holiday schedule.
-    await calendar.reloadCalendar();
+  async updateWholeHistory(): Promise<void> {
+    const { database, historyDays } = this.dependencies;
+    const hasReaders = isServable(await loadPublicationHeader(database));
+    const ingestion = this.ingestor.ingestDays(this.sources, await this.ingestRequiredReports(historyDays));
+    await (hasReaders ? this.publishWhileWaiting(ingestion) : ingestion);
     await this.publishStoredDays();
   }
 
@@ -107,6 +104,21 @@ export class PipelineRun {
     return { reports, today, hasFailed: (request) => this.fetcher.hasFailed(request) };
   }
 
+  /** Of the newest `dayCount` days, which it returns, and of every day since the publication. */
+  private async ingestRequiredReports(dayCount: number): Promise<string[]> {
+    const { database, historyDays } = this.dependencies;
+    const { calendar } = this;
+    await calendar.extendForward();
+    await calendar.extendBackward(dayCount);
+    const dates = calendar.tradingDates.slice(-dayCount);
+    const publishedDate = (await loadPublicationHeader(database))?.dates.at(-1) ?? calendar.getNewestDate();
+    const requiredDates = calendar.tradingDates
+      .slice(-historyDays)
+      .filter((date) => date > publishedDate || dates.includes(date));
+    await this.ingestor.ingestDays(this.sources.filter(isRequiredSource), requiredDates);
+    return dates;
+  }
+
   private async publishWhileWaiting(ingestion: Promise<void>): Promise<void> {
     const settled = Promise.allSettled([ingestion]);
     let delayMs = OPTIONAL_REPORT_WAIT_MS;
@@ -123,6 +135,7 @@ export class PipelineRun {
   private async publishStoredDays(): Promise<void> {
     const { database, publisher, clock, historyDays } = this.dependencies;
     const { sources, calendar } = this;
+    await calendar.reloadCalendar();
     const current = await loadPublicationHeader(database);
     // Read again, because a backup may have been restored since the run started.
     const storedReports = await listReports(database);

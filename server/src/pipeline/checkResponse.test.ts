@@ -33,7 +33,10 @@ describe("a wrong daily report", () => {
     ["half of its rows", keepHalf],
     ["another day's rows", useRowsOfAugust("quotes")],
   ])("that arrives first with %s is withheld until the right one arrives", async ([, getRecords], { runServer }) => {
-    const first = await runServer({ ...MARKET, interceptReport: replaceRecords("quotes LISTED 2026-12-09", getRecords) });
+    const first = await runServer({
+      ...MARKET,
+      interceptReport: replaceRecords("quotes LISTED 2026-12-09", getRecords),
+    });
     const second = await runServer(MARKET);
 
     expect(first.meta).toMatchObject({ lastDataDate: "2026-12-08", pipeline: { status: "ERROR" } });
@@ -46,7 +49,9 @@ describe("a wrong daily report", () => {
       interceptReport: replaceRecords("margins LISTED 2026-12-08", useRowsOfAugust("margins")),
     });
 
-    expect(meta.missingReports).toEqual([{ kind: "margins", market: "LISTED", status: "MISSING", dates: ["2026-12-08"] }]);
+    expect(meta.missingReports).toEqual([
+      { kind: "margins", market: "LISTED", status: "MISSING", dates: ["2026-12-08"] },
+    ]);
   });
 });
 
@@ -56,7 +61,10 @@ describe("shareholdings", () => {
 
     const { getJson } = await runServer({ historyDays: 2 });
 
-    expect((await getJson("/v1/stocks/2330")).shareholdings).toMatchObject([{ date: "2026-11-27" }, { date: "2026-12-04" }]);
+    expect((await getJson("/v1/stocks/2330")).shareholdings).toMatchObject([
+      { date: "2026-11-27" },
+      { date: "2026-12-04" },
+    ]);
   });
 
   test("of a stored week are not replaced by a partial response", async ({ runServer }) => {
@@ -69,7 +77,21 @@ describe("shareholdings", () => {
 });
 
 test("an empty revenue month is an error only after its deadline", async ({ runServer }) => {
-  const { meta } = await runServer({ historyDays: 2, interceptReport: replaceRecords("revenues OTC 2026-1", () => []) });
+  const { meta } = await runServer({
+    historyDays: 2,
+    interceptReport: replaceRecords("revenues OTC 2026-1", () => []),
+  });
 
   expect(listErrors(meta)).toEqual(["sample-revenues 2026-10: response has no rows"]);
+});
+
+test.for([
+  ["2026-12-08", "DEGRADED"],
+  ["2026-12-01", "OK"],
+])("half of the price events stored on %s gives the status %s", async ([date, expectedStatus], { runServer }) => {
+  await runServer({ now: `${date}T23:00`, historyDays: 2 });
+
+  const { meta } = await runServer({ historyDays: 2, interceptReport: replaceRecords("priceEvents", keepHalf) });
+
+  expect(meta.pipeline.status).toBe(expectedStatus);
 });

@@ -1,4 +1,3 @@
-import { SCENARIOS } from "@lotwise/dev/server/sample/securities";
 import { failRequests } from "@lotwise/dev/server/testing/faults";
 import { test } from "@lotwise/dev/server/testing/serverTest";
 import { expect } from "vitest";
@@ -29,11 +28,15 @@ test.each([
 });
 
 test("an attention list fetched before its release time is late", () => {
-  expect(listGaps("attentions", { "2026-12": { fetchedAt: "2026-12-09T18:00" } })).toEqual(["LATE 2026-12-09 2026-12-09"]);
+  expect(listGaps("attentions", { "2026-12": { fetchedAt: "2026-12-09T18:00" } })).toEqual([
+    "LATE 2026-12-09 2026-12-09",
+  ]);
 });
 
 test("an index is missing after its last record, whenever it was fetched", () => {
-  expect(listGaps("indices", { "2026-12": { lastRecordDate: "2026-12-07" } })).toEqual(["MISSING 2026-12-08 2026-12-09"]);
+  expect(listGaps("indices", { "2026-12": { lastRecordDate: "2026-12-07" } })).toEqual([
+    "MISSING 2026-12-08 2026-12-09",
+  ]);
 });
 
 test.each(["priceEvents", "dividends"])("%s are missing since their last successful refresh", (kind) => {
@@ -55,11 +58,11 @@ test("a healthy run at 23:00 leaves no gap", async ({ runServer }) => {
 });
 
 test("a replica withholds the adjustment of a split whose report failed", async ({ runServer, startServer }) => {
-  const { code, date } = SCENARIOS.split;
-  await runServer({ now: "2026-12-07T23:00" });
-  await runServer({ now: `${date}T23:00`, interceptReport: failRequests("priceEvents") });
+  // The sample splits 0053 on 11-24.
+  await runServer({ now: "2026-11-23T23:00" });
+  await runServer({ now: "2026-11-24T23:00", interceptReport: failRequests("priceEvents") });
 
-  const { quotes } = await (await startServer()).getJson(`/v1/stocks/${code}`);
+  const { quotes } = await (await startServer()).getJson("/v1/stocks/0053");
 
   expect([quotes[0].adjustmentRatio, quotes.at(-1).adjustmentRatio]).toEqual([null, 1]);
 });

@@ -123,7 +123,6 @@ describe("failures", () => {
     await expect
       .poll(() => server.getJson("/v1/meta"), POLL_OPTIONS)
       .toMatchObject({ lastDataDate: "2026-12-09", pipeline: { status: "RUNNING" } });
-    pause.resume();
   });
 
   test("an empty dividend report does not erase the stored dividends", async ({ runServer }) => {
@@ -162,7 +161,9 @@ describe("a refusing exchange", () => {
     const { requests, meta } = await runServer({ now: "2026-12-09T22:00" });
 
     expect(requests.filter(isTpexRequest)).toEqual([]);
-    expect(listErrors(meta)).toEqual(["sample-quotes 2026-12-09: TPEx refuses requests until 2026-12-09T15:00:00.000Z"]);
+    expect(listErrors(meta)).toEqual([
+      "sample-quotes 2026-12-09: TPEx refuses requests until 2026-12-09T15:00:00.000Z",
+    ]);
   });
 
   test("gets requests again after its Retry-After", async ({ runServer }) => {
@@ -187,15 +188,21 @@ describe("storage", () => {
     expect((await getJson("/v1/rankings")).rows[0].netShares).toBe(25_932_524_521);
   });
 
-  test("a publication with another schemaVersion is rebuilt from the tables", async ({ runServer, databaseName }) => {
+  test("a publication with another schemaVersion is rebuilt before any report is requested", async ({
+    runServer,
+    startScheduledServer,
+    databaseName,
+  }) => {
     const { meta } = await runServer();
     await runStatement(
       databaseName,
       `update publication set "schemaVersion" = 0, "publicationId" = 'old', "snapshotJson" = '{}'`,
     );
+    const pause = pauseRequests("");
 
-    const restarted = await runServer({ interceptReport: failRequests("") });
+    const restarted = await startScheduledServer({ now: "2026-12-10T07:00", interceptReport: pause.interceptReport });
+    await pause.waitUntilPaused();
 
-    expect(restarted.meta.publicationId).toBe(meta.publicationId);
+    expect((await restarted.getJson("/v1/meta")).publicationId).toBe(meta.publicationId);
   });
 });

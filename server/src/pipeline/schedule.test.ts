@@ -38,6 +38,8 @@ test("a trading day has eight scheduled runs", () => {
   while (runTimes.length < 8) runTimes.push(getNextRunAt(calendar, runTimes.at(-1)));
 
   expect(runTimes).toEqual(
-    ["07:00", "16:30", "17:00", "18:00", "19:00", "20:00", "21:00", "22:00"].map((time) => toInstant(`2026-12-24T${time}`)),
+    ["07:00", "16:30", "17:00", "18:00", "19:00", "20:00", "21:00", "22:00"].map((time) =>
+      toInstant(`2026-12-24T${time}`),
+    ),
   );
 });
