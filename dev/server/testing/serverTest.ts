@@ -2,7 +2,7 @@ import { test as baseTest } from "vitest";
 import { dropDatabase } from "../databases";
 import { createDatabaseName, createTestServer } from "./testServer";
 
-export const POLL_OPTIONS = { timeout: 40_000 };
+export const POLL_OPTIONS = { timeout: 40_000, interval: 100 };
 
 /** Gives each test its own database. Every server that the test starts uses it, as after a restart. */
 export const test = baseTest.extend({

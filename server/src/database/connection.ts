@@ -45,6 +45,7 @@ export function connectDatabase(
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: timeoutMs / 2,
     stream: () => createSocket(timeoutMs),
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits this hook, although its types say void.
     onConnect: (client) => setServerTimeouts(client, timeoutMs),
     types,
   });

@@ -1,12 +1,12 @@
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
-import { buildSnapshot, getLastDayIndex, SNAPSHOT_SCHEMA_VERSION, snapshotSchema } from "@lotwise/core";
+import { getLastDayIndex, SNAPSHOT_SCHEMA_VERSION } from "@lotwise/core";
 import type { Logger } from "pino";
+import { buildValidatedSnapshot } from "../buildValidatedSnapshot";
 import { hashText } from "../database/hashText";
 import type { MarketHistoryLoader } from "../database/MarketHistoryLoader";
 import type { PipelineLock } from "../database/pipelineLock";
 import { type Publication, type PublicationHeader, savePublication } from "../database/publication";
 import { deleteSupersededReports } from "../database/reports";
-import { runInSlices } from "../runInSlices";
+import { runInSlices, yieldToRequests } from "../runInSlices";
 import type { Clock } from "./clock";
 import type { PublicationPlan } from "./publicationPlan";
 
@@ -50,13 +50,12 @@ export class Publisher {
     const { historyLoader, clock } = this.dependencies;
     const { edition, inputs, inputHash } = plan;
     const history = await historyLoader.loadHistory(inputs, inputHash);
-    // Phones do not validate the cells.
-    const snapshot = snapshotSchema.parse(await runInSlices(buildSnapshot(history, getLastDayIndex(history)), signal));
-    await yieldToEventLoop();
+    const snapshot = await runInSlices(buildValidatedSnapshot(history, getLastDayIndex(history)), signal);
+    await yieldToRequests();
     const content = { schemaVersion: SNAPSHOT_SCHEMA_VERSION, edition, ...snapshot };
     // Stock details show figures that the snapshot lacks, so the inputs are part of the content.
     const publicationId = hashText(inputHash + JSON.stringify(content)).slice(0, PUBLICATION_ID_LENGTH);
-    await yieldToEventLoop();
+    await yieldToRequests();
     return {
       ...plan,
       publicationId,

@@ -1,6 +1,9 @@
-import { compareText, getDataset, groupBy, isDailyKind } from "@lotwise/core";
+import { compareText, getDataset, groupBy, isDailyKind, REPORT_KINDS } from "@lotwise/core";
+import type { Verdict } from "../checks/checkDailyReport";
 import { isInvalidRecordError } from "../database/reports";
+import type { StoredKind } from "../database/schema";
 import { describeError } from "../describeError";
+import type { Report } from "../exchanges/reportSource";
 import type { CalendarSync } from "./CalendarSync";
 import { checkResponse } from "./checkResponse";
 import type { Clock } from "./clock";
@@ -12,11 +15,12 @@ import type { ReportStore } from "./ReportStore";
 
 type Request = ReportRequest<StoredSource>;
 
-/** By priority, then newest first. */
+/** By priority, then newest first, then in the order of the definitions. */
 function compareRequests(left: Request, right: Request): number {
   return (
     getDataset(left.source.kind).priority - getDataset(right.source.kind).priority ||
-    compareText(right.period.endDate, left.period.endDate)
+    compareText(right.period.endDate, left.period.endDate) ||
+    REPORT_KINDS.indexOf(left.source.kind) - REPORT_KINDS.indexOf(right.source.kind)
   );
 }
 
@@ -27,7 +31,8 @@ export class ReportIngestor {
   private readonly calendar: CalendarSync;
   private readonly clock: Clock;
   private readonly requestedKeys = new Set<string>();
-  private readonly disprovedRequests: Request[] = [];
+  /** Requests whose stored report was disproved, or whose day had no quotes. */
+  private readonly deferredRequests: Request[] = [];
 
   constructor(fetcher: ReportFetcher, store: ReportStore, calendar: CalendarSync, clock: Clock) {
     this.fetcher = fetcher;
@@ -46,7 +51,7 @@ export class ReportIngestor {
       deadline,
     );
     // A true report that nothing had confirmed can be disproved by a wrong one, so each is requested once more.
-    await this.ingestReports(this.disprovedRequests.splice(0), deadline);
+    await this.ingestReports(this.deferredRequests.splice(0), deadline);
   }
 
   countRequests(): number {
@@ -71,6 +76,7 @@ export class ReportIngestor {
       for (const request of exchangeRequests) {
         if (deadline && this.clock() >= deadline) return;
         if (this.canBeChecked(request)) await this.ingestReport(request);
+        else this.deferredRequests.push(request);
       }
     });
     // Every task ends before an error propagates, so that nothing writes after the pipeline lock is released.
@@ -89,24 +95,38 @@ export class ReportIngestor {
     const report = await this.fetcher.fetchReport(request);
     const verdict = report && (await checkResponse(request, report, this.store, this.calendar, fetchedAt));
     if (!verdict) return;
-    if (!verdict.isAccepted) return this.fetcher.recordFailure(request, verdict.reason);
-    try {
-      await this.store.saveReport(request, report, fetchedAt);
-    } catch (error) {
-      if (!isInvalidRecordError(error)) throw error;
-      return this.fetcher.recordFailure(request, describeError(error));
-    }
-    this.fetcher.clearFailure(request);
-    for (const { kind, market, date, reason } of verdict.disproved) {
-      for (const source of this.store.listSources(kind, market)) {
-        await this.discardReport({ source, period: getDayPeriod(date) }, reason);
-      }
+    if (!verdict.isAccepted) {
+      this.fetcher.recordFailure(request, verdict.reason);
+      await this.discardReports(verdict.disproved);
+    } else if (await this.saveReport(request, report, fetchedAt)) {
+      this.deferredRequests.push(...(await this.discardReports(verdict.disproved)));
     }
   }
 
-  private async discardReport(request: Request, reason: string): Promise<void> {
-    await this.store.discardReport(request);
-    this.fetcher.recordFailure(request, reason);
-    this.disprovedRequests.push(request);
+  /** False when the database rejects the records. */
+  private async saveReport(request: Request, report: Report<StoredKind>, fetchedAt: Date): Promise<boolean> {
+    try {
+      await this.store.saveReport(request, report, fetchedAt);
+      this.fetcher.clearFailure(request);
+      return true;
+    } catch (error) {
+      if (!isInvalidRecordError(error)) throw error;
+      this.fetcher.recordFailure(request, describeError(error));
+      return false;
+    }
+  }
+
+  /** Returns the requests that would replace them. */
+  private async discardReports(reports: Verdict["disproved"] = []): Promise<Request[]> {
+    const requests: Request[] = [];
+    for (const { kind, market, date, reason } of reports) {
+      for (const source of this.store.listSources(kind, market)) {
+        const request = { source, period: getDayPeriod(date) };
+        await this.store.discardReport(request);
+        this.fetcher.recordFailure(request, reason);
+        requests.push(request);
+      }
+    }
+    return requests;
   }
 }

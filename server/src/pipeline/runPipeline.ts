@@ -8,7 +8,6 @@ import { listReports } from "../database/reports";
 import { describeError } from "../describeError";
 import type { PipelineDependencies } from "./dependencies";
 import { PipelineRun } from "./PipelineRun";
-import { RECENT_DAY_COUNT } from "./publicationPlan";
 import { getNextRunAt, isRunDue } from "./schedule";
 
 /** From a run's deadline to the next scheduled run: enough for a request with its retries, and a publication. */
@@ -23,7 +22,7 @@ const FAILED_RUN_RETRY_MINUTES = 3;
 export type RunMode = "STARTUP" | "SCHEDULED" | "WHOLE_HISTORY";
 
 async function runAndRecordState(dependencies: PipelineDependencies, lock: PipelineLock, mode: RunMode): Promise<void> {
-  const { database, clock, historyDays, logger, signal } = dependencies;
+  const { database, clock, logger, signal } = dependencies;
   const previousState = await loadPipelineState(lock.connection);
   const lastRunAt = clock();
   if (mode === "SCHEDULED" && !isRunDue(previousState, lastRunAt)) return;
@@ -40,9 +39,9 @@ async function runAndRecordState(dependencies: PipelineDependencies, lock: Pipel
       deadline: mode === "WHOLE_HISTORY" ? undefined : addMinutes(nextRunAt, -DEADLINE_MARGIN_MINUTES),
     });
     if (mode === "WHOLE_HISTORY") {
-      await run.updateNewestDays(historyDays);
+      await run.updateWholeHistory();
     } else {
-      await run.updateNewestDays(Math.min(RECENT_DAY_COUNT, historyDays));
+      await run.updateRecentDays();
       await saveState(run.getStatus());
       await run.fillOlderDays(() => saveState(run.getStatus()));
     }
