@@ -16,7 +16,7 @@ import {
   type TradableSecurity,
 } from "./tradableMarket";
 
-/** Returns a function that tells whether `security` matched `screen` on the evening of a day. */
+/** Returns a function that tells whether `security` matched `screen` on a day on which it was quoted. */
 export function createDayMatcher(security: ScoredSecurity, screen: Screen): Predicate {
   const predicates = screen.conditions.map((condition) =>
     createConditionPredicate(condition, (reference) => {
@@ -27,8 +27,9 @@ export function createDayMatcher(security: ScoredSecurity, screen: Screen): Pred
   const matchesConditions = combinePredicates(screen.logic, predicates);
   const { days, index, securityType } = security;
   return (dayIndex) => {
-    const market = days[dayIndex]?.markets[index];
-    return market !== undefined && matchesMarketFilter({ market, securityType }, screen) && matchesConditions(dayIndex);
+    // A security can move between the markets.
+    const market = (screen.market && days[dayIndex]?.markets[index]) ?? security.market;
+    return matchesMarketFilter({ market, securityType }, screen) && matchesConditions(dayIndex);
   };
 }
 

@@ -17,10 +17,6 @@ export function getValue(series: Series, dayIndex: number): number {
   return dayIndex >= 0 && dayIndex < series.length ? (series[dayIndex] as number) : NaN;
 }
 
-export function isQuoted({ days, index }: SecurityHistory, dayIndex: number): boolean {
-  return days[dayIndex]?.markets[index] !== undefined;
-}
-
 /** Trading days from the security's first quote record to `dayIndex`, inclusive. */
 export function getHistoryLength(security: SecurityHistory, dayIndex: number): number {
   return dayIndex - security.firstDayIndex + 1;
@@ -30,6 +26,11 @@ export function getHistoryLength(security: SecurityHistory, dayIndex: number): n
 export function getFigure({ days, index }: SecurityHistory, name: FigureName, dayIndex: number): number {
   const day = days[dayIndex];
   return day ? getValue(day.figures, getFigureOffset(index, name)) : NaN;
+}
+
+/** Every quote record has a volume. */
+export function isQuoted(security: SecurityHistory, dayIndex: number): boolean {
+  return !Number.isNaN(getFigure(security, "volume", dayIndex));
 }
 
 const getSeriesByName = memoizeLast((_security: SecurityHistory) => new Map<FigureName, Series>());

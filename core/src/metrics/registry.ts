@@ -1,3 +1,4 @@
+import { getDataset, isDailyKind } from "../datasets/definitions";
 import { listKeys } from "../utils/collections";
 import { roundFigure } from "../utils/numbers";
 import { LIST_METRICS } from "./listMetrics";
@@ -43,8 +44,9 @@ export function getMetricKey({ metric, group, days }: MetricReference): string {
 export function bindMetric(reference: MetricReference): (security: ScoredSecurity, dayIndex: number) => number | null {
   const { dataset, compute } = METRICS[reference.metric];
   const parameters = { group: reference.group ?? "FOREIGN", days: reference.days ?? 1 };
+  const canBeLate = isDailyKind(dataset) && !getDataset(dataset).isRequired;
   return (security, dayIndex) => {
-    const reportIndex = security.days[dayIndex]?.missingMarkets.has(dataset) ? dayIndex - 1 : dayIndex;
+    const reportIndex = canBeLate && security.days[dayIndex]?.missingMarkets.has(dataset) ? dayIndex - 1 : dayIndex;
     return roundFigure(compute(security, reportIndex, parameters));
   };
 }

@@ -1,7 +1,7 @@
 import { listDayIndexes, type MarketHistory, type SecurityHistory, type Timeline } from "../history/marketHistory";
 import { getValue, isQuoted, readActivitySeries } from "../history/series";
 import type { StrengthScore } from "../schemas/figures";
-import { buildRecord, countItemsBelow, listKeys, mapValues } from "../utils/collections";
+import { buildRecord, listKeys, mapValues } from "../utils/collections";
 import type { Computation } from "../utils/computation";
 import { divideByPositive, roundTo } from "../utils/numbers";
 import { sumNetAmount } from "./flows";
@@ -67,13 +67,16 @@ function addToPopulations(
 /** For each value, the count of values below it plus half the count of values equal to it. */
 function computeMidranks(values: readonly number[]): number[] {
   const ascending = new Float64Array(values).sort();
-  const negatedAscending = ascending.map((value) => -value).reverse();
-  return values.map((value) => {
-    const belowCount = countItemsBelow(ascending, value);
-    const aboveCount = countItemsBelow(negatedAscending, -value);
-    const equalCount = values.length - belowCount - aboveCount;
-    return belowCount + equalCount / 2;
-  });
+  const midranks = new Map<number, number>();
+  let belowCount = 0;
+  while (belowCount < ascending.length) {
+    const value = ascending[belowCount] as number;
+    let equalCount = 1;
+    while (ascending[belowCount + equalCount] === value) equalCount += 1;
+    midranks.set(value, belowCount + equalCount / 2);
+    belowCount += equalCount;
+  }
+  return values.map((value) => midranks.get(value) ?? NaN);
 }
 
 function scorePopulation({ securityIndexes, values }: Population): DailyScores {
