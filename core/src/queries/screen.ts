@@ -22,9 +22,24 @@ function createPredicates(snapshot: Snapshot, { conditions }: Screen): Predicate
   );
 }
 
-function createMatcher(snapshot: Snapshot, screen: Screen): (entry: IndexedStock) => boolean {
+function listMatches(snapshot: Snapshot, screen: Screen): IndexedStock[] {
   const matchesConditions = combinePredicates(screen.logic, createPredicates(snapshot, screen));
-  return ({ stock, index }) => stock.isQuoted && matchesMarketFilter(stock, screen) && matchesConditions(index);
+  return listIndexedStocks(snapshot).filter(
+    ({ stock, index }) => stock.isQuoted && matchesMarketFilter(stock, screen) && matchesConditions(index),
+  );
+}
+
+/** The stocks of `snapshot` that matched in `previousSnapshot`. */
+function findPreviousMatches(snapshot: Snapshot, previousSnapshot: Snapshot, screen: Screen): Set<IndexedStock> {
+  const stocksByCode = getStocksByCode(snapshot);
+  const entries = listMatches(previousSnapshot, screen).map(({ stock }) => stocksByCode.get(stock.code));
+  return new Set(entries.filter((entry) => entry !== undefined));
+}
+
+interface RowContext {
+  previousMatches: ReadonlySet<IndexedStock> | null;
+  /** Saves evaluating the conditions again. */
+  isEveryConditionMet: boolean;
 }
 
 /** Highest score first. */
@@ -32,21 +47,23 @@ function buildRows(
   snapshot: Snapshot,
   screen: Screen,
   entries: readonly IndexedStock[],
-  previousCodes: ReadonlySet<string> | null,
+  { previousMatches, isEveryConditionMet }: RowContext,
 ): ScreenRow[] {
   const scores = getColumn(snapshot, { metric: "score" });
   const predicates = createPredicates(snapshot, screen);
   const conditionIndexes = [...predicates.keys()];
   const valueColumns = screen.conditions.map(getShownMetric).map((shown) => (shown ? getColumn(snapshot, shown) : []));
-  const rows = entries.map(({ stock, index }) =>
-    buildRow(stock, {
+  return sortByValue(entries, ({ index }) => scores[index] ?? null, "DESC").map((entry) => {
+    const { stock, index } = entry;
+    return buildRow(stock, {
       score: scores[index] ?? null,
-      matchedConditions: conditionIndexes.filter((conditionIndex) => predicates[conditionIndex]?.(index)),
+      matchedConditions: isEveryConditionMet
+        ? conditionIndexes
+        : conditionIndexes.filter((conditionIndex) => predicates[conditionIndex]?.(index)),
       conditionValues: valueColumns.map((column) => column[index] ?? null),
-      isNew: previousCodes && !previousCodes.has(stock.code),
-    }),
-  );
-  return sortByValue(rows, (row) => row.score, "DESC");
+      isNew: previousMatches && !previousMatches.has(entry),
+    });
+  });
 }
 
 /** `previousSnapshot` is of the trading day before `snapshot`. Without it, entries and exits are unknown. */
@@ -56,20 +73,16 @@ export function queryScreen(
   screen: Screen,
   limit?: number,
 ): ScreenResult {
-  const isMatch = createMatcher(snapshot, screen);
-  const previousMatches =
-    previousSnapshot && canCompareMatches(snapshot, previousSnapshot, screen)
-      ? listIndexedStocks(previousSnapshot).filter(createMatcher(previousSnapshot, screen))
-      : null;
-  const previousCodes = previousMatches && new Set(previousMatches.map(({ stock }) => stock.code));
-  const stocksByCode = getStocksByCode(snapshot);
-  const departed = previousMatches
-    ?.map(({ stock }) => stocksByCode.get(stock.code))
-    .filter((entry): entry is IndexedStock => entry !== undefined && !isMatch(entry));
+  const matches = new Set(listMatches(snapshot, screen));
+  const canCompare = previousSnapshot !== null && canCompareMatches(snapshot, previousSnapshot, screen);
+  const previousMatches = canCompare ? findPreviousMatches(snapshot, previousSnapshot, screen) : null;
+  const departed = previousMatches && [...previousMatches].filter((entry) => !matches.has(entry));
+  const buildList = (entries: IndexedStock[], isEveryConditionMet: boolean): ScreenRow[] =>
+    buildRows(snapshot, screen, entries, { previousMatches, isEveryConditionMet }).slice(0, limit);
   return {
     dataDate: snapshot.dataDate,
-    rows: buildRows(snapshot, screen, listIndexedStocks(snapshot).filter(isMatch), previousCodes).slice(0, limit),
-    departedRows: departed ? buildRows(snapshot, screen, departed, previousCodes).slice(0, limit) : null,
+    rows: buildList([...matches], screen.logic === "AND"),
+    departedRows: departed && buildList(departed, false),
     uncoveredMarkets: listUncoveredMarkets(snapshot, screen),
   };
 }
