@@ -1,6 +1,8 @@
-import { MarketApiError } from "@lotwise/core";
+import { type CancelSignal, MarketApiError } from "@lotwise/core";
 
 const IDLE_TIMEOUT_MS = 10_000;
+
+export type RequestOptions = Omit<RequestInit, "signal"> & { signal?: CancelSignal };
 
 export interface TextResponse {
   status: number;
@@ -22,7 +24,7 @@ async function readBody({ body }: Response, onProgress: () => void): Promise<str
 }
 
 /** Times out after 10 seconds without progress, so a large body on a slow connection can take longer in total. */
-export async function fetchText(url: string, options: RequestInit = {}): Promise<TextResponse> {
+export async function fetchText(url: string, options: RequestOptions = {}): Promise<TextResponse> {
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
   let timer = setTimeout(abortRequest, IDLE_TIMEOUT_MS);

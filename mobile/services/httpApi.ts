@@ -1,6 +1,7 @@
 import {
   apiErrorSchema,
   backtestSchema,
+  type CancelSignal,
   createListSchema,
   lendingRowSchema,
   type List,
@@ -20,7 +21,7 @@ import {
 } from "@lotwise/core";
 import { z } from "zod";
 import { parseJson } from "@/utils/parseJson";
-import { fetchText, type TextResponse } from "./fetchText";
+import { fetchText, type RequestOptions, type TextResponse } from "./fetchText";
 
 type Query = Record<string, string | number | string[] | undefined>;
 
@@ -30,7 +31,7 @@ function buildPath(path: string, query: Query): string {
   return queryString === "" ? path : `${path}?${queryString}`;
 }
 
-function buildPostOptions(body: object, signal?: AbortSignal): RequestInit {
+function buildPostOptions(body: object, signal?: CancelSignal): RequestOptions {
   return { method: "POST", headers: { "content-type": "application/json" }, body: JSON.stringify(body), signal };
 }
 
@@ -48,13 +49,13 @@ function getErrorKind({ status, headers, text }: TextResponse): MarketApiErrorKi
 }
 
 export function createHttpApi(baseUrl: string): MarketApi {
-  async function requestText(path: string, options?: RequestInit): Promise<string> {
+  async function requestText(path: string, options?: RequestOptions): Promise<string> {
     const response = await fetchText(baseUrl.replace(/\/$/, "") + path, options);
     if (response.status === 200) return response.text;
     throw new MarketApiError(getErrorKind(response), `${path} answered with status ${response.status}`);
   }
 
-  async function requestJson<Body>(path: string, schema: z.ZodType<Body>, options?: RequestInit): Promise<Body> {
+  async function requestJson<Body>(path: string, schema: z.ZodType<Body>, options?: RequestOptions): Promise<Body> {
     const text = await requestText(path, options);
     try {
       return schema.parse(JSON.parse(text));

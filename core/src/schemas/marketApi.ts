@@ -45,13 +45,19 @@ export type PublishedListApi = {
   ) => Promise<Published<Awaited<ReturnType<ListApi[Call]>>>>;
 };
 
+/** The part of `AbortSignal` that a call uses, because core has no platform types. */
+export interface CancelSignal {
+  readonly aborted: boolean;
+  addEventListener(type: "abort", listener: () => void): void;
+}
+
 /** Every call rejects with a `MarketApiError`. */
 export interface MarketApi extends PublishedListApi {
   getMeta(): Promise<Meta>;
   /** The body as text, so that it can be stored without serializing it. `parseSnapshotJson` reads it. */
   getSnapshotJson(query: DateQuery): Promise<string>;
   getStockDetail(code: string, query?: StockDetailQuery): Promise<PublishedStockDetail>;
-  runBacktest(screen: Screen, signal?: AbortSignal): Promise<Published<Backtest>>;
+  runBacktest(screen: Screen, signal?: CancelSignal): Promise<Published<Backtest>>;
 }
 
 export const MARKET_API_ERROR_KINDS = [
