@@ -3,13 +3,14 @@ import { createFakeApi } from "@lotwise/dev/fakeApi";
 import { File } from "expo-file-system";
 import { screen } from "expo-router/testing-library";
 import { shareAsync } from "expo-sharing";
-import { androidStorage } from "./support/androidStorage";
-import { getRow, launchApp, listRowCodes, pressButton, pressElement, selectOption } from "./support/launchApp";
+import { androidStorage } from "../support/androidStorage";
+import { getRow, launchApp, listRowCodes, pressButton, pressElement, selectOption } from "../support/launchApp";
 
 const STREAK = { type: "CONSEC_BUY", group: "FOREIGN", n: 3 };
 const HIGH_SCORE = { type: "MIN_SCORE", score: 70 };
 const NET_CAPITAL = { type: "METRIC", metric: "netCapitalPct", group: "FOREIGN", days: 5, min: 0.1 };
 const LOSS = { type: "METRIC", metric: "returnPct", days: 5, max: -2 };
+const REVENUE_GROWTH = { type: "METRIC", metric: "revenueGrowthPct", min: 0 };
 const SHORT_RATIO = { type: "METRIC", metric: "shortMarginRatio", min: 6 };
 
 async function launchWithScreen(conditions, { api = createFakeApi(), logic = "AND" } = {}) {
@@ -35,7 +36,7 @@ describe("results", () => {
   });
 
   test("name the month of revenue growth", async () => {
-    await openResults([{ type: "METRIC", metric: "revenueGrowthPct", min: 0 }]);
+    await openResults([REVENUE_GROWTH]);
 
     expect(screen.getByText(/\(2026\/10\)\sRevenue growth$/)).toBeVisible();
   });
@@ -166,6 +167,15 @@ describe("the backtest", () => {
     await selectOption("Hold 5d");
 
     expect(screen.getByTestId("verdict")).toHaveTextContent(/^Too little evidence to judge/);
+  });
+
+  test("names a condition's missing data", async () => {
+    const api = createFakeApi({ missingReports: [{ kind: "revenues" }] });
+    await openResults([REVENUE_GROWTH], { api });
+
+    await pressButton("Backtest");
+
+    expect(screen.getByText(/^Revenue growth: Data is missing \(monthly revenue\)/)).toBeVisible();
   });
 
   test("shows the interval, and groups the returns as before and after costs", async () => {
