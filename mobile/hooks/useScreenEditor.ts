@@ -7,7 +7,7 @@ import type { z } from "zod";
 import { DEFAULT_SCREEN, type PresetId, SCREEN_PRESETS } from "@/constants/screener";
 import { useShowToast } from "@/contexts/toast-context";
 import type { SavedScreen } from "@/services/savedScreens";
-import { isSameScreen } from "@/utils/screenForm";
+import { isSameScreen, toFormValues } from "@/utils/screenForm";
 import { useSavedScreens } from "./useSavedScreens";
 
 export interface ScreenEditor {
@@ -37,7 +37,7 @@ export function useScreenEditor(): ScreenEditor {
   const showToast = useShowToast();
   const { screens } = useSavedScreens();
   const [session, setSession] = useState<EditSession>();
-  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: DEFAULT_SCREEN });
+  const form = useForm({ resolver: zodResolver(formSchema), defaultValues: toFormValues(DEFAULT_SCREEN) });
   const values = useWatch({ control: form.control });
 
   // Validates the whole form, because an error can depend on another field, and a new condition can be invalid.
@@ -45,8 +45,7 @@ export function useScreenEditor(): ScreenEditor {
   useEffect(() => void trigger(), [trigger, values]);
 
   function showValues(nextValues: Screen, nextSession: EditSession | undefined): void {
-    // An absent filter would fall back to the value that its field was mounted with.
-    form.reset({ market: null, securityType: null, ...nextValues });
+    form.reset(toFormValues(nextValues));
     setSession(nextSession);
   }
 
@@ -54,7 +53,7 @@ export function useScreenEditor(): ScreenEditor {
   function loadScreen(name: string, screen: Screen, nextSession?: EditSession): void {
     const replacedValues = form.getValues();
     const storedScreens = [DEFAULT_SCREEN, ...Object.values(SCREEN_PRESETS), ...screens];
-    showValues(screenSchema.parse(screen), nextSession);
+    showValues(screen, nextSession);
     if (storedScreens.some((stored) => isSameScreen(stored, replacedValues))) return;
     showToast({
       message: t("screener.loaded", { name }),

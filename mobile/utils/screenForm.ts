@@ -10,6 +10,14 @@ export interface StepRange {
   step: number;
 }
 
+/** Sets each absent optional field to null, because the form replaces undefined with the field's default value. */
+export function toFormValues({ logic, conditions, market = null, securityType = null }: Screen): Screen {
+  const completeConditions = conditions.map((condition) =>
+    condition.type === "METRIC" ? { min: null, max: null, ...condition } : condition,
+  );
+  return { logic, conditions: completeConditions, market, securityType };
+}
+
 /** `scale` is the value of one typed unit, such as 1,000,000 for an amount in NT$ million. */
 export function parseFieldText(text: string, scale: number): number | null {
   const typedNumber = parseTypedNumber(text);

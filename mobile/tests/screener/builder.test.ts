@@ -151,6 +151,23 @@ describe("the builder", () => {
     expect(getRunButton()).toHaveTextContent("Run (4 stocks)");
   });
 
+  test("a condition that moves up does not inherit the removed one's bound", async () => {
+    await pressButton("Margin up, institutions out");
+
+    await pressButton("Remove condition 1");
+
+    expect(screen.getByLabelText("Minimum (%)")).toHaveDisplayValue("");
+    expect(getRunButton()).toBeEnabled();
+  });
+
+  test("a preset inherits no bound from the previous one", async () => {
+    await pressButton("Trust accumulation");
+
+    await pressButton("Margin up, institutions out");
+
+    expect(screen.getByRole("button", { name: "Margin up, institutions out" })).toBeSelected();
+  });
+
   test("a preset is selected and explained until a value changes", async () => {
     await pressButton("Trust accumulation");
 
