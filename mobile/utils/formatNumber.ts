@@ -27,7 +27,7 @@ export function formatSigned(value: number | null, formatMagnitude: (magnitude: 
 }
 
 /** A nonzero value below the last shown digit reads "<1" or "<0.01", never zero. */
-function formatNonzero(magnitude: number, decimalCount = 0): string {
+export function formatNonzero(magnitude: number, decimalCount = 0): string {
   const smallest = 1 / 10 ** decimalCount;
   const isBelowSmallest = magnitude > 0 && magnitude < smallest;
   return isBelowSmallest ? `<${formatDecimal(smallest, decimalCount)}` : formatDecimal(magnitude, decimalCount);
