@@ -35,12 +35,16 @@ test("a security without holders gives no record", () => {
   expect(parseLines(buildLines({ holderCount: 0 }))).toEqual([]);
 });
 
+test("a security that lacks a level is skipped, and the rest of the week is kept", () => {
+  expect(parseLines([...buildLines({ code: "2330" }).slice(1), ...buildLines()])).toMatchObject([{ code: "4576" }]);
+});
+
 test("a file with only its header gives no records", () => {
   expect(parseLines([])).toEqual([]);
 });
 
 test("a file truncated between two rows is rejected", () => {
-  expect(() => parseLines(buildLines().slice(0, -1))).toThrow("code 4576: no row has level 17");
+  expect(() => parseLines(buildLines().slice(0, -1))).toThrow("last row has level 16, expected 17");
 });
 
 test("a file truncated inside its last cell is rejected", () => {

@@ -22,27 +22,29 @@ interface LevelRow {
 }
 
 function summarizeLevels(code: string, date: string, rows: readonly LevelRow[]): ShareholdingRecord {
-  function getLevelRow(level: number): LevelRow {
-    const row = rows.find((candidate) => candidate.level === level);
-    if (!row) throw new ReportFormatError(`code ${code}: no row has level ${level}`);
-    return row;
-  }
-  const sumHoldingPct = (levels: number[]): number =>
-    roundTo(computeSum(levels.map((level) => getLevelRow(level).holdingPct)), 2);
-
+  const sumLevels = (field: "holdingPct" | "holderCount", levels: number[]): number =>
+    roundTo(computeSum(rows.filter(({ level }) => levels.includes(level)).map((row) => row[field])), 2);
   return {
     code,
     date,
-    over1000LotsPct: sumHoldingPct(OVER_1000_LOTS_LEVELS),
-    over400LotsPct: sumHoldingPct(OVER_400_LOTS_LEVELS),
-    under10LotsPct: sumHoldingPct(UNDER_10_LOTS_LEVELS),
-    holderCount: getLevelRow(TOTAL_LEVEL).holderCount,
+    over1000LotsPct: sumLevels("holdingPct", OVER_1000_LOTS_LEVELS),
+    over400LotsPct: sumLevels("holdingPct", OVER_400_LOTS_LEVELS),
+    under10LotsPct: sumLevels("holdingPct", UNDER_10_LOTS_LEVELS),
+    holderCount: sumLevels("holderCount", [TOTAL_LEVEL]),
   };
+}
+
+/** A security with no shares in custody has zeros at every level. */
+function hasDistribution(rows: readonly LevelRow[]): boolean {
+  return rows.length === TOTAL_LEVEL && rows.some(({ holderCount }) => holderCount > 0);
 }
 
 function parseWeek(text: string): Report<"shareholdings"> {
   const rows = readCsvRows(text, HEADER);
   if (rows.length === 0) return { records: [] };
+  const lastLevel = parseInteger(rows.at(-1)?.[COLUMNS.level]);
+  if (lastLevel !== TOTAL_LEVEL)
+    throw new ReportFormatError(`last row has level ${lastLevel}, expected ${TOTAL_LEVEL}`);
   const dateCells = [...new Set(rows.map((row) => row[COLUMNS.date]))];
   if (dateCells.length > 1) throw new ReportFormatError(`file has ${dateCells.length} dates, expected 1`);
   const date = parseWesternDate(dateCells[0]);
@@ -52,11 +54,9 @@ function parseWeek(text: string): Report<"shareholdings"> {
     holderCount: parseInteger(row[COLUMNS.holderCount]),
     holdingPct: parseDecimal(row[COLUMNS.holdingPct]),
   }));
-  const records = [...groupBy(levelRows, ({ code }) => code)].map(([code, codeRows]) =>
-    summarizeLevels(code, date, codeRows),
-  );
-  // A security with no shares in custody has a row of zeros at every level, which is no distribution.
-  return { records: records.filter(({ holderCount }) => holderCount > 0) };
+  // One incomplete security does not reject the file, because the week cannot be downloaded later.
+  const distributions = [...groupBy(levelRows, ({ code }) => code)].filter(([, codeRows]) => hasDistribution(codeRows));
+  return { records: distributions.map(([code, codeRows]) => summarizeLevels(code, date, codeRows)) };
 }
 
 /** TDCC serves only the latest week. */
