@@ -29,9 +29,9 @@ describe("a first edition", () => {
   test.each([
     ["quotes", "quotes of 2026-12-08, 100 of 100 rows have a discontinuous close"],
     ["flows", "quotes of 2026-12-09, 100 of 100 rows have flows above their volume"],
-    ["margins", "margins of 2026-12-08, 100 of 100 rows have a discontinuous margin balance"],
-    ["shortSales", "shortSales of 2026-12-08, 100 of 100 rows have a discontinuous short-sale balance"],
-    ["borrowings", "borrowings of 2026-12-08, 100 of 100 rows have a discontinuous borrowing balance"],
+    ["margins", "margins of 2026-12-08, 100 of 100 rows have a discontinuous marginBalance"],
+    ["shortSales", "shortSales of 2026-12-08, 100 of 100 rows have a discontinuous outstandingShares"],
+    ["borrowings", "borrowings of 2026-12-08, 100 of 100 rows have a discontinuous borrowBalance"],
     ["holdings", "holdings of 2026-12-08, 100 of 100 rows differ in foreign holding by over 0.5 points"],
     ["dayTrades", "quotes of 2026-12-09, 100 of 100 rows have day trades above their volume"],
     [
@@ -79,6 +79,12 @@ describe("a first edition", () => {
     const report = { ...listed, market: null, records: [...listed.records, ...otcRows] };
 
     expect(await checkReport(report, [buildReport("quotes", WEDNESDAY)])).toEqual(ACCEPTED);
+  });
+
+  test("of holdings that lack a fifth of the most traded stocks is refused without an adjacent day", async () => {
+    const report = truncateRows(buildReport("holdings", WEDNESDAY), 90);
+
+    expect(await checkReport(report, [buildReport("quotes", WEDNESDAY)])).toMatchObject({ isAccepted: false });
   });
 
   test("of flows may omit the least traded third of the market", async () => {

@@ -9,6 +9,7 @@ const LIMITS = {
   earlierEdition: { description: "of the stored edition are missing", maxViolationRatio: 0.02 },
   adjacentDay: { description: "are missing", maxViolationRatio: 0.1 },
   activeStocks: { description: "of the most traded stocks are missing", maxViolationRatio: 0.25 },
+  everyStock: { description: "of the most traded stocks are missing", maxViolationRatio: 0.05 },
   sameDayReport: { description: "are missing", maxViolationRatio: 0.3 },
 };
 /** A revision changes a few dozen rows. */
@@ -56,7 +57,10 @@ export function findMissingRows(report: DailyReport, other: DailyReport): string
     // A flow report lists only the securities that institutions traded, which can be a quarter fewer in a day.
     return report.kind === "flows" ? null : describeMissingRows(report, other.records, LIMITS.adjacentDay);
   }
-  if (isQuoteReport(other)) return describeMissingRows(report, selectActiveStocks(other), LIMITS.activeStocks);
+  if (isQuoteReport(other)) {
+    const limit = RULES[report.kind].listsEveryStock ? LIMITS.everyStock : LIMITS.activeStocks;
+    return describeMissingRows(report, selectActiveStocks(other), limit);
+  }
   const marketRows = other.records.filter(({ market }) => market === report.market);
   return describeMissingRows(report, marketRows, LIMITS.sameDayReport);
 }

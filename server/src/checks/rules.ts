@@ -19,18 +19,30 @@ interface RowRule<Rows extends unknown[]> extends ViolationLimit {
   isViolated: (...rows: Rows) => boolean | null;
 }
 
+/** Relates a security's row to its row on the previous trading day. */
+type ContinuityRule<Row> = RowRule<[row: Row, previousRow: Row, quote: QuoteRecord | undefined]>;
+
 interface DatasetRules<Row> {
   /** Each is nonzero in some row of each market. */
   nonzeroFields: (keyof Row & string)[];
-  /** Relates a security's row to its row on the previous trading day. */
-  continuity?: RowRule<[row: Row, previousRow: Row, quote: QuoteRecord | undefined]>;
+  /** The other reports omit stocks that are not eligible or were not traded. */
+  listsEveryStock?: boolean;
+  continuity?: ContinuityRule<Row>;
   /** Relates a security's row to its quote on the same day. */
   volume?: RowRule<[row: Row, quote: QuoteRecord]>;
 }
 
 /** Only a balance that changed is evidence, because an idle one is the same on any day. */
-function isBalanceDiscontinuous(balance: number, change: number, previousBalance: number): boolean | null {
-  return change === 0 ? null : balance - change !== previousBalance;
+function defineBalanceRule<Row extends Record<Field, number>, Field extends string>(
+  field: Field,
+  getChange: (row: Row) => number,
+  maxViolationRatio: number,
+): ContinuityRule<Row> {
+  return {
+    description: `have a discontinuous ${field}`,
+    isViolated: (row, previous) => (getChange(row) === 0 ? null : row[field] - getChange(row) !== previous[field]),
+    maxViolationRatio,
+  };
 }
 
 function isCloseDiscontinuous({ close, change }: QuoteRecord, previous: QuoteRecord): boolean | null {
@@ -66,33 +78,19 @@ export const RULES: { [Kind in DailyKind]: DatasetRules<RecordOf<Kind>> } = {
   },
   margins: {
     nonzeroFields: ["marginBalance", "shortBalance"],
-    continuity: {
-      description: "have a discontinuous margin balance",
-      isViolated: (row, previous) =>
-        isBalanceDiscontinuous(row.marginBalance, row.marginChange, previous.marginBalance),
-      maxViolationRatio: 0.85,
-    },
+    continuity: defineBalanceRule("marginBalance", (row) => row.marginChange, 0.85),
   },
   shortSales: {
     nonzeroFields: ["outstandingShares"],
-    continuity: {
-      description: "have a discontinuous short-sale balance",
-      isViolated: (row, previous) =>
-        isBalanceDiscontinuous(row.outstandingShares, row.soldShares - row.returnedShares, previous.outstandingShares),
-      maxViolationRatio: 0.6,
-    },
+    continuity: defineBalanceRule("outstandingShares", (row) => row.soldShares - row.returnedShares, 0.6),
   },
   borrowings: {
     nonzeroFields: ["borrowBalance"],
-    continuity: {
-      description: "have a discontinuous borrowing balance",
-      isViolated: (row, previous) =>
-        isBalanceDiscontinuous(row.borrowBalance, row.borrowNew - row.borrowReturn, previous.borrowBalance),
-      maxViolationRatio: 0.4,
-    },
+    continuity: defineBalanceRule("borrowBalance", (row) => row.borrowNew - row.borrowReturn, 0.4),
   },
   holdings: {
     nonzeroFields: ["foreignHoldingPct"],
+    listsEveryStock: true,
     continuity: {
       description: `differ in foreign holding by over ${HOLDING_TOLERANCE_POINTS} points`,
       isViolated: (row, previous) =>
@@ -110,6 +108,7 @@ export const RULES: { [Kind in DailyKind]: DatasetRules<RecordOf<Kind>> } = {
   },
   valuations: {
     nonzeroFields: ["priceEarningsRatio", "priceBookRatio"],
+    listsEveryStock: true,
     continuity: {
       description: "have a price-earnings ratio that does not follow their price",
       isViolated: isValuationDiscontinuous,
