@@ -13,8 +13,9 @@ export const browserFileStore: FileStore = {
   async listFiles() {
     const files: StoredFile[] = [];
     for await (const name of (await navigator.storage.getDirectory()).keys()) {
-      const { size, lastModified } = await getFile(name);
-      files.push({ name, byteCount: size, modifiedAt: lastModified });
+      // The temporary file of a write in progress is listed too, and can vanish before it is opened.
+      const file = await getFile(name).catch(() => null);
+      if (file) files.push({ name, byteCount: file.size, modifiedAt: file.lastModified });
     }
     return files;
   },

@@ -93,7 +93,9 @@ export class MarketSync extends Store<SyncState> {
     });
     if (expectedId !== null && body.publicationId !== expectedId) {
       await this.sync();
-      throw new MarketApiError("OTHER_PUBLICATION", `publicationId is ${body.publicationId}, expected ${expectedId}`);
+      const { failure } = this.getState();
+      const kind = failure && isOfflineFailure(failure) ? failure.kind : "OTHER_PUBLICATION";
+      throw new MarketApiError(kind, `publicationId is ${body.publicationId}, expected ${expectedId}`);
     }
     // The server is reachable again, and only a sync can tell whether the snapshot is current.
     if (this.getState().status === "ERROR") void this.sync();

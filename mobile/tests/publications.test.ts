@@ -37,6 +37,7 @@ describe("when the server publishes while the app is open", () => {
 
     await openRoute("/stock/2330");
     expect(screen.queryByText(LATEST_CLOSE)).toBeNull();
+    expect(screen.getByText(/^The server sent nothing for 10 seconds/)).toBeVisible();
     await relaunchApp("/stock/2330", createFailingApi());
 
     expect(screen.queryByText(LATEST_CLOSE)).toBeNull();

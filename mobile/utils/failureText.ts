@@ -1,4 +1,4 @@
-import { MarketApiError } from "@lotwise/core";
+import { MarketApiError, type MarketApiErrorKind } from "@lotwise/core";
 import type { TFunction } from "i18next";
 import type { Failure } from "@/services/syncMeta";
 
@@ -10,8 +10,8 @@ export function convertToFailure(error: unknown): Failure {
 }
 
 /** A slow or unreachable server, a 5xx or a 429. These show the offline banner. */
-export function isOfflineFailure({ kind }: Failure): boolean {
-  return OFFLINE_KINDS.includes(kind);
+export function isOfflineFailure(failure: Failure): failure is Failure & { kind: MarketApiErrorKind } {
+  return OFFLINE_KINDS.includes(failure.kind);
 }
 
 /** The cause, and what the user can do about it. */
