@@ -1,7 +1,7 @@
 // The screener types, shows and exports a metric in one unit.
 import { type MetricUnit, SHARES_PER_LOT } from "@lotwise/core";
 import type { TFunction } from "i18next";
-import { formatDecimal, formatSigned } from "./formatNumber";
+import { formatNonzero, formatSigned } from "./formatNumber";
 import { formatFieldText } from "./screenForm";
 
 const INTEGER_UNITS: readonly MetricUnit[] = ["SHARES", "DAYS", "SCORE"];
@@ -24,5 +24,5 @@ export function formatBound(t: TFunction, language: string, unit: MetricUnit, bo
 export function formatMetricMagnitude(t: TFunction, language: string, unit: MetricUnit, magnitude: number): string {
   const value = magnitude / getUnitScale(unit, language);
   const hasDecimals = !INTEGER_UNITS.includes(unit) && value < MIN_ROUNDED_VALUE;
-  return t(`conditions.units.${unit}.value`, { value: formatDecimal(value, hasDecimals ? 2 : 0) });
+  return t(`conditions.units.${unit}.value`, { value: formatNonzero(value, hasDecimals ? 2 : 0) });
 }
