@@ -5,6 +5,17 @@ async function listFirstCodes(page) {
   return (await listRowCodes(page)).slice(0, 3);
 }
 
+/** Chromium writes to a `.crswap` file, and the target stays empty until that write ends. */
+function countCachedFiles(page) {
+  return page.evaluate(async () => {
+    let fileCount = 0;
+    for await (const handle of (await navigator.storage.getDirectory()).values()) {
+      if (!handle.name.endsWith(".crswap") && (await handle.getFile()).size > 0) fileCount += 1;
+    }
+    return fileCount;
+  });
+}
+
 test("Rankings shows what the pipeline stored", async ({ page }) => {
   await page.goto("/");
 
@@ -16,7 +27,8 @@ test("after one sync, screens never seen before work without the API", async ({ 
   const { stock } = await server.getJson(`/v1/stocks/${lendingCodes[0]}`);
   const isBannerVisible = () => page.getByText("Offline — data as of 2026/12/09").last().isVisible();
   await page.goto("/");
-  await page.waitForFunction(() => localStorage.getItem("cache/sync-meta"));
+  // A sync ends with the latest and the previous day on disk.
+  await expect.poll(() => countCachedFiles(page)).toBe(2);
   await server.app.close();
 
   await page.reload();

@@ -5,11 +5,15 @@ import { useShownPublication } from "./useSync";
 
 export const TOP_RANK_COUNT = 20;
 
-/** The codes that entered the top of the ranking since the trading day before. Empty while that day is unavailable. */
-export function useNewTopCodes(query: RankingsQuery): readonly string[] {
+/**
+ * The codes that entered the top of the ranking since the trading day before. Empty while that day is unavailable.
+ * It is requested once `isRankingLoaded`, so that its download does not delay the rows.
+ */
+export function useNewTopCodes(query: RankingsQuery, isRankingLoaded: boolean): readonly string[] {
   const publication = useShownPublication();
   const shownDate = query.date ?? publication.dataDate ?? "";
   const previousDate = listDatedDays(publication).findLast((date) => date < shownDate);
+  const hasPreviousRanking = previousDate !== undefined && countStoredDays(publication, previousDate) >= query.period;
 
   const { data, isPlaceholderData } = useListCall(
     "newTopCodes",
@@ -20,7 +24,7 @@ export function useNewTopCodes(query: RankingsQuery): readonly string[] {
       const [codes, previousCodes] = await Promise.all([listTopCodes(query.date), listTopCodes(previousDate)]);
       return codes.filter((code) => !previousCodes.includes(code));
     },
-    { enabled: previousDate !== undefined && countStoredDays(publication, previousDate) >= query.period },
+    { enabled: isRankingLoaded && hasPreviousRanking },
   );
   return data && !isPlaceholderData ? data : [];
 }

@@ -22,7 +22,7 @@ export function RankingList({
   const query = buildRankingsQuery(filter);
   const { date, market, period, sort } = query;
   const { data, error, isPlaceholderData } = useRankings(query);
-  const newTopCodes = useNewTopCodes(query);
+  const newTopCodes = useNewTopCodes(query, data !== undefined);
   const publication = useShownPublication();
   const storedDayCount = countStoredDays(publication, date);
   const omittedMarkets = sort === "CAPITAL_PCT" ? listMarketsWithoutIssuedShares(publication, market) : [];
