@@ -1,13 +1,12 @@
 import { Stack } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Button } from "@/components/Button";
 import { StackScreen } from "@/components/StackScreen";
 import { PriceHeadline } from "@/components/stock/PriceHeadline";
 import { StockDetailLoader } from "@/components/stock/StockDetailLoader";
 import { StockHeader } from "@/components/stock/StockHeader";
-import { StockPager } from "@/components/stock/StockPager";
+import { NeighborPrefetcher, StockPager } from "@/components/stock/StockPager";
 import { type StockTab, StockTabs } from "@/components/stock/StockTabs";
 import { layout } from "@/constants/layout";
 import { useStockSequence } from "@/hooks/useStockSequence";
@@ -28,12 +27,13 @@ export default function StockDetailScreen(): ReactElement {
           title={<StockHeader stock={result.detail.stock} />}
           actions={
             <>
-              {pager ?? <View style={layout.fill} />}
+              {pager}
               <Button
                 variant="outlined"
                 icon="sparkles"
                 label={t("askAi.title")}
                 onPress={() => openAskAi(result.detail.stock.code)}
+                style={!pager && layout.fill}
               />
             </>
           }
@@ -41,6 +41,8 @@ export default function StockDetailScreen(): ReactElement {
           <Stack.Screen options={SCREEN_OPTIONS} />
           <PriceHeadline detail={result.detail} />
           <StockTabs result={result} selectedTab={selectedTab} onSelect={setSelectedTab} />
+          {/* Only after the shown stock, which would otherwise share a slow connection with them. */}
+          {sequence && result.history && <NeighborPrefetcher {...sequence} />}
         </StackScreen>
       )}
     </StockDetailLoader>

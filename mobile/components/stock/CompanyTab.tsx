@@ -14,13 +14,13 @@ import { Shareholdings } from "./Shareholdings";
 
 function Fundamentals({ detail, history }: StockDetailResult): ReactElement {
   const { t } = useTranslation();
-  const { market, yearlyYield, metrics } = detail.stock;
+  const { code, market, yearlyYield, metrics } = detail.stock;
   const months = listRevenueMonths(history?.revenues ?? []);
   const lacksEarnings = metrics.priceEarningsRatio.value === null && metrics.priceBookRatio.value !== null;
   return (
     <>
       <MissingDataNotice kinds={["revenues", "valuations"]} market={market} />
-      {months.length > 0 && <RevenueCard months={months} />}
+      {months.length > 0 && <RevenueCard key={code} months={months} />}
       {history && months.length === 0 && !lacksReport(detail, "revenues") && (
         <AppText color="secondaryText">{t("revenue.none")}</AppText>
       )}

@@ -1,4 +1,4 @@
-import { countDaysBetween, type DividendEvent, type StockDetail } from "@lotwise/core";
+import type { DividendEvent, StockDetail } from "@lotwise/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
@@ -9,7 +9,7 @@ import { MissingDataNotice } from "@/components/MissingDataNotice";
 import { Section } from "@/components/Section";
 import { StatisticGrid } from "@/components/StatisticGrid";
 import type { StockDetailResult } from "@/services/stockDetails";
-import { describeYieldBasis } from "@/utils/dividendText";
+import { describeYieldBasis, getYieldTiming } from "@/utils/dividendText";
 import { formatDate } from "@/utils/formatDate";
 import { formatDecimal, formatPercent } from "@/utils/formatNumber";
 import { isUpcoming, lacksReport } from "@/utils/stockStatusText";
@@ -17,7 +17,6 @@ import { DividendCard } from "./DividendCard";
 
 /** A monthly payer's year. */
 const COLLAPSED_EVENT_COUNT = 12;
-const DAYS_PER_YEAR = 365;
 
 function YieldCard({ detail: { stock, dividends, dataDate } }: { detail: StockDetail }): ReactElement | null {
   const { t } = useTranslation();
@@ -41,7 +40,7 @@ function YieldCard({ detail: { stock, dividends, dataDate } }: { detail: StockDe
         {t("dividendHistory.basis", { payments: describeYieldBasis(t, stock.yearlyYield) })}
       </AppText>
       {isAdjusted && <AppText variant="caption">{t("dividends.adjustedNote")}</AppText>}
-      {countDaysBetween(lastExDate, dataDate) > DAYS_PER_YEAR && (
+      {getYieldTiming(stock.yearlyYield, dataDate) === "stale" && (
         <AppText variant="caption" color="warningText">
           {t("dividendHistory.lastExDate", { date: formatDate(lastExDate) })}
         </AppText>

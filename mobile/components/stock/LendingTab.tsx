@@ -65,7 +65,11 @@ export function LendingTab({ detail, history, error }: StockDetailResult): React
         dayCount={LENDING_SUM_DAY_COUNT}
         market={detail.stock.market}
       />
-      {history?.chart ? <BalanceTrends chart={history.chart} /> : <HistoryPlaceholder error={error} height={308} />}
+      {history?.chart ? (
+        <BalanceTrends key={detail.stock.code} chart={history.chart} />
+      ) : (
+        <HistoryPlaceholder error={error} height={308} />
+      )}
       {error && <ProfileMetrics detail={detail} names={["marginChangePct5d"]} />}
       <LendingFigures detail={detail} />
     </>

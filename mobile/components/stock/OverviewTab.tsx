@@ -14,11 +14,11 @@ const METRICS = ["returnPct5d", "returnPct20d", "returnPct60d", "volume", "volum
 export function OverviewTab(result: StockDetailResult): ReactElement {
   const { t } = useTranslation();
   const { detail, history, error } = result;
-  const { market, isQuoted } = detail.stock;
+  const { code, market, isQuoted } = detail.stock;
   return (
     <>
       {history?.chart ? (
-        <StockChartPanel chart={history.chart} market={market} />
+        <StockChartPanel key={code} chart={history.chart} market={market} />
       ) : (
         <HistoryPlaceholder error={error} height={510} />
       )}

@@ -5,6 +5,8 @@ import { Card } from "@/components/Card";
 import { type Statistic, StatisticGrid } from "@/components/StatisticGrid";
 import { describeProfileMetric } from "@/utils/profileMetrics";
 
+const MAX_COLUMN_COUNT = 3;
+
 interface ProfileMetricsProps {
   detail: StockDetail;
   names: readonly ProfileMetricName[];
@@ -14,10 +16,10 @@ interface ProfileMetricsProps {
 
 export function ProfileMetrics({ detail, names, otherStatistics = [] }: ProfileMetricsProps): ReactElement {
   const { t } = useTranslation();
-  const statistics = names.map((name) => describeProfileMetric(t, detail, name));
+  const statistics = [...names.map((name) => describeProfileMetric(t, detail, name)), ...otherStatistics];
   return (
     <Card>
-      <StatisticGrid columnCount={3} statistics={[...statistics, ...otherStatistics]} />
+      <StatisticGrid columnCount={Math.min(statistics.length, MAX_COLUMN_COUNT)} statistics={statistics} />
     </Card>
   );
 }

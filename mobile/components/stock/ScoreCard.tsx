@@ -59,7 +59,7 @@ export function ScoreCard({ detail, history }: StockDetailResult): ReactElement 
         </NumberText>
       </View>
       {history?.chart && history.scores.length > 1 && (
-        <ScoreTrend scores={history.scores} tradingDates={history.chart.dates} width={width} />
+        <ScoreTrend key={detail.stock.code} scores={history.scores} tradingDates={history.chart.dates} width={width} />
       )}
       {current ? (
         <View style={layout.row}>

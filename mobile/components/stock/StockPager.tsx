@@ -8,11 +8,16 @@ import { usePrefetchedStockDetails } from "@/hooks/useStockDetail";
 import type { SequencePosition } from "@/hooks/useStockSequence";
 import { switchStock } from "@/services/stockNavigation";
 
+/** Loads the previous and next stock in advance. */
+export function NeighborPrefetcher({ codes, index }: SequencePosition): null {
+  usePrefetchedStockDetails([codes[index + 1], codes[index - 1]].filter((code) => code !== undefined));
+  return null;
+}
+
 /** Previous and next through the list that the stock was opened from. */
 export function StockPager({ title, codes, index, isOutdated }: SequencePosition): ReactElement {
   const { t } = useTranslation();
   const [previousCode, nextCode] = [codes[index - 1], codes[index + 1]];
-  usePrefetchedStockDetails([nextCode, previousCode].filter((code) => code !== undefined));
   return (
     <View style={[layout.row, styles.pager]}>
       <IconButton

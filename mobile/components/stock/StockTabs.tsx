@@ -38,7 +38,7 @@ interface StockTabsProps {
 /** Another tab starts at its top. Another stock keeps the scroll position, so that stocks can be compared. */
 export function StockTabs({ result, selectedTab, onSelect }: StockTabsProps): ReactElement {
   const { t } = useTranslation();
-  const { code, securityType } = result.detail.stock;
+  const { securityType } = result.detail.stock;
   const tabs = listTabs(result);
   const shownTab = tabs.includes(selectedTab) ? selectedTab : "overview";
   const TabContent = TABS[shownTab];
@@ -50,7 +50,7 @@ export function StockTabs({ result, selectedTab, onSelect }: StockTabsProps): Re
         <SectionTabs values={tabs} selected={shownTab} getLabel={getLabel} onSelect={onSelect} />
       </View>
       <ScrollContent key={shownTab}>
-        <View key={code} style={[layout.stack, styles.content]}>
+        <View style={[layout.stack, styles.content]}>
           <StockNotices {...result} />
           <TabContent {...result} />
           <AppText variant="caption">{`${t("stock.source")}\n${t("common.disclaimer")}`}</AppText>

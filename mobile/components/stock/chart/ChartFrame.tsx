@@ -1,7 +1,7 @@
 import type { StockChart } from "@lotwise/core";
 import type { PropsWithChildren, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Svg } from "react-native-svg";
 import { NumberText } from "@/components/AppText";
 import { Crosshair, useCrosshair } from "@/components/charts/Crosshair";
@@ -61,15 +61,16 @@ export function ChartFrame({ days, plotWidth, children }: PropsWithChildren<Pane
   return (
     <Crosshair key={days[0]?.date} slotCount={days.length} plotWidth={plotWidth} valueAxisWidth={VALUE_AXIS_WIDTH}>
       <View>
-        <View style={layout.spreadRow}>
-          <SegmentedControl
-            variant="pills"
-            values={CHART_DAY_COUNTS}
-            selected={dayCount}
-            getLabel={(value) => t("chart.range", { dayCount: value })}
-            onSelect={(value) => changePreference({ dayCount: value })}
-            style={layout.shrink}
-          />
+        <View style={[layout.row, styles.toolbar]}>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <SegmentedControl
+              variant="pills"
+              values={CHART_DAY_COUNTS}
+              selected={dayCount}
+              getLabel={(value) => t("chart.range", { dayCount: value })}
+              onSelect={(value) => changePreference({ dayCount: value })}
+            />
+          </ScrollView>
           <SelectedDayButton days={days} />
         </View>
         {children}
@@ -82,5 +83,6 @@ export function ChartFrame({ days, plotWidth, children }: PropsWithChildren<Pane
 }
 
 const styles = StyleSheet.create({
+  toolbar: { marginBottom: 2 },
   selectedDay: { flexDirection: "row", alignItems: "center", gap: 4 },
 });

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { NumberText } from "@/components/AppText";
 import type { ReadoutItem } from "@/utils/chartText";
 
 /** The figures of the day under the crosshair. */
-export function Readout({ items, testID }: { items: readonly ReadoutItem[]; testID?: string }): ReactElement {
+export function Readout({ items, style, ...props }: ViewProps & { items: readonly ReadoutItem[] }): ReactElement {
   return (
-    <View accessible testID={testID} style={styles.line}>
+    <View accessible style={[styles.line, style]} {...props}>
       {items.map(({ text, color }, index) => (
         <NumberText key={index} variant="caption" color={color}>
           {text}

@@ -16,7 +16,8 @@ import { type PaneProps, VALUE_AXIS_WIDTH } from "./ChartFrame";
 import { Readout } from "./Readout";
 
 const DEFAULT_HEIGHT = 46;
-const HEADER_HEIGHT = 26;
+/** How far the header overlaps the plots above and below, so that a button in it has a full touch target. */
+const HEADER_OVERLAP = 9;
 
 interface SeriesProps extends PaneProps {
   name: PaneName;
@@ -74,7 +75,9 @@ function SeriesReadout({ name, days, isDated }: SeriesProps): ReactElement {
   const isEarlier = selectedIndex === null && day !== days.at(-1);
   const dateItem: ReadoutItem = { text: formatMonthDay(day.date), color: isEarlier ? "warningText" : "secondaryText" };
   const dateItems = isEarlier || isDated ? [dateItem] : [];
-  return <Readout testID={`${name}-readout`} items={[...dateItems, ...listPaneItems(t, name, day)]} />;
+  return (
+    <Readout testID={`${name}-readout`} items={[...dateItems, ...listPaneItems(t, name, day)]} style={styles.readout} />
+  );
 }
 
 interface SeriesPaneProps extends SeriesProps {
@@ -104,14 +107,14 @@ export function SeriesPane({ title, height = DEFAULT_HEIGHT, ...series }: Series
 }
 
 const styles = StyleSheet.create({
-  // Overlaps the plots above and below, so that a button in it has a full touch target.
   header: {
     flexDirection: "row",
     alignItems: "center",
     gap: 10,
     minHeight: TOUCH_TARGET,
-    marginVertical: (HEADER_HEIGHT - TOUCH_TARGET) / 2,
+    marginVertical: -HEADER_OVERLAP,
     zIndex: 1,
     pointerEvents: "box-none",
   },
+  readout: { paddingVertical: HEADER_OVERLAP },
 });
