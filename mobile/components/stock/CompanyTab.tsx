@@ -19,7 +19,7 @@ function Fundamentals({ detail, history }: StockDetailResult): ReactElement {
   const lacksEarnings = metrics.priceEarningsRatio.value === null && metrics.priceBookRatio.value !== null;
   return (
     <>
-      <MissingDataNotice kinds={["revenues", "valuations"]} market={market} />
+      <MissingDataNotice kinds={["revenues", "valuations", "dividends"]} market={market} />
       {months.length > 0 && <RevenueCard key={code} months={months} />}
       {history && months.length === 0 && !lacksReport(detail, "revenues") && (
         <AppText color="secondaryText">{t("revenue.none")}</AppText>

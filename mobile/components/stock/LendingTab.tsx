@@ -10,7 +10,7 @@ import { LENDING_SECTIONS } from "@/constants/lending";
 import type { StockDetailResult } from "@/services/stockDetails";
 import { formatDate } from "@/utils/formatDate";
 import { formatLendingValueWithUnit } from "@/utils/lendingText";
-import { AdjustmentNote } from "./chart/AdjustmentNote";
+import { AdjustmentNotes } from "./chart/AdjustmentNotes";
 import { ChartFrame, usePaneProps } from "./chart/ChartFrame";
 import { SeriesPane } from "./chart/SeriesPane";
 import { HistoryPlaceholder } from "./HistoryPlaceholder";
@@ -23,13 +23,12 @@ function BalanceTrends({ chart }: { chart: StockChart }): ReactElement | null {
   const { marginBalance, outstandingShares } = chart.columns;
   if ([...marginBalance, ...outstandingShares].every((balance) => balance === null)) return null;
   return (
-    <>
+    <AdjustmentNotes days={paneProps.days}>
       <ChartFrame {...paneProps}>
         <SeriesPane isDated name="marginBalance" height={PANE_HEIGHT} {...paneProps} />
         <SeriesPane isDated name="outstandingShares" height={PANE_HEIGHT} {...paneProps} />
       </ChartFrame>
-      <AdjustmentNote days={paneProps.days} />
-    </>
+    </AdjustmentNotes>
   );
 }
 

@@ -7,6 +7,7 @@ import { ScrollContent } from "@/components/ScrollContent";
 import { SectionTabs } from "@/components/SectionTabs";
 import { layout } from "@/constants/layout";
 import type { StockDetailResult } from "@/services/stockDetails";
+import { lacksReport } from "@/utils/stockStatusText";
 import { CompanyTab } from "./CompanyTab";
 import { DividendsTab } from "./DividendsTab";
 import { FlowsTab } from "./FlowsTab";
@@ -23,9 +24,10 @@ const TABS = {
 };
 export type StockTab = keyof typeof TABS;
 
-/** An ETF's company tab has only its holders, so it is left out when no week is stored. */
+/** An ETF's company tab has only holders, so it is left out without a week or a missing report to show. */
 function listTabs({ detail, history }: StockDetailResult): StockTab[] {
-  const isCompanyTabEmpty = detail.stock.securityType === "ETF" && history?.shareholdings.length === 0;
+  const isCompanyTabEmpty =
+    detail.stock.securityType === "ETF" && history?.shareholdings.length === 0 && !lacksReport(detail, "shareholdings");
   return listKeys(TABS).filter((tab) => tab !== "company" || !isCompanyTabEmpty);
 }
 

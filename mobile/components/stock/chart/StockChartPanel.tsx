@@ -7,7 +7,7 @@ import { OptionList } from "@/components/OptionList";
 import { getPane, SELECTABLE_PANES } from "@/constants/chartPanes";
 import { useSheet } from "@/contexts/sheet-context";
 import { useChartPreference } from "@/hooks/useChartPreference";
-import { AdjustmentNote } from "./AdjustmentNote";
+import { AdjustmentNotes } from "./AdjustmentNotes";
 import { ChartFrame, type PaneProps, usePaneProps } from "./ChartFrame";
 import { EventLegend } from "./EventMarks";
 import { PricePane } from "./PricePane";
@@ -43,7 +43,7 @@ export function StockChartPanel({ chart, market }: { chart: StockChart; market: 
   const paneProps = usePaneProps(chart);
   const datasets = [upperPane, lowerPane].map((name) => getPane(name).dataset);
   return (
-    <>
+    <AdjustmentNotes days={paneProps.days}>
       <ChartFrame {...paneProps}>
         <PricePane {...paneProps} />
         <SeriesPane name="volume" {...paneProps} />
@@ -51,8 +51,7 @@ export function StockChartPanel({ chart, market }: { chart: StockChart; market: 
         <SelectablePane position="lowerPane" {...paneProps} />
       </ChartFrame>
       <EventLegend days={paneProps.days} />
-      <AdjustmentNote days={paneProps.days} />
       <MissingDataNotice kinds={datasets} dayCount={dayCount} market={market} effect={t("chart.missingEffect")} />
-    </>
+    </AdjustmentNotes>
   );
 }
