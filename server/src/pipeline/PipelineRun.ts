@@ -31,7 +31,6 @@ interface RunOptions {
 
 /** The steps of one run. Report failures are in its status; a database failure or an aborted signal is thrown. */
 export class PipelineRun {
-  readonly calendar: CalendarSync;
   /** When stored older days may be published. Null when none are waiting. */
   postponedUntil: Date | null = null;
 
@@ -40,6 +39,7 @@ export class PipelineRun {
   private readonly deadline: Date | undefined;
   private readonly sources: readonly StoredSource[];
   private readonly fetcher: ReportFetcher;
+  private readonly calendar: CalendarSync;
   private readonly store: ReportStore;
   private readonly ingestor: ReportIngestor;
 
@@ -65,9 +65,10 @@ export class PipelineRun {
 
   async updateWholeHistory(): Promise<void> {
     const { database, historyDays } = this.dependencies;
-    const hasReaders = isServable(await loadPublicationHeader(database));
+    // Interim publications can hold two copies of every day in memory, and only help while an older one is served.
+    const isServing = isServable(await loadPublicationHeader(database));
     const ingestion = this.ingestor.ingestDays(this.sources, await this.ingestRequiredReports(historyDays));
-    await (hasReaders ? this.publishWhileWaiting(ingestion) : ingestion);
+    await (isServing ? this.publishWhileWaiting(ingestion) : ingestion);
     await this.publishStoredDays();
   }
 

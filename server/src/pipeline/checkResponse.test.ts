@@ -43,6 +43,14 @@ describe("a wrong daily report", () => {
     expect(second.meta).toMatchObject({ lastDataDate: "2026-12-09", pipeline: { status: "OK" } });
   });
 
+  test("that arrived for every day is replaced in one run", async ({ runServer }) => {
+    await runServer({ ...MARKET, interceptReport: replaceRecords("quotes LISTED", useRowsOfAugust("quotes")) });
+
+    const { meta } = await runServer(MARKET);
+
+    expect(meta).toMatchObject({ lastDataDate: "2026-12-09", historyDayCount: 5, missingReports: [] });
+  });
+
   test("does not displace the true report of the next day", async ({ runServer }) => {
     const { meta } = await runServer({
       ...MARKET,
