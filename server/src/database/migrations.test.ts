@@ -64,7 +64,10 @@ test("a database at migration 0001 keeps every row", async ({ databaseName, star
   });
 });
 
-test("its companies and closed dividend years are requested again, unlike other closed years", async ({ databaseName, runServer }) => {
+test("its companies and closed dividend years are requested again, unlike other closed years", async ({
+  databaseName,
+  runServer,
+}) => {
   await createInitialDatabase(databaseName);
 
   const { requests } = await runServer({ historyDays: 2 });

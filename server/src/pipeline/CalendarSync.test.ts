@@ -54,9 +54,9 @@ test("the evening of an unplanned closure is pending, not an error", async ({ ru
 test("an unplanned closure is not counted once a later day has traded", async ({ runServer }) => {
   await runServer({ now: "2026-10-23T23:00", interceptReport: closeMarketOnOctober23 });
 
-  const { getJson } = await runServer({ now: "2026-10-26T23:00", interceptReport: closeMarketOnOctober23 });
+  const { getJson } = await runServer({ now: "2026-10-27T23:00", interceptReport: closeMarketOnOctober23 });
 
-  expect((await getJson("/v1/market")).dates.slice(-2)).toEqual(["2026-10-22", "2026-10-26"]);
+  expect((await getJson("/v1/market")).dates.slice(-3)).toEqual(["2026-10-22", "2026-10-26", "2026-10-27"]);
 });
 
 test("a failed calendar month is not skipped over", async ({ runServer }) => {
