@@ -3,6 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { DataDateLabel } from "@/components/DataDateLabel";
 import { DataList } from "@/components/DataList";
 import { SearchResultRow } from "@/components/search/SearchResultRow";
 import { StackScreen } from "@/components/StackScreen";
@@ -51,6 +52,7 @@ export default function SearchScreen(): ReactElement {
           items={data?.rows}
           error={error}
           filter={query}
+          header={data?.rows.length ? <DataDateLabel dataDate={data.dataDate} /> : undefined}
           emptyState={emptyState}
           renderItem={({ item }) =>
             data ? (

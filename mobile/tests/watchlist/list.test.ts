@@ -74,6 +74,15 @@ test("watchlist and search rows show a restriction", async () => {
   expect(getRow("3293")).toHaveTextContent(/Attention/);
 });
 
+test("search results have their data date", async () => {
+  await launchWithWatchlist([]);
+  await pressButton("Search");
+
+  await enterText("Code or name", "2330");
+
+  expect(screen.getByText(/2026\/12\/09/)).toBeVisible();
+});
+
 test("a halted stock has its close's own date and no nets, and an unknown code keeps its stored name", async () => {
   await launchWithWatchlist(["2355", "8888"]);
 
