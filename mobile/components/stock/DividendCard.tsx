@@ -22,8 +22,12 @@ export function DividendCard({ event, dataDate }: { event: DividendEvent; dataDa
           <ColumnText variant="row">{formatDate(exDate)}</ColumnText>
           {event.isInYearlyYield && <Badge label={t("dividendHistory.counted")} />}
         </View>
-        {isUpcoming(event, dataDate) && (
-          <ColumnText variant="caption">{t("dividends.lastBuyDate", { date: formatMonthDay(lastBuyDate) })}</ColumnText>
+        {isUpcoming(event, dataDate) && lastBuyDate !== null && (
+          <ColumnText variant="caption">
+            {t(lastBuyDate > dataDate ? "dividends.lastBuyDate" : "dividends.lastBuyDatePassed", {
+              date: formatMonthDay(lastBuyDate),
+            })}
+          </ColumnText>
         )}
         {paymentDate !== null && (
           <ColumnText variant="caption">
