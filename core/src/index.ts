@@ -9,6 +9,7 @@ export type * from "./datasets/records";
 export * from "./history/buildDailyFigures";
 export * from "./history/buildMarketHistory";
 export type { DailyFigures, SecurityIndexes } from "./history/dailyFigures";
+export * from "./history/interleaveDays";
 export { getLastDayIndex, type MarketHistory, type ReportGap } from "./history/marketHistory";
 export { MAX_STREAK_DAYS } from "./metrics/flows";
 export { FULL_HISTORY_DAY_COUNT, getFlag, MIN_SIGNIFICANT_AMOUNT, SHARES_PER_LOT } from "./metrics/markers";

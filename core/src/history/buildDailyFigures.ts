@@ -104,6 +104,7 @@ export function buildDailyFigures(date: string, reports: DailyColumns, securityI
     names,
     markets,
     figures,
+    stride: 1,
     marketTotals: marketTotals.market.map((market, index) =>
       marketTotalRecordSchema.parse({
         market,

@@ -45,7 +45,6 @@ export function createFigureArray(securityCount: number): Float64Array {
   return new Float64Array(securityCount * FIGURE_NAMES.length).fill(NaN);
 }
 
-/** A security's figures are adjacent. With an array per figure, reading a series is about 20 times slower. */
 export function getFigureOffset(securityIndex: number, name: FigureName): number {
   return securityIndex * FIGURE_NAMES.length + FIGURE_OFFSETS[name];
 }
@@ -65,6 +64,8 @@ export interface DailyFigures {
   markets: (Market | undefined)[];
   /** By `getFigureOffset`, and NaN without a value. It ends before the securities that were first reported later. */
   figures: Float64Array;
+  /** The factor for an offset into `figures`: one, or the count of days that `interleaveDays` combined. */
+  stride: number;
   marketTotals: MarketTotalRecord[];
   /** The markets whose report is not stored. A data set that lacks none has no entry. */
   missingMarkets: ReadonlyMap<ReportKind, readonly Market[]>;

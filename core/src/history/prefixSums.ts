@@ -1,4 +1,4 @@
-import { getValue, type Series } from "./series";
+import type { Series } from "./series";
 
 /** Item N covers the first N days of a series, so that a sum over any window is one subtraction. */
 export interface PrefixSums {
@@ -13,7 +13,7 @@ export function buildPrefixSums(series: Series): PrefixSums {
   let total = 0;
   let unknownCount = 0;
   for (let dayIndex = 0; dayIndex < series.length; dayIndex += 1) {
-    const value = getValue(series, dayIndex);
+    const value = series[dayIndex] as number;
     if (Number.isNaN(value)) unknownCount += 1;
     else total += value;
     totals[dayIndex + 1] = total;
@@ -27,5 +27,5 @@ export function sumWindow({ totals, unknownCounts }: PrefixSums, dayIndex: numbe
   const end = dayIndex + 1;
   const start = end - dayCount;
   if (start < 0 || unknownCounts[end] !== unknownCounts[start]) return NaN;
-  return getValue(totals, end) - getValue(totals, start);
+  return (totals[end] as number) - (totals[start] as number);
 }

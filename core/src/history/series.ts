@@ -1,5 +1,5 @@
 // Reads one security's figures out of the days of its history.
-import { memoizeByReference, memoizeLast } from "../utils/memoize";
+import { memoizeByReference, memoizeLastByKey } from "../utils/memoize";
 import { buildRecord } from "../utils/collections";
 import { type DailyFigures, type FigureName, getFigureOffset, SECURITY_KINDS, type SecurityKind } from "./dailyFigures";
 import type { SecurityHistory } from "./marketHistory";
@@ -25,7 +25,7 @@ export function getHistoryLength(security: SecurityHistory, dayIndex: number): n
 /** As reported. NaN without a record. */
 export function getFigure({ days, index }: SecurityHistory, name: FigureName, dayIndex: number): number {
   const day = days[dayIndex];
-  return day ? getValue(day.figures, getFigureOffset(index, name)) : NaN;
+  return day ? getValue(day.figures, getFigureOffset(index, name) * day.stride) : NaN;
 }
 
 /** Every quote record has a volume. */
@@ -33,26 +33,20 @@ export function isQuoted(security: SecurityHistory, dayIndex: number): boolean {
   return !Number.isNaN(getFigure(security, "volume", dayIndex));
 }
 
-const getSeriesByName = memoizeLast((_security: SecurityHistory) => new Map<FigureName, Series>());
-
 /** `getFigure` for every day. Callers share the result and must not change it. */
-export function readSeries(security: SecurityHistory, name: FigureName): Series {
-  const cached = getSeriesByName(security).get(name);
-  if (cached) return cached;
-  const { days, index } = security;
+export const readSeries = memoizeLastByKey(({ days, index }: SecurityHistory, name: FigureName): Series => {
   const offset = getFigureOffset(index, name);
   const series = new Float64Array(days.length);
   for (let dayIndex = 0; dayIndex < days.length; dayIndex += 1) {
-    series[dayIndex] = getValue((days[dayIndex] as DailyFigures).figures, offset);
+    const { figures, stride } = days[dayIndex] as DailyFigures;
+    series[dayIndex] = getValue(figures, offset * stride);
   }
-  getSeriesByName(security).set(name, series);
   return series;
-}
+});
 
 function addKnownValues(totals: Series, series: Series, sign: number): void {
   for (let dayIndex = 0; dayIndex < totals.length; dayIndex += 1) {
-    const value = getValue(series, dayIndex);
-    if (!Number.isNaN(value)) totals[dayIndex] = getValue(totals, dayIndex) + sign * value;
+    totals[dayIndex] = (totals[dayIndex] as number) + sign * (series[dayIndex] || 0);
   }
 }
 

@@ -2,9 +2,8 @@ import { type Account, ACCOUNTS } from "../history/dailyFigures";
 import type { SecurityHistory } from "../history/marketHistory";
 import { buildPrefixSums, sumWindow } from "../history/prefixSums";
 import { getValue, readActivitySeries, type Series } from "../history/series";
-import { FLOW_GROUPS, type FlowGroup } from "../schemas/enums";
-import { buildRecord } from "../utils/collections";
-import { memoizeLast } from "../utils/memoize";
+import type { FlowGroup } from "../schemas/enums";
+import { memoizeLastByKey } from "../utils/memoize";
 
 export const MAX_STREAK_DAYS = 60;
 
@@ -20,34 +19,27 @@ function listFigures<Suffix extends string>(group: FlowGroup, suffix: Suffix): `
   return GROUP_ACCOUNTS[group].map((account) => `${account}${suffix}` as const);
 }
 
-function memoizeByGroup<Result>(
-  compute: (security: SecurityHistory, group: FlowGroup) => Result,
-): (security: SecurityHistory, group: FlowGroup) => Result {
-  const memoized = buildRecord(FLOW_GROUPS, (group) =>
-    memoizeLast((security: SecurityHistory) => compute(security, group)),
-  );
-  return (security, group) => memoized[group](security);
-}
-
-export const getBuyShares = memoizeByGroup((security, group) =>
+export const getBuyShares = memoizeLastByKey((security: SecurityHistory, group: FlowGroup) =>
   readActivitySeries(security, "flows", listFigures(group, "Buy")),
 );
 
-export const getNetShares = memoizeByGroup((security, group) =>
+export const getNetShares = memoizeLastByKey((security: SecurityHistory, group: FlowGroup) =>
   readActivitySeries(security, "flows", listFigures(group, "Buy"), listFigures(group, "Sell")),
 );
 
-const getNetShareSums = memoizeByGroup((security, group) => buildPrefixSums(getNetShares(security, group)));
+const getNetShareSums = memoizeLastByKey((security: SecurityHistory, group: FlowGroup) =>
+  buildPrefixSums(getNetShares(security, group)),
+);
 
-const getNetCentSums = memoizeByGroup((security, group) =>
+const getNetCentSums = memoizeLastByKey((security: SecurityHistory, group: FlowGroup) =>
   buildPrefixSums(readActivitySeries(security, "flows", listFigures(group, "NetCents"))),
 );
 
-const getBuyingDaySums = memoizeByGroup((security, group) =>
+const getBuyingDaySums = memoizeLastByKey((security: SecurityHistory, group: FlowGroup) =>
   buildPrefixSums(getNetShares(security, group).map((netShares) => Number(netShares > 0))),
 );
 
-const getStreaks = memoizeByGroup((security, group): Series => {
+const getStreaks = memoizeLastByKey((security: SecurityHistory, group: FlowGroup): Series => {
   const netShares = getNetShares(security, group);
   const streaks = new Float64Array(netShares.length);
   let streakDays = 0;

@@ -21,3 +21,19 @@ export function memoizeLast<Argument, Result>(compute: (argument: Argument) => R
     return last.result;
   };
 }
+
+/** Like `memoizeLast`, with one result for each `key`. */
+export function memoizeLastByKey<Argument, Key, Result extends object>(
+  compute: (argument: Argument, key: Key) => Result,
+): (argument: Argument, key: Key) => Result {
+  let last: { argument: Argument; results: Map<Key, Result> } | undefined;
+  return (argument, key) => {
+    if (!last || last.argument !== argument) last = { argument, results: new Map() };
+    let result = last.results.get(key);
+    if (!result) {
+      result = compute(argument, key);
+      last.results.set(key, result);
+    }
+    return result;
+  };
+}

@@ -7,6 +7,7 @@ import {
   type DailyColumns,
   type DailyFigures,
   groupBy,
+  interleaveDays,
   isDailyKind,
   REFERENCE_REPORT_KINDS,
   type ReferenceRecords,
@@ -43,13 +44,13 @@ function getContentKey({ source, period, contentHash }: StoredReport): string {
   return `${source} ${period} ${contentHash}`;
 }
 
-/** Keeps the parts of the last history, and reads only the reports whose content has changed. */
+/** Keeps the parts of the last history, and reads only the months and reference reports whose content has changed. */
 export class MarketHistoryLoader {
   private readonly database: Database;
   private readonly signal: AbortSignal;
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly securityIndexes: SecurityIndexes = new Map();
-  private days = new Map<string, DailyFigures>();
+  private months = new Map<string, DailyFigures[]>();
   private referenceRecords = new Map<string, object[]>();
   private last: { inputHash: string; history: ScoredHistory } | undefined;
 
@@ -87,13 +88,17 @@ export class MarketHistoryLoader {
   private async loadDays(dates: readonly string[], reports: readonly StoredReport[]): Promise<DailyFigures[]> {
     const reportsByDate = groupBy(reports, ({ period }) => period);
     const listDayReports = (date: string): StoredReport[] => reportsByDate.get(date) ?? [];
-    this.days = await loadThroughCache(
-      dates,
-      this.days,
-      (date) => listDayReports(date).map(getContentKey).join(),
-      (date) => this.loadDay(date, listDayReports(date)),
+    this.months = await loadThroughCache(
+      [...groupBy(dates, (date) => date.slice(0, "YYYY-MM".length)).values()],
+      this.months,
+      (monthDates) => monthDates.flatMap(listDayReports).map(getContentKey).join(),
+      async (monthDates) => {
+        const days: DailyFigures[] = [];
+        for (const date of monthDates) days.push(await this.loadDay(date, listDayReports(date)));
+        return interleaveDays(days);
+      },
     );
-    return [...this.days.values()];
+    return [...this.months.values()].flat();
   }
 
   private async loadDay(date: string, reports: readonly StoredReport[]): Promise<DailyFigures> {
