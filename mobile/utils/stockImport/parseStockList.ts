@@ -6,6 +6,7 @@ import { isCodeToken, splitTokens, type Token } from "./tokens";
 interface LineEntry extends ImportEntry {
   /** A number without a name beside it that confirms it. */
   isBareNumber: boolean;
+  hasCodeAndName: boolean;
 }
 
 /** The stock that two adjacent tokens name together: a code beside its name, or a name with a space in it. */
@@ -28,7 +29,11 @@ function matchTokens(matcher: StockMatcher, tokens: readonly Token[]): LineEntry
     const nextToken = tokens[index + 1];
     const pair = nextToken && matchPair(matcher, token, nextToken);
     if (pair) pairedIndex = index + 1;
-    entries.push({ ...(pair ?? matcher.matchToken(token)), isBareNumber: !pair && token.kind !== "name" });
+    entries.push({
+      ...(pair ?? matcher.matchToken(token)),
+      isBareNumber: !pair && token.kind !== "name",
+      hasCodeAndName: !!pair && token.kind !== nextToken.kind,
+    });
   }
   return entries;
 }
@@ -68,22 +73,26 @@ function markNumbersUncertain(entries: readonly LineEntry[]): ImportEntry[] {
   );
 }
 
-function matchLine(matcher: StockMatcher, line: string): { entries: LineEntry[]; hasFigure: boolean } {
+function matchLine(matcher: StockMatcher, line: string): { entries: LineEntry[]; isTableRow: boolean } {
   const tokens = splitTokens(line).filter(({ text, kind }) => kind !== "name" || !isStockColumnTitle(text));
   const entries = matchTokens(matcher, tokens);
   const hasRoundLots = entries.some(({ text, candidates }) => candidates.length === 0 && text.endsWith("000"));
-  return { entries, hasFigure: hasRoundLots || tokens.some(({ kind }) => kind === "figure") };
+  const isNamedRow = entries[0]?.hasCodeAndName === true && resemblesTableRow(entries);
+  return { entries, isTableRow: isNamedRow || hasRoundLots || tokens.some(({ kind }) => kind === "figure") };
 }
 
-/** A line with a figure is a table row. So is every line when several, and at least half, resemble one. */
+/**
+ * A line with a figure, or with only numbers after a code and its name, is a table row. So is every line when several,
+ * and at least half, resemble one.
+ */
 function matchFreeText(matcher: StockMatcher, lines: readonly string[]): ImportEntry[] {
   const matchedLines = [...new Set(lines)]
     .map((line) => matchLine(matcher, line))
     .filter(({ entries }) => entries.length > 0);
   const rowCount = matchedLines.filter(({ entries }) => resemblesTableRow(entries)).length;
   const isTable = rowCount > 1 && rowCount >= matchedLines.length / 2;
-  return matchedLines.flatMap(({ entries, hasFigure }) =>
-    isTable || hasFigure ? markNumbersUncertain(entries) : entries,
+  return matchedLines.flatMap(({ entries, isTableRow }) =>
+    isTable || isTableRow ? markNumbersUncertain(entries) : entries,
   );
 }
 
