@@ -2,6 +2,8 @@ import { defineConfig } from "vitest/config";
 
 export default defineConfig({
   test: {
+    // The server tests mostly wait for PostgreSQL, whose 100 connections limit how many can run at once.
+    maxWorkers: 4,
     projects: [
       {
         test: {

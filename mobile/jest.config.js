@@ -5,6 +5,8 @@ const PROJECT_SOURCE_PATTERN = "^(?!.*/node_modules/).*\\.tsx?$";
 module.exports = {
   // The first test of a file compiles the whole app.
   testTimeout: 300_000,
+  // The default leaves one core idle.
+  maxWorkers: "100%",
   projects: ["ios", "android"].map((platform) => {
     const preset = require(`jest-expo/${platform}/jest-preset`);
     const [transformer, { caller }] = preset.transform["\\.[jt]sx?$"];

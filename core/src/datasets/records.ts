@@ -117,7 +117,6 @@ export const priceEventRecordSchema = codeSchema.extend({
 export type PriceEventRecord = z.infer<typeof priceEventRecordSchema>;
 
 export const dateRecordSchema = z.object({ date });
-export type DateRecord = z.infer<typeof dateRecordSchema>;
 
 /** A security on the attention list (注意) of `date`. */
 export const attentionRecordSchema = codeSchema.extend({ date });
