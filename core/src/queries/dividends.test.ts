@@ -12,3 +12,9 @@ test.each([
 
   expect(listCodes(queryDividendSchedule(buildTestSnapshot(stocks, { dividends }), query))).toEqual(expectedCodes);
 });
+
+test("the schedule lists the ex-date of a halted stock", () => {
+  const snapshot = buildTestSnapshot([{ isQuoted: [false] }], { dividends: [buildDividend("2026-12-16", 1)] });
+
+  expect(listCodes(queryDividendSchedule(snapshot, {}))).toEqual(["2330"]);
+});
