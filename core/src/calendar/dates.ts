@@ -1,6 +1,6 @@
-// Each function parses and formats an ISO date in the same local zone, so the process's zone has no effect.
+// Each function parses and formats its ISO dates in one zone, so the process's zone has no effect.
 import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { millisecondsInDay } from "date-fns/constants";
 import { formatISO } from "date-fns/formatISO";
 import { isWeekend } from "date-fns/isWeekend";
 import { parseISO } from "date-fns/parseISO";
@@ -9,8 +9,9 @@ export function shiftDate(date: string, dayCount: number): string {
   return formatISO(addDays(parseISO(date), dayCount), { representation: "date" });
 }
 
+/** `Date.parse` reads an ISO date as UTC, in which all days have the same length. */
 export function countDaysBetween(earlierDate: string, laterDate: string): number {
-  return differenceInCalendarDays(parseISO(laterDate), parseISO(earlierDate));
+  return (Date.parse(laterDate) - Date.parse(earlierDate)) / millisecondsInDay;
 }
 
 export function isWeekday(date: string): boolean {
