@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { buildTestDetail, buildTestSnapshot, repeatValue } from "../testing";
+import { buildSnapshotOfDay, buildTestDetail, buildTestHistory, buildTestSnapshot, repeatValue } from "../testing";
 
 const NEW_LISTING = { code: "1101", isQuoted: [...repeatValue(false, 24), true], foreign: [3000], netSold: [1000] };
 
@@ -33,6 +33,30 @@ test("a stock that moved between markets keeps one history", () => {
 
   expect(stocks).toMatchObject([{ market: "LISTED" }]);
   expect(metrics["streakDays:FOREIGN"]).toEqual([2]);
+});
+
+test("the snapshot of an earlier day has that day's name and market", () => {
+  const history = buildTestHistory(
+    [
+      { name: "舊名", market: "OTC", isQuoted: [true, false] },
+      { name: "新名", market: "LISTED", isQuoted: [false, true] },
+    ],
+    { dayCount: 2 },
+  );
+
+  expect(buildSnapshotOfDay(history, 0).stocks).toMatchObject([{ name: "舊名", market: "OTC", otherNames: [] }]);
+});
+
+test("a stock that returns to its first name lists each name once", () => {
+  const { stocks } = buildTestSnapshot(
+    [
+      { name: "原名", isQuoted: [true, false, true] },
+      { name: "暫名", isQuoted: [false, true, false] },
+    ],
+    { dayCount: 3 },
+  );
+
+  expect(stocks).toMatchObject([{ name: "原名", otherNames: ["暫名"] }]);
 });
 
 test.each(["push", "unshift"] as const)("the quoting market's row wins over another added by %s", (insert) => {

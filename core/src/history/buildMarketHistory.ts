@@ -5,7 +5,7 @@ import { getSecurityType } from "../utils/securityType";
 import { compareText } from "../utils/text";
 import type { DailyFigures, SecurityIndexes } from "./dailyFigures";
 import { selectCurrentAnnouncements } from "./dividendAnnouncements";
-import type { CodedKind, MarketHistory, ReportGap, SecurityHistory, Timeline } from "./marketHistory";
+import type { CodedKind, ListingPeriod, MarketHistory, ReportGap, SecurityHistory, Timeline } from "./marketHistory";
 
 export interface HistoryInputs {
   /** Consecutive trading days, oldest first. */
@@ -20,7 +20,10 @@ export interface HistoryInputs {
 
 type CodedRecord = { code: string } & Record<string, string | number | null>;
 
-const CODED_KINDS = REFERENCE_REPORT_KINDS.filter((kind): kind is CodedKind => getDataset(kind).key.includes("code"));
+/** A later record of these replaces an earlier one with its key. Dividends follow `selectCurrentAnnouncements`. */
+const REPLACEABLE_KINDS = REFERENCE_REPORT_KINDS.filter(
+  (kind): kind is Exclude<CodedKind, "dividends"> => kind !== "dividends" && getDataset(kind).key.includes("code"),
+);
 
 function listDistinctDates(records: readonly { date: string }[]): string[] {
   return [...new Set(records.map(({ date }) => date))].sort();
@@ -35,6 +38,19 @@ function selectDistinctRecords(kind: CodedKind, records: readonly CodedRecord[])
   return keepLastByKey(records, getKey).sort((left, right) => compareText(getKey(left), getKey(right)));
 }
 
+/** Empty for a security without a quote record. */
+function collectListingPeriods(days: readonly DailyFigures[], securityIndex: number): ListingPeriod[] {
+  const periods: ListingPeriod[] = [];
+  for (const day of days) {
+    const name = day.names[securityIndex];
+    const market = day.markets[securityIndex];
+    if (name === undefined || market === undefined) continue;
+    const latest = periods.at(-1);
+    if (name !== latest?.name || market !== latest.market) periods.push({ startDate: day.date, name, market });
+  }
+  return periods;
+}
+
 export function* buildMarketHistory(inputs: HistoryInputs): Computation<MarketHistory> {
   const { days, securityIndexes, reference, gaps } = inputs;
   if (days.length === 0) throw new RangeError("days is empty");
@@ -43,7 +59,7 @@ export function* buildMarketHistory(inputs: HistoryInputs): Computation<MarketHi
     holidays: listDistinctDates(reference.holidays),
   };
   const timeline: Timeline = { dates: days.map(({ date }) => date), days, gaps, calendar };
-  const recordsByCode = buildRecord(CODED_KINDS, (kind) =>
+  const recordsByCode = buildRecord(REPLACEABLE_KINDS, (kind) =>
     groupBy<CodedRecord, string>(reference[kind], ({ code }) => code),
   );
   const announcementsByCode = groupBy(reference.dividends, ({ code }) => code);
@@ -51,9 +67,10 @@ export function* buildMarketHistory(inputs: HistoryInputs): Computation<MarketHi
   const securities: SecurityHistory[] = [];
   for (const [code, index] of securityIndexes) {
     yield;
-    const market = days.findLast((day) => day.markets[index])?.markets[index];
+    const listingPeriods = collectListingPeriods(days, index);
+    const market = listingPeriods.at(-1)?.market;
     if (!market) continue;
-    const records = buildRecord(CODED_KINDS, (kind) =>
+    const records = buildRecord(REPLACEABLE_KINDS, (kind) =>
       selectDistinctRecords(kind, recordsByCode[kind].get(code) ?? []),
     );
     securities.push({
@@ -61,6 +78,7 @@ export function* buildMarketHistory(inputs: HistoryInputs): Computation<MarketHi
       code,
       securityType: getSecurityType(code) ?? "STOCK",
       market,
+      listingPeriods,
       index,
       firstDayIndex: days.findIndex((day) => day.markets[index]),
       records: {

@@ -27,12 +27,21 @@ export type CodedKind = {
   [Kind in ReferenceKind]: RecordOf<Kind> extends { code: string } ? Kind : never;
 }[ReferenceKind];
 
+/** The name and the market of a security's quote records, from `startDate` until the next change of either. */
+export interface ListingPeriod {
+  startDate: string;
+  name: string;
+  market: Market;
+}
+
 /** One security's stored figures. The functions of `series.ts` read its daily ones. */
 export interface SecurityHistory extends Timeline {
   code: string;
   securityType: SecurityType;
   /** From the newest quote record. */
   market: Market;
+  /** Oldest first. */
+  listingPeriods: readonly ListingPeriod[];
   /** Its index in the arrays of each day. */
   index: number;
   /** The first day with a quote record. */

@@ -1,3 +1,4 @@
+import { getDate } from "../history/marketHistory";
 import { findLastReportedIndex, getFigure, isQuoted } from "../history/series";
 import { listReasons } from "../metrics/markers";
 import { computeChange, computeChangePct, findPriceLimit } from "../metrics/priceChange";
@@ -11,12 +12,12 @@ type Listing = Pick<StockSummary, "code" | "name" | "market" | "securityType" | 
 
 /** The name and the market come from the newest quote record up to `dayIndex`. */
 export function describeListing(security: ScoredSecurity, dayIndex: number): Listing {
-  const { code, securityType, index } = security;
+  const { code, securityType, listingPeriods } = security;
   const company = security.records.companies[0];
-  const newestFirst = security.days.slice(0, dayIndex + 1).reverse();
-  const names = new Set([...newestFirst.map((day) => day.names[index]), company?.fullName, company?.englishName]);
+  const newestFirst = listingPeriods.filter(({ startDate }) => startDate <= getDate(security, dayIndex)).reverse();
+  const names = new Set([...newestFirst.map((period) => period.name), company?.fullName, company?.englishName]);
   const [name = code, ...otherNames] = [...names].filter((text) => typeof text === "string");
-  const market = newestFirst.find((day) => day.markets[index])?.markets[index] ?? security.market;
+  const market = newestFirst[0]?.market ?? security.market;
   return { code, name, market, securityType, otherNames, industry: company?.industry ?? null };
 }
 
