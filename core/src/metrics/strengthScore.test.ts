@@ -27,6 +27,12 @@ test("equal stocks share the middle percentile", () => {
   ]);
 });
 
+test("a stock without a score does not count in the others' percentiles", () => {
+  const scores = listScores([{ code: "1101" }, { code: "1102", isQuoted: [false] }, { code: "1103" }]);
+
+  expect(scores.map((score) => score?.score)).toEqual([50, undefined, 50]);
+});
+
 test("a sum of exactly one half rounds up", () => {
   const scores = listScores([{ code: "1101", foreign: [5000] }, { code: "1102" }]);
 

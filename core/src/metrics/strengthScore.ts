@@ -24,11 +24,8 @@ export interface ScoredSecurity extends SecurityHistory {
 }
 export type ScoredHistory = MarketHistory<ScoredSecurity>;
 
-/** The securities that get a score on one day, with the value that each part ranks. A higher value scores higher. */
-interface Population {
-  securityIndexes: number[];
-  values: Record<ScorePart, number[]>;
-}
+/** The value that each part ranks, indexed like `DailyScores`. A higher value scores higher. */
+type RankedValues = Record<ScorePart, Float64Array>;
 
 /** For each day, the latest five days that have the lending reports, or fewer. */
 function listLendingWindows({ days }: Timeline): number[][] {
@@ -40,14 +37,14 @@ function listLendingWindows({ days }: Timeline): number[][] {
   );
 }
 
-function addToPopulations(
+function writeRankedValues(
   security: SecurityHistory,
-  populations: readonly Population[],
+  dailyValues: readonly RankedValues[],
   lendingWindows: readonly number[][],
 ): void {
   const netSoldShares = getNetSoldShares(security);
   const shortChanges = readActivitySeries(security, "margins", ["shortChange"]);
-  populations.forEach(({ securityIndexes, values }, dayIndex) => {
+  dailyValues.forEach(({ flowPart, lendingPart, volumePart }, dayIndex) => {
     const lendingWindow = lendingWindows[dayIndex] ?? [];
     if (lendingWindow.length < TREND_DAY_COUNT || !isQuoted(security, dayIndex)) return;
     const netAmount = sumNetAmount(security, "ALL", dayIndex, TREND_DAY_COUNT);
@@ -57,19 +54,19 @@ function addToPopulations(
 
     let shortIncrease = 0;
     for (const index of lendingWindow) shortIncrease += getValue(netSoldShares, index) + getValue(shortChanges, index);
-    securityIndexes.push(security.index);
-    values.flowPart.push(flowRatio);
-    values.lendingPart.push(-shortIncrease);
-    values.volumePart.push(volumeMultiple);
+    flowPart[security.index] = flowRatio;
+    lendingPart[security.index] = -shortIncrease;
+    volumePart[security.index] = volumeMultiple;
   });
 }
 
-/** For each value, the count of values below it plus half the count of values equal to it. */
-function computeMidranks(values: readonly number[]): number[] {
-  const ascending = new Float64Array(values).sort();
+/** For each value, the count of values below it plus half the count of values equal to it. NaN stays NaN. */
+function computeMidranks(values: Float64Array, populationSize: number): Float64Array {
+  // NaN sorts last.
+  const ascending = values.slice().sort();
   const midranks = new Map<number, number>();
   let belowCount = 0;
-  while (belowCount < ascending.length) {
+  while (belowCount < populationSize) {
     const value = ascending[belowCount] as number;
     let equalCount = 1;
     while (ascending[belowCount + equalCount] === value) equalCount += 1;
@@ -79,40 +76,33 @@ function computeMidranks(values: readonly number[]): number[] {
   return values.map((value) => midranks.get(value) ?? NaN);
 }
 
-function scorePopulation({ securityIndexes, values }: Population): DailyScores {
-  const points = mapValues(SCORE_WEIGHTS, (weight, part) => computeMidranks(values[part]).map((rank) => weight * rank));
-  const totalPoints = points.flowPart.map(
-    (flowPoints, index) => flowPoints + (points.lendingPart[index] ?? NaN) + (points.volumePart[index] ?? NaN),
+function scoreDay(values: RankedValues): DailyScores {
+  const populationSize = values.flowPart.filter((value) => !Number.isNaN(value)).length;
+  const points = mapValues(SCORE_WEIGHTS, (weight, part) =>
+    computeMidranks(values[part], populationSize).map((rank) => weight * rank),
   );
-  const size = securityIndexes.length;
-  const memberScores = {
+  const totalPoints = points.flowPart.map(
+    (flowPoints, index) => flowPoints + getValue(points.lendingPart, index) + getValue(points.volumePart, index),
+  );
+  return {
     // Dividing once keeps a sum that is exactly a half from rounding down.
-    score: totalPoints.map((total) => Math.round(total / size)),
-    ...mapValues(points, (partPoints) => partPoints.map((value) => value / size)),
+    score: totalPoints.map((total) => Math.round(total / populationSize)),
+    ...mapValues(points, (partPoints) => partPoints.map((value) => value / populationSize)),
   };
-  return mapValues(memberScores, (memberValues) => {
-    const scores = new Float64Array(Math.max(-1, ...securityIndexes) + 1).fill(NaN);
-    securityIndexes.forEach((securityIndex, index) => {
-      scores[securityIndex] = memberValues[index] ?? NaN;
-    });
-    return scores;
-  });
 }
 
 /** Returns a history whose securities also have their scores. `history` is not changed. */
 export function* scoreHistory(history: MarketHistory): Computation<ScoredHistory> {
   const lendingWindows = listLendingWindows(history);
-  const populations = history.dates.map((): Population => ({
-    securityIndexes: [],
-    values: { flowPart: [], lendingPart: [], volumePart: [] },
-  }));
+  const indexCount = Math.max(-1, ...history.securities.map(({ index }) => index)) + 1;
+  const dailyValues = history.dates.map(() => mapValues(SCORE_WEIGHTS, () => new Float64Array(indexCount).fill(NaN)));
   for (const security of history.securities) {
-    addToPopulations(security, populations, lendingWindows);
+    writeRankedValues(security, dailyValues, lendingWindows);
     yield;
   }
   const dailyScores: DailyScores[] = [];
-  for (const population of populations) {
-    dailyScores.push(scorePopulation(population));
+  for (const values of dailyValues) {
+    dailyScores.push(scoreDay(values));
     yield;
   }
   return { ...history, securities: history.securities.map((security) => ({ ...security, dailyScores })) };
