@@ -25,32 +25,25 @@ import type { Database, PublicationInputs } from "./schema";
 /** PostgreSQL reads the next item while this process computes the current one. */
 const LOAD_CONCURRENCY = 2;
 
-/** The value of each of `items`, in their order. Only a key that `cache` lacks is loaded. */
-async function loadThroughCache<Item, Value>(
-  items: readonly Item[],
-  cache: ReadonlyMap<string, Value>,
-  getKey: (item: Item) => string,
+/** The value of each of `items`, in their order. */
+function loadConcurrently<Item, Value>(
+  items: Iterable<Item>,
   loadValue: (item: Item) => Promise<Value>,
-): Promise<Map<string, Value>> {
-  const loadEntry = async (item: Item): Promise<[string, Value]> => {
-    const key = getKey(item);
-    return [key, cache.get(key) ?? (await loadValue(item))];
-  };
-  const entries = await Readable.from(items).map(loadEntry, { concurrency: LOAD_CONCURRENCY }).toArray();
-  return new Map(entries as [string, Value][]);
+): Promise<Value[]> {
+  return Readable.from(items).map(loadValue, { concurrency: LOAD_CONCURRENCY }).toArray() as Promise<Value[]>;
 }
 
 function getContentKey({ source, period, contentHash }: StoredReport): string {
   return `${source} ${period} ${contentHash}`;
 }
 
-/** Keeps the parts of the last history, and reads only the months and reference reports whose content has changed. */
+/** Keeps the parts of the last history, and reads only the days and reference reports whose content has changed. */
 export class MarketHistoryLoader {
   private readonly database: Database;
   private readonly signal: AbortSignal;
   private readonly queue = new PQueue({ concurrency: 1 });
   private readonly securityIndexes: SecurityIndexes = new Map();
-  private months = new Map<string, DailyFigures[]>();
+  private days = new Map<string, DailyFigures>();
   private referenceRecords = new Map<string, object[]>();
   private last: { inputHash: string; history: ScoredHistory } | undefined;
 
@@ -88,17 +81,19 @@ export class MarketHistoryLoader {
   private async loadDays(dates: readonly string[], reports: readonly StoredReport[]): Promise<DailyFigures[]> {
     const reportsByDate = groupBy(reports, ({ period }) => period);
     const listDayReports = (date: string): StoredReport[] => reportsByDate.get(date) ?? [];
-    this.months = await loadThroughCache(
-      [...groupBy(dates, (date) => date.slice(0, "YYYY-MM".length)).values()],
-      this.months,
-      (monthDates) => monthDates.flatMap(listDayReports).map(getContentKey).join(),
-      async (monthDates) => {
-        const days: DailyFigures[] = [];
-        for (const date of monthDates) days.push(await this.loadDay(date, listDayReports(date)));
-        return interleaveDays(days);
-      },
-    );
-    return [...this.months.values()].flat();
+    const getDayKey = (date: string): string => listDayReports(date).map(getContentKey).join();
+    const loadMonth = async (monthDates: string[]): Promise<DailyFigures[]> => {
+      const days: DailyFigures[] = [];
+      for (const date of monthDates) {
+        days.push(this.days.get(getDayKey(date)) ?? (await this.loadDay(date, listDayReports(date))));
+      }
+      const isUnchanged = monthDates.every((date) => this.days.has(getDayKey(date)));
+      return isUnchanged ? days : interleaveDays(days);
+    };
+    const datesByMonth = groupBy(dates, (date) => date.slice(0, "YYYY-MM".length));
+    const days = (await loadConcurrently(datesByMonth.values(), loadMonth)).flat();
+    this.days = new Map(days.map((day) => [getDayKey(day.date), day]));
+    return days;
   }
 
   private async loadDay(date: string, reports: readonly StoredReport[]): Promise<DailyFigures> {
@@ -112,9 +107,11 @@ export class MarketHistoryLoader {
   }
 
   private async loadReferenceRecords(reports: readonly StoredReport[]): Promise<ReferenceRecords> {
-    this.referenceRecords = await loadThroughCache(reports, this.referenceRecords, getContentKey, (report) =>
-      loadRecords(this.database, report),
-    );
+    const entries = await loadConcurrently(reports, async (report) => {
+      const key = getContentKey(report);
+      return [key, this.referenceRecords.get(key) ?? (await loadRecords(this.database, report))] as const;
+    });
+    this.referenceRecords = new Map(entries);
     return buildRecord(REFERENCE_REPORT_KINDS, (kind) =>
       reports
         .filter((report) => report.kind === kind)
