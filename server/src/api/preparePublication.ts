@@ -42,10 +42,13 @@ export async function preparePublication(
   const snapshot = JSON.parse(snapshotJson) as Snapshot;
   const previousDate = getPreviousDataDate(snapshot);
   const previousSnapshot = previousDate ? await buildPastSnapshot({ publicationId, history }, previousDate) : null;
-  const tradableMarket = await runInSlices(buildTradableMarket(history));
-  const encodedSnapshots = new Map([[snapshot.dataDate, await encodeJson(snapshotJson)]]);
-  if (previousSnapshot) {
-    encodedSnapshots.set(previousSnapshot.dataDate, await encodeJson(JSON.stringify(previousSnapshot)));
-  }
+  // Other threads compress the snapshots while this one computes.
+  const [encodedLatest, encodedPrevious, tradableMarket] = await Promise.all([
+    encodeJson(snapshotJson),
+    previousSnapshot && encodeJson(JSON.stringify(previousSnapshot)),
+    runInSlices(buildTradableMarket(history)),
+  ]);
+  const encodedSnapshots = new Map([[snapshot.dataDate, encodedLatest]]);
+  if (previousDate && encodedPrevious) encodedSnapshots.set(previousDate, encodedPrevious);
   return { publicationId, publishedAt, edition, history, tradableMarket, snapshot, previousSnapshot, encodedSnapshots };
 }
