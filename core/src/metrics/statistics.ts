@@ -1,10 +1,9 @@
 import { listDayIndexes, type SecurityHistory } from "../history/marketHistory";
-import { findLastReportedIndex, getFigure, getValue } from "../history/series";
+import { findLastReportedIndex, getFigure, getLatestFigure, getValue } from "../history/series";
 import { type Institution, INSTITUTIONS } from "../schemas/enums";
 import type { StockStatistics } from "../schemas/stockDetail";
 import { computeGrowthPct, roundFigure, toNullable } from "../utils/numbers";
 import { getBuyShares } from "./flows";
-import { getLatestCloses } from "./prices";
 import { AVERAGE_DAY_COUNT, getAdjustmentRatio } from "./shareAdjustments";
 
 /** Each day's average price weighted by the group's purchases, per current share. NaN without purchases. */
@@ -23,7 +22,7 @@ function estimateCost(security: SecurityHistory, group: Institution, lastIndex: 
 }
 
 export function computeStatistics(security: SecurityHistory, lastIndex: number): StockStatistics {
-  const latestClose = getValue(getLatestCloses(security), lastIndex);
+  const latestClose = getLatestFigure(security, "close", lastIndex);
   // The holding report arrives hours after the quotes, so its window ends on its own latest day.
   const holdingIndex = findLastReportedIndex(security, "foreignHoldingPct", lastIndex);
   const holdingPct = getFigure(security, "foreignHoldingPct", holdingIndex);

@@ -119,3 +119,14 @@ test("OR returns a superset of AND", () => {
     PROPERTY_OPTIONS,
   );
 });
+
+test("limit keeps the matches with the highest scores", () => {
+  const snapshot = buildTestSnapshot([
+    { code: "1101" },
+    { code: "1102", foreign: [2] },
+    { code: "1103", foreign: [1] },
+  ]);
+  const screen = screenSchema.parse({ logic: "AND", conditions: [{ type: "MIN_SCORE", score: 0 }] });
+
+  expect(listCodes(queryScreen(snapshot, null, screen, 2))).toEqual(["1102", "1103"]);
+});

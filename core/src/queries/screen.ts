@@ -40,6 +40,7 @@ interface RowContext {
   previousMatches: ReadonlySet<IndexedStock> | null;
   /** Saves evaluating the conditions again. */
   isEveryConditionMet: boolean;
+  limit: number | undefined;
 }
 
 /** Highest score first. */
@@ -47,13 +48,14 @@ function buildRows(
   snapshot: Snapshot,
   screen: Screen,
   entries: readonly IndexedStock[],
-  { previousMatches, isEveryConditionMet }: RowContext,
+  { previousMatches, isEveryConditionMet, limit }: RowContext,
 ): ScreenRow[] {
   const scores = getColumn(snapshot, { metric: "score" });
   const predicates = createPredicates(snapshot, screen);
   const conditionIndexes = [...predicates.keys()];
   const valueColumns = screen.conditions.map(getShownMetric).map((shown) => (shown ? getColumn(snapshot, shown) : []));
-  return sortByValue(entries, ({ index }) => scores[index] ?? null, "DESC").map((entry) => {
+  const sortedEntries = sortByValue(entries, ({ index }) => scores[index] ?? null, "DESC");
+  return sortedEntries.slice(0, limit).map((entry) => {
     const { stock, index } = entry;
     return buildRow(stock, {
       score: scores[index] ?? null,
@@ -78,7 +80,7 @@ export function queryScreen(
   const previousMatches = canCompare ? findPreviousMatches(snapshot, previousSnapshot, screen) : null;
   const departed = previousMatches && [...previousMatches].filter((entry) => !matches.has(entry));
   const buildList = (entries: IndexedStock[], isEveryConditionMet: boolean): ScreenRow[] =>
-    buildRows(snapshot, screen, entries, { previousMatches, isEveryConditionMet }).slice(0, limit);
+    buildRows(snapshot, screen, entries, { previousMatches, isEveryConditionMet, limit });
   return {
     dataDate: snapshot.dataDate,
     rows: buildList([...matches], screen.logic === "AND"),
