@@ -10,5 +10,6 @@ module.exports = {
   userInterfaceStyle: expo.userInterfaceStyle,
   ios: { bundleIdentifier: `${expo.ios.bundleIdentifier}.dev` },
   android: { package: `${expo.android.package}.dev` },
-  experiments: { ...expo.experiments, typedRoutes: false },
+  // npm installs one copy of each native module, so the search for them would only delay Metro's start.
+  experiments: { ...expo.experiments, typedRoutes: false, autolinkingModuleResolution: false },
 };
