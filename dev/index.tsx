@@ -1,4 +1,4 @@
-// The development entry. EXPO_PUBLIC_DEV_MODE and EXPO_PUBLIC_DEV_API_PORT come from server/startDevelopment.ts.
+// The development entry. The EXPO_PUBLIC_DEV_ variables come from server/startDevelopment.ts.
 import { registerApp } from "@/registerApp";
 import { nativeDevice } from "@/services/device";
 import { nativeFileStore } from "@/services/fileStore";
@@ -35,5 +35,6 @@ if (process.env.EXPO_PUBLIC_DEV_MODE === "fake") {
   registerApp({ api, device, fileStore }, <FailureModeSwitch api={api} />);
 } else {
   const isLive = process.env.EXPO_PUBLIC_DEV_MODE === "live";
-  registerApp({ api: createHttpApi(getApiUrl()), device, fileStore }, !isLive && <SampleDataLabel />);
+  const label = <SampleDataLabel expectedDayCount={Number(process.env.EXPO_PUBLIC_DEV_HISTORY_DAYS ?? 0)} />;
+  registerApp({ api: createHttpApi(getApiUrl()), device, fileStore }, !isLive && label);
 }

@@ -1,13 +1,33 @@
 import { COLORS } from "@/constants/colors";
 import { useServices } from "@/contexts/services-context";
-import { type ReactElement, useState } from "react";
+import { useShownPublication } from "@/hooks/useSync";
+import { type ReactElement, useEffect, useState } from "react";
 import { StyleSheet, Text } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { FAILURE_MODES, type FakeApi } from "./fakeApi";
 
-export function SampleDataLabel(): ReactElement {
+const FILL_SYNC_INTERVAL_MS = 5000;
+
+/** Syncs until the sample has `expectedDayCount` days. The app alone would wait up to 15 minutes for the older ones. */
+export function SampleDataLabel({ expectedDayCount }: { expectedDayCount: number }): ReactElement {
+  const { marketSync } = useServices();
   const { top } = useSafeAreaInsets();
-  return <Text style={[styles.label, { top }]}>Sample data</Text>;
+  const dayCount = useShownPublication().historyDayCount ?? 0;
+  const isFilling = dayCount < expectedDayCount;
+
+  useEffect(() => {
+    if (!isFilling) return;
+    const timer = setInterval(() => void marketSync.sync(), FILL_SYNC_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+    };
+  }, [isFilling, marketSync]);
+
+  return (
+    <Text style={[styles.label, { top }]}>
+      {isFilling ? `Sample data: ${dayCount} of ${expectedDayCount} days` : "Sample data"}
+    </Text>
+  );
 }
 
 /** Each press selects the next failure mode and syncs. */

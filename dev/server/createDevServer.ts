@@ -10,7 +10,6 @@ import { createSampleSources, SAMPLE_REPORT_PREFIX } from "./sample/sampleExchan
 import { listSampleSecurities } from "./sample/securities";
 
 export const SAMPLE_DATABASE_NAME = "lotwise_sample";
-export const SAMPLE_HISTORY_DAYS = "300";
 const SAMPLE_SECURITY_COUNT = 240;
 
 export interface DevServerOptions extends Omit<ServerOptions, "config" | "logger"> {

@@ -1,43 +1,18 @@
-// `npm run dev`, `dev:live` and `dev:fake`: starts the API where the mode has one, then Expo.
-import { spawn } from "node:child_process";
+// `npm run dev`, `dev:live` and `dev:fake`: starts Expo, and the API where the mode has one.
+import { type ChildProcess, spawn } from "node:child_process";
 import { createRequire } from "node:module";
 import { parseArgs } from "node:util";
+import type { Server } from "@lotwise/server/createServer";
 import { describeError } from "@lotwise/server/describeError";
-import { createExchangeSources } from "@lotwise/server/exchanges/exchangeSources";
 import closeWithGrace from "close-with-grace";
-import {
-  createDefaultSampleSources,
-  createDevServer,
-  SAMPLE_DATABASE_NAME,
-  SAMPLE_HISTORY_DAYS,
-} from "./createDevServer";
 
-const LIVE_DATABASE_NAME = "lotwise_live";
+type Mode = "sample" | "live" | "fake";
 
-async function startApi(isLive: boolean): ReturnType<typeof createDevServer> {
-  const clock = (): Date => new Date();
-  const server = await createDevServer({
-    databaseName: isLive ? LIVE_DATABASE_NAME : SAMPLE_DATABASE_NAME,
-    environment: isLive ? process.env : { HISTORY_DAYS: SAMPLE_HISTORY_DAYS, LOG_LEVEL: "warn", ...process.env },
-    sources: isLive ? createExchangeSources() : createDefaultSampleSources(clock),
-    clock,
-  });
-  await server.listen();
-  console.log(`API reference: http://localhost:${server.config.PORT}/docs`);
-  server.startScheduler();
-  return server;
-}
+const SAMPLE_ENVIRONMENT = { HISTORY_DAYS: "300", LOG_LEVEL: "warn" };
 
-try {
-  const { values, positionals: expoArguments } = parseArgs({
-    options: { live: { type: "boolean", default: false }, fake: { type: "boolean", default: false } },
-    allowPositionals: true,
-  });
-  const server = values.fake ? undefined : await startApi(values.live);
-  const serverMode = values.live ? "live" : "sample";
-
+function startExpo(mode: Mode, environment: NodeJS.ProcessEnv, expoArguments: readonly string[]): ChildProcess {
   const expoCli = createRequire(import.meta.url).resolve("expo/bin/cli");
-  const expo = spawn(process.execPath, [expoCli, "start", ...expoArguments], {
+  return spawn(process.execPath, [expoCli, "start", ...expoArguments], {
     cwd: new URL("..", import.meta.url),
     stdio: "inherit",
     env: {
@@ -45,10 +20,24 @@ try {
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       ...process.env,
-      EXPO_PUBLIC_DEV_MODE: server ? serverMode : "fake",
-      EXPO_PUBLIC_DEV_API_PORT: server?.config.PORT.toString(),
+      EXPO_PUBLIC_DEV_MODE: mode,
+      EXPO_PUBLIC_DEV_API_PORT: environment.PORT?.trim() || undefined,
+      EXPO_PUBLIC_DEV_HISTORY_DAYS: environment.HISTORY_DAYS,
     },
   });
+}
+
+try {
+  const { values, positionals } = parseArgs({
+    options: { live: { type: "boolean", default: false }, fake: { type: "boolean", default: false } },
+    allowPositionals: true,
+  });
+  const serverMode = values.live ? "live" : "sample";
+  const environment = values.live ? process.env : { ...SAMPLE_ENVIRONMENT, ...process.env };
+  const expo = startExpo(values.fake ? "fake" : serverMode, environment, positionals);
+  process.once("exit", () => expo.kill());
+
+  let server: Server | undefined;
   const shutdown = closeWithGrace(async ({ err }) => {
     if (err) console.error(err);
     expo.kill();
@@ -57,6 +46,12 @@ try {
   expo.once("exit", () => {
     if (!expo.killed) shutdown.close();
   });
+
+  if (!values.fake) {
+    // Imported only now, so that Expo starts while the server's modules load.
+    const { startApi } = await import("./startApi");
+    server = await startApi(values.live, environment);
+  }
 } catch (error) {
   console.error(describeError(error));
   process.exit(1);
