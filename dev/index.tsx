@@ -14,7 +14,9 @@ import {
 } from "./browserWorkarounds";
 import { createFakeApi } from "./fakeApi";
 import { FailureModeSwitch, SampleDataLabel } from "./overlays";
+import { createSplitRoutes } from "./splitRoutes";
 
+const routes = createSplitRoutes();
 const isBrowser = Platform.OS === "web";
 const device = isBrowser ? browserDevice : nativeDevice;
 const fileStore = isBrowser ? browserFileStore : nativeFileStore;
@@ -32,9 +34,9 @@ function getApiUrl(): string {
 
 if (process.env.EXPO_PUBLIC_DEV_MODE === "fake") {
   const api = createFakeApi();
-  registerApp({ api, device, fileStore }, <FailureModeSwitch api={api} />);
+  registerApp(routes, { api, device, fileStore }, <FailureModeSwitch api={api} />);
 } else {
   const isLive = process.env.EXPO_PUBLIC_DEV_MODE === "live";
   const label = <SampleDataLabel expectedDayCount={Number(process.env.EXPO_PUBLIC_DEV_HISTORY_DAYS ?? 0)} />;
-  registerApp({ api: createHttpApi(getApiUrl()), device, fileStore }, !isLive && label);
+  registerApp(routes, { api: createHttpApi(getApiUrl()), device, fileStore }, !isLive && label);
 }

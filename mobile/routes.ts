@@ -1,0 +1,3 @@
+import type { RequireContext } from "expo-router";
+
+export const routes: RequireContext = require.context("./app");
