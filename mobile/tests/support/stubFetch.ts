@@ -2,7 +2,7 @@
 function waitForChunk(durationMs: number, signal: AbortSignal) {
   return new Promise((resolve, reject) => {
     if (durationMs !== Infinity) setTimeout(resolve, durationMs);
-    signal.addEventListener("abort", () => reject(new Error("The operation was aborted.")));
+    signal.onabort = () => reject(new Error("The operation was aborted."));
   });
 }
 
