@@ -90,6 +90,15 @@ test("advancers and decliners are one market's stocks, without ETFs or unchanged
   });
 });
 
+test.each(["2881A", "2887Z1", "9103", "910322"])(
+  "%s is no advancer, because TWSE counts common stocks only",
+  (code) => {
+    const snapshot = buildTestSnapshot([{ code, change: [1] }]);
+
+    expect(queryMarketOverview(snapshot, { group: "FOREIGN", period: 1 }).markets.LISTED.advancerCount).toBe(0);
+  },
+);
+
 test.each([
   ["FOREIGN", "2026-12-09", -900],
   ["ALL", "2026-12-09", -200],

@@ -7,6 +7,7 @@ import type { Snapshot } from "../schemas/snapshot";
 import { listDatedDays } from "../snapshot/snapshotDates";
 import { buildRecord } from "../utils/collections";
 import { computePercent, computeSum, roundToCents } from "../utils/numbers";
+import { isCommonStock } from "../utils/securityType";
 import { getColumn, sortByValue } from "./listHelpers";
 
 function rankIndustries(snapshot: Snapshot, { group, period }: MarketQuery): MarketOverview["industries"] {
@@ -34,7 +35,7 @@ function summarizeMarket(snapshot: Snapshot, market: Market, { period }: MarketQ
   const dates = snapshot.recentDates.slice(-period);
   const isPeriodStored = dates.length === period;
   const changes = snapshot.stocks
-    .filter((stock) => stock.market === market && stock.securityType === "STOCK")
+    .filter((stock) => stock.market === market && isCommonStock(stock.code))
     .map(({ changePct }) => changePct ?? 0);
   return {
     netAmounts: buildRecord(GROUPS, (group) =>

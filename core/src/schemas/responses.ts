@@ -70,7 +70,7 @@ const marketSummarySchema = z.object({
   netAmounts: z.record(groupSchema, nullableNumberSchema),
   /** Over the period. */
   indexChangePct: nullableNumberSchema,
-  /** Of the market's stocks on the data date, without ETFs. */
+  /** Of the market's common stocks on the data date. */
   advancerCount: z.number(),
   declinerCount: z.number(),
 });
