@@ -37,6 +37,15 @@ test("a running server reads a revised day again", async ({ runServer }) => {
   expect((await server.getJson("/v1/watch-summary?codes=2330")).rows[0].trustNetShares).toBe(154_586);
 });
 
+test("a final edition does not read an unchanged month again", async ({ runServer, databaseName }) => {
+  const server = await runServer({ now: "2026-12-09T17:00" });
+  await runStatement(databaseName, `delete from quotes using reports where id = "reportId" and period < '2026-12'`);
+
+  await runPipelineAt(server, "2026-12-09T23:00");
+
+  expect(await server.getJson("/v1/stocks/2330")).toMatchObject({ edition: "FINAL", quotes: { length: 12 } });
+});
+
 test.for([
   ["oldest", "2026-11-30"],
   ["newest", "2026-12-01"],
